@@ -1,0 +1,20 @@
+/** Every stated limit. Each sits above what people really bring. */
+export const limits = {
+  bodyBytes: 64 * 1024,
+  fileBytes: 10 * 1024 * 1024,
+  imagePixels: 120_000_000,
+  pdfPages: 1000,
+  uploadsPerDay: 300,
+  requestPhotos: 5,
+  halalas: 999_999_999_999,
+  termMonths: 600,
+  firstYear: 1950,
+  lastYear: 2150,
+  nameLength: 80,
+  reasonLength: 500,
+  descriptionLength: 1000,
+  remindDaysBefore: 30,
+  pageSize: 200,
+  wrongCodes: 5,
+  resendSeconds: 60,
+};

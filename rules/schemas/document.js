@@ -1,0 +1,18 @@
+import * as z from 'zod';
+import { looksAutomatic } from '../document-numbers.js';
+import { DOCUMENT_TYPES } from '../enums.js';
+import { latinDigits } from '../typing.js';
+import { amount, date, filePath, id, line, optional } from './fields.js';
+
+const typedNumber = line(1, 40)
+  .transform(latinDigits)
+  .refine((number) => !looksAutomatic(number), 'number_automatic');
+
+export const newDocument = z.object({
+  type: z.enum(DOCUMENT_TYPES),
+  amount,
+  issueDate: date,
+  number: optional(typedNumber),
+  leaseId: optional(id),
+  pdfPath: optional(filePath),
+});
