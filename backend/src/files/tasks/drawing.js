@@ -1,0 +1,3 @@
+export { drawDocument } from '../../pdf/document.js';
+export { drawOffer } from '../../pdf/offer.js';
+export { drawSampleReceipt } from '../../pdf/sample-receipt.js';
