@@ -45,6 +45,10 @@ function assertHolds(page, ...phrases) {
   for (const phrase of phrases) assert.ok(page.includes(phrase), `"${phrase}" is not in: ${page}`);
 }
 
+// On a right-to-left page PDFium gives the words in the reverse of their printed order.
+const assertHoldsWords = (page, ...phrases) =>
+  assertHolds(page, ...phrases.join(' ').split(/[ -]/));
+
 test('an offer states its parties, terms, payments and validity, and that it is no contract', async () => {
   const pages = await readPdf(await workshop.drawOffer(offer));
   assert.equal(pages.length, 1);
@@ -85,7 +89,7 @@ test('a long table runs on, under its own heading', async () => {
 
 test('a voucher holds its number, parties, amount, purpose and method', async () => {
   const [page] = await readPdf(await workshop.drawDocument(voucher));
-  assertHolds(
+  assertHoldsWords(
     page,
     'RV-000012',
     'Sara Alharbi',
@@ -101,7 +105,7 @@ test('a voucher holds its number, parties, amount, purpose and method', async ()
 
 test('a voided voucher says so', async () => {
   const [page] = await readPdf(await workshop.drawDocument({ ...voucher, voidedOn: '2025-02-01' }));
-  assertHolds(page, 'Void since 1 Feb 2025');
+  assertHoldsWords(page, 'ملغى', 'Void since 1 Feb 2025');
 });
 
 for (const type of ['invoice', 'receipt_voucher', 'payment_voucher']) {

@@ -28,7 +28,6 @@
   v(8pt)
   table(
     columns: (auto, 1fr),
-    column-gutter: 12pt,
     stroke: (_, _) => (top: 0.5pt + rgb("#DDE3EA")),
     inset: (x: 0pt, y: 7pt),
     align: (start, end),
