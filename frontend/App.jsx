@@ -1,0 +1,44 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Appearance } from './src/contexts/Appearance';
+import { Root } from './src/navigation/Root';
+import { watchConnection } from './src/services/connection';
+import { restoreLanguage } from './src/services/language';
+import { restoreSession } from './src/services/session';
+import { fontFiles } from './src/styles/fontFiles';
+
+SplashScreen.preventAutoHideAsync();
+
+export default function App() {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const [restored, setRestored] = useState(false);
+  const ready = restored && (fontsLoaded || Boolean(fontError));
+
+  useEffect(() => {
+    // Unreadable storage leads to sign-in, not to a splash screen that never ends.
+    restoreLanguage()
+      .then(restoreSession)
+      .finally(() => setRestored(true));
+    return watchConnection();
+  }, []);
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <Appearance>
+          <StatusBar style="light" />
+          <Root />
+        </Appearance>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

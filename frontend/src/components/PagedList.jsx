@@ -1,0 +1,67 @@
+import { FlatList, View } from 'react-native';
+import { t } from '../locales';
+import { useOnline } from '../services/connection';
+import { createStyles } from '../styles';
+import { Button } from './Button';
+import { Spinner } from './gluestack';
+import { Stack } from './layout';
+import { EmptyState, hasData, QueryState } from './states';
+import { Text } from './Text';
+import { usePullToRefresh } from './usePullToRefresh';
+
+function MoreRows({ list }) {
+  const online = useOnline();
+  if (!list.hasNextPage) return null;
+  if (!online) {
+    return (
+      <Text variant="caption" color="muted" align="center">
+        {t('common.moreWhenOnline')}
+      </Text>
+    );
+  }
+  if (!list.isFetchNextPageError) return <Spinner aria-label={t('common.loading')} />;
+  return <Button variant="plain" compact title={t('common.retry')} onPress={list.fetchNextPage} />;
+}
+
+/**
+ * A virtualised list over `usePagedList`. `empty` is an EmptyState's props; while `filtered`, an
+ * empty list says "No results" instead. `flush` rows run from edge to edge.
+ */
+export function PagedList({ list, renderItem, header, empty, filtered, flush }) {
+  const styles = useStyles();
+  const noResults = {
+    icon: 'magnify',
+    tone: 'gray',
+    title: t('common.noResults'),
+    text: t('common.noResultsHint'),
+  };
+  // Waiting for a refetch to end keeps a later page from cancelling it.
+  const loadMore = () => list.hasNextPage && list.fetchNextPage({ cancelRefetch: false });
+  return (
+    <FlatList
+      tabIndex={0}
+      data={hasData(list) ? list.items : []}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      contentContainerStyle={[styles.content, !flush && styles.spaced]}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={usePullToRefresh()}
+      onEndReached={list.isFetching || list.isFetchNextPageError ? undefined : loadMore}
+      ListHeaderComponent={header ? <Stack style={flush && styles.inset}>{header}</Stack> : null}
+      ListFooterComponent={<MoreRows list={list} />}
+      ListEmptyComponent={
+        <View style={flush && styles.inset}>
+          <QueryState query={list}>
+            {() => <EmptyState {...(filtered || !empty ? noResults : empty)} />}
+          </QueryState>
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = createStyles(() => ({
+  content: { paddingBottom: 32 },
+  spaced: { paddingHorizontal: 16, paddingTop: 16, gap: 12 },
+  inset: { padding: 16 },
+}));

@@ -1,0 +1,92 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { currentDirection, t } from '../locales';
+import { createStyles } from '../styles';
+import { Button, IconButton, SubmitButton } from './Button';
+import { Direction } from './Direction';
+import { Row } from './layout';
+import { Text } from './Text';
+
+/** A panel from the bottom edge. A `tall` one doesn't scroll, and so can hold a list. */
+export function Sheet({ visible, title, onClose, onDismiss, footer, tall, children }) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={Boolean(visible)}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <Direction direction={currentDirection()} style={[styles.scrim, { paddingTop: top + 32 }]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <KeyboardAvoidingView behavior="padding" style={[styles.panel, tall && styles.fill]}>
+          <Row style={styles.top}>
+            <Text role="heading" variant="title" style={styles.fill}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {tall ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.content}>{footer}</View> : null}
+          <View style={{ height: bottom }} />
+        </KeyboardAvoidingView>
+      </Direction>
+    </Modal>
+  );
+}
+
+/** Asks before an action. Its button needs the server, unless the action is `local`. */
+export function ConfirmDialog(props) {
+  const { text, confirmTitle, onConfirm, danger, busy, local, children, ...sheet } = props;
+  const Confirm = local ? Button : SubmitButton;
+  const buttons = (
+    <Row gap={12} align="stretch">
+      <Confirm
+        grow
+        title={confirmTitle}
+        variant={danger ? 'danger' : 'primary'}
+        busy={busy}
+        onPress={onConfirm}
+      />
+      <Button grow variant="outline" title={t('common.cancel')} onPress={sheet.onClose} />
+    </Row>
+  );
+  return (
+    <Sheet {...sheet} footer={buttons}>
+      {text ? <Text color="secondary">{text}</Text> : null}
+      {children}
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 600,
+    alignSelf: 'center',
+    borderTopStartRadius: 20,
+    borderTopEndRadius: 20,
+    backgroundColor: colors.card,
+  },
+  fill: { flex: 1 },
+  top: { paddingStart: 16, paddingEnd: 6, paddingTop: 10, paddingBottom: 4 },
+  content: { paddingHorizontal: 16, paddingTop: 2, paddingBottom: 16, gap: 12 },
+}));

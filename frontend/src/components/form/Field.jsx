@@ -1,0 +1,38 @@
+import { t } from '../../locales';
+import { Icon } from '../Icon';
+import { Row, Stack } from '../layout';
+import { Text } from '../Text';
+
+/** A label above a control, with its error, or else its hint, below. */
+export function Field({ label, optional, hint, error, children }) {
+  return (
+    <Stack gap={6}>
+      {label ? (
+        <Row gap={6}>
+          <Text variant="label" style={{ flexShrink: 1 }}>
+            {label}
+          </Text>
+          {optional && (
+            <Text variant="caption" color="muted">
+              ({t('common.optional')})
+            </Text>
+          )}
+        </Row>
+      ) : null}
+      {children}
+      {error ? (
+        <Row role="alert" gap={4} align="flex-start">
+          <Icon name="alert-circle-outline" size={16} color="error" style={{ marginTop: 2 }} />
+          <Text variant="caption" color="error" style={{ flex: 1 }}>
+            {error}
+          </Text>
+        </Row>
+      ) : null}
+      {!error && hint ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,24 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState } from 'react';
+import { isUnreachable } from '../services/client';
+import { storedCacheOptions } from '../services/storedCache';
+
+const defaultOptions = {
+  // The retry waits until the server is back, because a failed request marks the app offline.
+  queries: { gcTime: Infinity, retry: (failures, error) => isUnreachable(error) && failures < 2 },
+  // A write fails at once when offline. Queued, it could move money long after the user left.
+  mutations: { gcTime: Infinity, networkMode: 'always' },
+};
+
+/** One account's cache. Mount it with the account as its key, so that nothing carries over. */
+export function ServerData({ userId, children }) {
+  const [client] = useState(() => new QueryClient({ defaultOptions }));
+  const [stored] = useState(() => userId && storedCacheOptions(userId));
+  if (!stored) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+  return (
+    <PersistQueryClientProvider client={client} persistOptions={stored}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

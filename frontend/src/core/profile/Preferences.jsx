@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { ConfirmDialog, SettingsGroup, SettingsRow } from '../../components';
+import { t } from '../../locales';
+import { failureText } from '../../services/client';
+import { toggleLanguage, switchRole } from '../../services/session';
+import { useFormat } from '../../utils/format';
+import { showToast } from '../../utils/toast';
+
+function RoleRow({ user }) {
+  const format = useFormat();
+  const [asking, setAsking] = useState(false);
+  const other = user.activeRole === 'tenant' ? 'landlord' : 'tenant';
+  const role = format.label('role', other);
+  const held = user.roles.includes(other);
+
+  function change() {
+    setAsking(false);
+    switchRole(other).catch((error) => showToast(failureText(error), 'red'));
+  }
+
+  return (
+    <>
+      <SettingsRow
+        icon="swap-horizontal"
+        title={held ? t('profile.switchTo', { role }) : t('profile.addRole', { role })}
+        text={t('profile.currentRole', { role: format.label('role', user.activeRole) })}
+        onPress={held ? change : () => setAsking(true)}
+      />
+      <ConfirmDialog
+        visible={asking}
+        title={t('profile.addRole', { role })}
+        text={t('profile.addRoleHint')}
+        confirmTitle={t('profile.add')}
+        onConfirm={change}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+export function Preferences({ user }) {
+  return (
+    <SettingsGroup title={t('profile.account')}>
+      <RoleRow user={user} />
+      <SettingsRow
+        icon="translate"
+        title={t('profile.language')}
+        text={t('profile.currentLanguage')}
+        value={t('signIn.otherLanguage')}
+        onPress={toggleLanguage}
+      />
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,17 @@
+import { Screen } from '../../components';
+import { t } from '../../locales';
+import { useFreshUser } from '../../services/account';
+import { PersonCard } from '../profile/PersonCard';
+import { Preferences } from '../profile/Preferences';
+import { SessionActions } from '../profile/SessionActions';
+
+export default function ProfileScreen() {
+  const user = useFreshUser();
+  return (
+    <Screen title={t('profile.title')}>
+      <PersonCard user={user} />
+      <Preferences user={user} />
+      <SessionActions />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import ProfileScreen from '../core/screens/ProfileScreen';
+import { sharedScreens } from '../core/sharedScreens';
+import { t } from '../locales';
+import { RoleTabs } from '../navigation/RoleTabs';
+import { ScreenStack } from '../navigation/ScreenStack';
+import { useCounts } from '../services/home';
+import ArrearsScreen from './screens/ArrearsScreen';
+import DocumentEditorScreen from './screens/DocumentEditorScreen';
+import DocumentsScreen from './screens/DocumentsScreen';
+import LandlordHomeScreen from './screens/LandlordHomeScreen';
+import LeaseEditorScreen from './screens/LeaseEditorScreen';
+import OfferScreen from './screens/OfferScreen';
+import OfferEditorScreen from './screens/OfferEditorScreen';
+import OffersScreen from './screens/OffersScreen';
+import RecordPaymentScreen from './screens/RecordPaymentScreen';
+import RequestsScreen from './screens/RequestsScreen';
+import ReviewScreen from './screens/ReviewScreen';
+import ReviewQueueScreen from './screens/ReviewQueueScreen';
+import TerminateLeaseScreen from './screens/TerminateLeaseScreen';
+import UnitScreen from './screens/UnitScreen';
+import UnitEditorScreen from './screens/UnitEditorScreen';
+import UnitsScreen from './screens/UnitsScreen';
+
+function LandlordTabs() {
+  const { pendingReviews } = useCounts();
+  const tabs = [
+    {
+      name: 'LandlordHome',
+      component: LandlordHomeScreen,
+      label: t('common.tabs.home'),
+      icon: 'home',
+    },
+    {
+      name: 'Units',
+      component: UnitsScreen,
+      label: t('common.tabs.units'),
+      icon: 'office-building',
+    },
+    {
+      name: 'ReviewQueue',
+      component: ReviewQueueScreen,
+      label: t('common.tabs.review'),
+      icon: 'clipboard-check',
+      count: pendingReviews,
+    },
+    {
+      name: 'Documents',
+      component: DocumentsScreen,
+      label: t('common.tabs.documents'),
+      icon: 'receipt-text',
+    },
+    { name: 'Profile', component: ProfileScreen, label: t('common.tabs.profile'), icon: 'account' },
+  ];
+  return <RoleTabs tabs={tabs} />;
+}
+
+const screens = {
+  Tabs: LandlordTabs,
+  Review: ReviewScreen,
+  Arrears: ArrearsScreen,
+  RecordPayment: RecordPaymentScreen,
+  Unit: UnitScreen,
+  UnitEditor: UnitEditorScreen,
+  LeaseEditor: LeaseEditorScreen,
+  TerminateLease: TerminateLeaseScreen,
+  Requests: RequestsScreen,
+  DocumentEditor: DocumentEditorScreen,
+  Offers: OffersScreen,
+  Offer: OfferScreen,
+  OfferEditor: OfferEditorScreen,
+  ...sharedScreens,
+};
+
+export const LandlordRoutes = () => <ScreenStack screens={screens} />;

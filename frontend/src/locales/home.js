@@ -1,0 +1,7 @@
+export const ar = {
+  title: 'الرئيسية',
+};
+
+export const en = {
+  title: 'Home',
+};

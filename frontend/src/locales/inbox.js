@@ -1,0 +1,7 @@
+export const ar = {
+  title: 'الإشعارات',
+};
+
+export const en = {
+  title: 'Notifications',
+};

@@ -1,0 +1,54 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useRef } from 'react';
+import { Direction } from '../components/Direction';
+import { ToastHost } from '../components/ToastHost';
+import { ServerData } from '../contexts/ServerData';
+import { useSession } from '../contexts/session';
+import CodeScreen from '../core/screens/CodeScreen';
+import PhoneSignInScreen from '../core/screens/PhoneSignInScreen';
+import ProfileSetupScreen from '../core/screens/ProfileSetupScreen';
+import { LandlordRoutes } from '../landlord/LandlordRoutes';
+import { currentDirection, locale, t } from '../locales';
+import { useTheme } from '../styles';
+import { TenantRoutes } from '../tenant/TenantRoutes';
+import { useStore } from '../utils/store';
+import { ScreenStack } from './ScreenStack';
+
+function Routes() {
+  const { stage, role } = useSession();
+  if (stage === 'signedIn') return role === 'landlord' ? <LandlordRoutes /> : <TenantRoutes />;
+  if (stage === 'newUser') return <ScreenStack screens={{ ProfileSetup: ProfileSetupScreen }} />;
+  return <ScreenStack screens={{ PhoneSignIn: PhoneSignInScreen, Code: CodeScreen }} />;
+}
+
+/** Remounts for a new language, so that every text is read again, and stays on the same screen. */
+function Navigation({ language }) {
+  const { dark, colors } = useTheme();
+  const place = useRef(undefined);
+  const base = dark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      key={language}
+      initialState={place.current}
+      onStateChange={(state) => (place.current = state)}
+      direction={currentDirection()}
+      theme={{ ...base, colors: { ...base.colors, background: colors.page, card: colors.card } }}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Routes />
+    </NavigationContainer>
+  );
+}
+
+export function Root() {
+  const language = useStore(locale);
+  const { stage, user, role } = useSession();
+  return (
+    <Direction direction={currentDirection()} style={{ flex: 1 }}>
+      <ServerData key={user?.id} userId={user?.id}>
+        <Navigation key={role ?? stage} language={language} />
+      </ServerData>
+      <ToastHost />
+    </Direction>
+  );
+}

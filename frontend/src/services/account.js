@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { useSession } from '../contexts/session';
+import { useRecord } from './queries';
+import { updateUser } from './session';
+
+/** The stored user, brought up to date: a linked lease may have added a role since sign-in. */
+export function useFreshUser() {
+  const { data } = useRecord('/me');
+  useEffect(() => {
+    if (data) updateUser(data);
+  }, [data]);
+  return useSession().user;
+}

@@ -1,0 +1,19 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { darkTheme, lightTheme } from './themes';
+
+export const ActiveTheme = createContext(lightTheme);
+
+export const useTheme = () => useContext(ActiveTheme);
+
+/** Turns a function of the theme into a hook that returns its style sheet. */
+export function createStyles(describe) {
+  const light = StyleSheet.create(describe(lightTheme));
+  const dark = StyleSheet.create(describe(darkTheme));
+  return function useStyles() {
+    return useTheme().dark ? dark : light;
+  };
+}
+
+/** A theme colour by its name, or the text colour of a tone. */
+export const colorOf = (theme, name) => theme.colors[name] ?? theme.tones[name].text;

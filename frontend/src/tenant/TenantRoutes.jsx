@@ -1,0 +1,41 @@
+import ProfileScreen from '../core/screens/ProfileScreen';
+import { sharedScreens } from '../core/sharedScreens';
+import { t } from '../locales';
+import { RoleTabs } from '../navigation/RoleTabs';
+import { ScreenStack } from '../navigation/ScreenStack';
+import ConfirmPaymentScreen from './screens/ConfirmPaymentScreen';
+import ContractsScreen from './screens/ContractsScreen';
+import MaintenanceScreen from './screens/MaintenanceScreen';
+import NewRequestScreen from './screens/NewRequestScreen';
+import PayScreen from './screens/PayScreen';
+import TenantHomeScreen from './screens/TenantHomeScreen';
+
+function TenantTabs() {
+  const tabs = [
+    { name: 'TenantHome', component: TenantHomeScreen, label: t('common.tabs.home'), icon: 'home' },
+    {
+      name: 'Contracts',
+      component: ContractsScreen,
+      label: t('common.tabs.contracts'),
+      icon: 'file-document',
+    },
+    { name: 'Pay', component: PayScreen, label: t('common.tabs.pay'), icon: 'wallet' },
+    {
+      name: 'Maintenance',
+      component: MaintenanceScreen,
+      label: t('common.tabs.maintenance'),
+      icon: 'wrench',
+    },
+    { name: 'Profile', component: ProfileScreen, label: t('common.tabs.profile'), icon: 'account' },
+  ];
+  return <RoleTabs tabs={tabs} />;
+}
+
+const screens = {
+  Tabs: TenantTabs,
+  ConfirmPayment: ConfirmPaymentScreen,
+  NewRequest: NewRequestScreen,
+  ...sharedScreens,
+};
+
+export const TenantRoutes = () => <ScreenStack screens={screens} />;
