@@ -22,7 +22,7 @@ export function SyncBanner({ query }) {
   if (online && !(query?.isRefetchError && hasData(query))) return null;
   const syncedAt = query ? query.dataUpdatedAt : latestSync(cache);
   return (
-    <Row role="alert" wrap gap={0} style={styles.banner}>
+    <Row role="alert" wrap style={styles.banner}>
       <Icon name="cloud-off-outline" size={18} color="amber" />
       <Text variant="label" color="amber">
         {online ? t('common.notRefreshed') : t('common.offline')}
@@ -39,7 +39,7 @@ export function SyncBanner({ query }) {
 const useStyles = createStyles(({ tones }) => ({
   banner: {
     justifyContent: 'center',
-    columnGap: 8,
+    rowGap: 0,
     paddingHorizontal: 16,
     paddingVertical: 8,
     backgroundColor: tones.amber.background,

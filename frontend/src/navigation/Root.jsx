@@ -12,6 +12,7 @@ import { currentDirection, locale, t } from '../locales';
 import { useTheme } from '../styles';
 import { TenantRoutes } from '../tenant/TenantRoutes';
 import { useStore } from '../utils/store';
+import { navigationRef } from './navigationRef';
 import { ScreenStack } from './ScreenStack';
 
 function Routes() {
@@ -29,6 +30,7 @@ function Navigation({ language }) {
   return (
     <NavigationContainer
       key={language}
+      ref={navigationRef}
       initialState={place.current}
       onStateChange={(state) => (place.current = state)}
       direction={currentDirection()}

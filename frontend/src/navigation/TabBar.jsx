@@ -72,6 +72,7 @@ const useStyles = createStyles(({ colors, raisedShadow }) => ({
     justifyContent: 'flex-end',
   },
   circle: {
+    marginTop: -22,
     width: 56,
     height: 56,
     borderRadius: 28,

@@ -1,0 +1,47 @@
+// The phone's radio: NetInfo, and a switch between axios and the real test server.
+import axios, { AxiosError } from 'axios';
+
+const overHttp = axios.getAdapter('http');
+const listeners = new Set();
+let connected = true;
+let faults = [];
+
+/** Each request that the app has tried, as "POST /units". */
+export const requests = [];
+
+export const netInfo = {
+  configure() {},
+  addEventListener(listener) {
+    listeners.add(listener);
+    listener({ isConnected: connected });
+    return () => listeners.delete(listener);
+  },
+};
+
+export function setConnected(isConnected) {
+  connected = isConnected;
+  listeners.forEach((listener) => listener({ isConnected }));
+}
+
+/** The next request of this name never reaches the server. */
+export const loseRequest = (name) => faults.push({ name, arrives: false });
+
+/** The next request of this name is carried out, but its reply is lost. */
+export const loseReply = (name) => faults.push({ name, arrives: true });
+
+export function resetNetwork() {
+  connected = true;
+  faults = [];
+  requests.length = 0;
+}
+
+axios.defaults.proxy = false;
+axios.defaults.adapter = async (config) => {
+  const name = `${config.method.toUpperCase()} ${config.url}`;
+  requests.push(name);
+  const fault = faults.find((candidate) => candidate.name === name);
+  if (connected && !fault) return overHttp(config);
+  faults = faults.filter((other) => other !== fault);
+  if (fault?.arrives) await overHttp(config);
+  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+};

@@ -1,0 +1,15 @@
+export const secureItems = new Map();
+
+function checked(key) {
+  if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key provided to SecureStore: ${key}`);
+  return key;
+}
+
+export const getItemAsync = async (key) => secureItems.get(checked(key)) ?? null;
+
+export async function setItemAsync(key, value) {
+  if (typeof value !== 'string') throw new Error('SecureStore values must be strings');
+  secureItems.set(checked(key), value);
+}
+
+export const deleteItemAsync = async (key) => void secureItems.delete(checked(key));

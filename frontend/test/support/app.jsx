@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { createSeed } from '../../../e2e/support/seed';
+import App from '../../App';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { setConnected } from '../native/network';
+import { secureItems } from '../native/secureStore';
+
+export { CODE, newPhone } from '../../../e2e/support/seed';
+export { loseReply, loseRequest, requests } from '../native/network';
+
+export const seed = createSeed(process.env.TEST_SERVER_URL);
+
+async function launch() {
+  render(<App />);
+  await screen.findAllByRole('heading');
+}
+
+/** Starts the whole app, signed in as a seeded person if one is given. */
+export async function openApp(person, { language = 'ar' } = {}) {
+  await AsyncStorage.setItem('locale', language);
+  if (person) {
+    secureItems.set('tokens', JSON.stringify(person.tokens));
+    await AsyncStorage.setItem('user', JSON.stringify(person.user));
+  }
+  await launch();
+}
+
+/** Everything in AsyncStorage, as one text to search. */
+export async function storedText() {
+  return (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).flat().join('\n');
+}
+
+/** Closes the app and starts it from storage. The cache is written late: `stored` waits for it. */
+export async function restartApp({ stored = '' } = {}) {
+  await waitFor(async () => expect(await storedText()).toContain(stored));
+  screen.unmount();
+  await launch();
+}
+
+export const goOffline = () => act(async () => setConnected(false));
+
+export const goOnline = () => act(async () => setConnected(true));
+
+export const goTo = (name, params) => act(async () => navigationRef.navigate(name, params));
+
+/** Presses a control once it is there and enabled. */
+export async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Chooses a `YYYY-MM-DD` day in the native picker of the date field with this label. */
+export async function pickDate(label, date) {
+  await press(new RegExp(`^${label}:`));
+  const picker = screen.UNSAFE_getByType('DateTimePicker');
+  const inSheet = picker.props.display === 'inline';
+  fireEvent(picker, 'valueChange', {}, new Date(`${date}T12:00:00Z`));
+  if (inSheet) await press(/^(تم|Done)$/);
+}

@@ -1,0 +1,36 @@
+import 'react-native-gesture-handler/jestSetup';
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import { resetNetwork } from '../native/network';
+import { secureItems } from '../native/secureStore';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () => require('../native/network').netInfo);
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-secure-store', () => require('../native/secureStore'));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+jest.mock('../../src/config/server', () => ({ serverUrl: process.env.TEST_SERVER_URL }));
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Replies from a real server arrive when they will, outside any act().
+const logError = console.error;
+console.error = (message, ...rest) => {
+  if (!/not wrapped in act|not configured to support act/.test(message)) logError(message, ...rest);
+};
+
+afterEach(async () => {
+  await cleanupAsync();
+  await require('../../src/services/session').forgetSession();
+  await require('@react-native-async-storage/async-storage').clear();
+  secureItems.clear();
+  resetNetwork();
+  require('../../src/services/connection').online.set(true);
+});
