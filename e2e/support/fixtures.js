@@ -71,6 +71,8 @@ export const shown = (page, text, options) =>
 
 /** Fails on what axe rates serious or critical, in light and in dark. */
 export async function expectAccessible(page) {
+  // A sheet takes its role only once it has faded in.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   await page.evaluate(axe.source);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });

@@ -55,7 +55,7 @@ test('after a restart with no network, the last data shows under the banner', as
   await restartApp({ stored: '"pendingReviews":1' });
   await screen.findByRole('tab', { name: 'المراجعة (1)' });
   expect(screen.getByText('غير متصل')).toBeVisible();
-  expect(screen.getByText(/آخر مزامنة/)).toBeVisible();
+  expect(await screen.findByText(/آخر مزامنة/)).toBeVisible();
 
   await goOnline();
   await waitFor(() => expect(screen.queryByText('غير متصل')).toBeNull());

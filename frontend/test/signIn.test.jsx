@@ -58,6 +58,7 @@ test('the fifth wrong code returns to Phone sign-in', async () => {
     await type(FIRST_BOX, '000000');
     await waitFor(() => expect(screen.getByLabelText(FIRST_BOX)).toHaveDisplayValue(''));
     await screen.findByRole('button', { name: 'تحقق', busy: false });
+    expect(screen.getByRole('alert')).toBeVisible();
   }
   await type(FIRST_BOX, '000000');
   await waitFor(() => expect(screen.queryByLabelText(FIRST_BOX)).toBeNull());

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { t } from '../locales';
 import { useOnline } from '../services/connection';
 import { createStyles } from '../styles';
@@ -19,10 +19,13 @@ export function SyncBanner({ query }) {
   const format = useFormat();
   const cache = useQueryClient();
   const online = useOnline();
+  const restoring = useIsRestoring();
+  // Read on every render, so that react-query keeps the screen's copy of it current.
+  const fetchedAt = query?.dataUpdatedAt;
   if (online && !(query?.isRefetchError && hasData(query))) return null;
-  const syncedAt = query ? query.dataUpdatedAt : latestSync(cache);
+  const syncedAt = restoring ? 0 : (fetchedAt ?? latestSync(cache));
   return (
-    <Row role="alert" wrap style={styles.banner}>
+    <Row accessible role="alert" wrap style={styles.banner}>
       <Icon name="cloud-off-outline" size={18} color="amber" />
       <Text variant="label" color="amber">
         {online ? t('common.notRefreshed') : t('common.offline')}

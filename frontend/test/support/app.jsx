@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { createSeed } from '../../../e2e/support/seed';
 import App from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -44,13 +45,19 @@ export const goOnline = () => act(async () => setConnected(true));
 
 export const goTo = (name, params) => act(async () => navigationRef.navigate(name, params));
 
+/** The open sheet, since it covers all else, or the whole screen. */
+function reachable() {
+  const sheet = screen.UNSAFE_queryAllByType(Modal).findLast(({ props }) => props.visible);
+  return sheet ? within(sheet) : screen;
+}
+
 /** Presses a control once it is there and enabled. */
 export async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  fireEvent.press(await waitFor(() => reachable().getByRole(role, { name, disabled: false })));
 }
 
 export async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  fireEvent.changeText(await waitFor(() => reachable().getByLabelText(label)), text);
 }
 
 /** Chooses a `YYYY-MM-DD` day in the native picker of the date field with this label. */

@@ -21,7 +21,7 @@ export function Field({ label, optional, hint, error, children }) {
       ) : null}
       {children}
       {error ? (
-        <Row role="alert" gap={4} align="flex-start">
+        <Row accessible role="alert" gap={4} align="flex-start">
           <Icon name="alert-circle-outline" size={16} color="error" style={{ marginTop: 2 }} />
           <Text variant="caption" color="error" style={{ flex: 1 }}>
             {error}
