@@ -27,7 +27,11 @@ async function show(user) {
 }
 
 // The choice already holds on this phone, so a failure is no reason to stop the user.
-const tellServer = (changes) => client.patch('/me', changes).catch(() => {});
+const tellServer = (changes) =>
+  client.patch('/me', changes).then(
+    ({ data }) => updateUser(data),
+    () => {},
+  );
 
 /** Opens the app for a user. Their notices and documents follow this phone's language. */
 export async function enter(user) {
@@ -63,8 +67,8 @@ export async function updateUser(fresh) {
 export async function switchRole(activeRole) {
   const { user } = session.get();
   if (user.roles.includes(activeRole)) {
-    tellServer({ activeRole });
     await show({ ...user, activeRole });
+    tellServer({ activeRole });
   } else {
     await show((await client.patch('/me', { activeRole })).data);
   }
@@ -72,12 +76,7 @@ export async function switchRole(activeRole) {
 
 export async function toggleLanguage() {
   const locale = currentLocale() === 'ar' ? 'en' : 'ar';
-  if (session.get().user) {
-    client.patch('/me', { locale }).then(
-      ({ data }) => updateUser(data),
-      () => {}, // `enter` sends it again at the next start.
-    );
-  }
+  if (session.get().user) tellServer({ locale });
   await saveLanguage(locale);
 }
 
