@@ -1,0 +1,51 @@
+import compress from '@fastify/compress';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { LogController } from 'fastify';
+import { MINUTE } from '../../rules/dates.js';
+import { limits } from '../../rules/limits.js';
+import { addBodyParsers } from './http/bodies.js';
+import { replyWithError } from './http/errors.js';
+import { mountRoutes } from './http/mount.js';
+import { describeRoutes } from './http/openapi.js';
+import { addSecurityHeaders } from './http/security.js';
+import { serveWebApp } from './http/web.js';
+import { Refusal } from './refusal.js';
+import { routes } from './routes/index.js';
+
+/**
+ * Builds the server from its parts, without listening:
+ * `{config, database, files, workshop, clock, sendSms, standIn?, logStream?}`.
+ */
+export async function buildApp(parts) {
+  const { config } = parts;
+  const app = Fastify({
+    logger: { level: config.logLevel, stream: parts.logStream },
+    // A request's address can hold a searched phone number.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustProxy,
+    bodyLimit: limits.bodyBytes,
+    // Long enough for a full-size upload on a weak signal.
+    requestTimeout: 15 * MINUTE,
+    frameworkErrors: replyWithError,
+  });
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler((request, reply) =>
+    replyWithError(new Refusal(404, 'not_found'), request, reply),
+  );
+
+  await addSecurityHeaders(app, config);
+  await describeRoutes(app);
+  await app.register(async (api) => {
+    await api.register(rateLimit, { global: false });
+    await api.register(compress, {
+      encodings: ['gzip'],
+      threshold: 4096,
+      zlibOptions: { level: 1 },
+      globalDecompression: false,
+    });
+    await addBodyParsers(api);
+    mountRoutes(api, routes, { ...parts, log: app.log });
+  });
+  await serveWebApp(app);
+  return app;
+}

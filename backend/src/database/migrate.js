@@ -1,0 +1,22 @@
+import { Migrator } from 'kysely';
+import { OperatorError } from '../config.js';
+import { createFirstTables } from './migrations/0001-first-tables.js';
+
+// A released migration never changes. A new one goes at the end.
+const MIGRATIONS = { '0001-first-tables': createFirstTables };
+
+/** Brings a store up to date in one transaction, and leaves a newer version's store untouched. */
+export async function migrate({ db, columnTypes }) {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, apply]) => [
+      name,
+      { up: (trx) => apply(trx, columnTypes) },
+    ]),
+  );
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (/previously executed migration .* is missing/.test(error?.message)) {
+    throw new OperatorError('This store was made by a newer version. Upgrade to open it.');
+  }
+  if (error) throw error;
+}

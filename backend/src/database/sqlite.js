@@ -1,0 +1,55 @@
+import Database from 'better-sqlite3';
+import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+// Taking the write lock at the start keeps a transaction from failing halfway when another
+// process, such as a backup, has the file open.
+class ImmediateDriver extends SqliteDriver {
+  async beginTransaction(connection, { accessMode }) {
+    await connection.executeQuery(
+      CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    );
+  }
+}
+
+// SQLite can roll a half-done migration back, which Kysely doesn't assume.
+class AtomicMigrationAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function connect(file) {
+  const connection = new Database(file);
+  // secure_delete overwrites what a deleted account leaves behind in the file.
+  for (const pragma of [
+    'journal_mode = WAL',
+    'synchronous = FULL',
+    'foreign_keys = ON',
+    'secure_delete = ON',
+  ]) {
+    connection.pragma(pragma);
+  }
+  const statements = new LRUCache({ max: 400, memoMethod: (text) => connection.prepare(text) });
+  return {
+    prepare: (text) => statements.memo(text),
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
+}
+
+export function openSqlite(file) {
+  const config = { database: connect(file) };
+  const dialect = Object.assign(new SqliteDialect(config), {
+    createDriver: () => new ImmediateDriver(config),
+    createAdapter: () => new AtomicMigrationAdapter(),
+  });
+  return {
+    db: new Kysely({ dialect }),
+    columnTypes: { id: 'text', date: 'text', moment: 'text', money: 'integer' },
+    // An immediate transaction already shuts out every other writer.
+    lock: () => {},
+  };
+}

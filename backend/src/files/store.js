@@ -1,0 +1,44 @@
+// Where file bytes live: a folder, or memory for the demo.
+import { mkdir, open, opendir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+async function flushFolder(folder) {
+  // Windows can't open a folder to flush it, and journals its entries anyway.
+  if (process.platform === 'win32') return;
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
+}
+
+export async function folderStore(folder) {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const remove = (path) => rm(join(folder, path), { force: true });
+  return {
+    /** On disk before it returns, because a record will name it next. */
+    async save(path, bytes) {
+      try {
+        await writeFile(join(folder, path), bytes, { flush: true, mode: 0o600 });
+        await flushFolder(folder);
+      } catch (error) {
+        await remove(path);
+        throw error;
+      }
+    },
+    read: (path) => readFile(join(folder, path)),
+    remove,
+    savedAt: async (path) => (await stat(join(folder, path))).mtimeMs,
+    async *paths() {
+      for await (const entry of await opendir(folder)) if (entry.isFile()) yield entry.name;
+    },
+  };
+}
+
+export function memoryStore() {
+  const files = new Map();
+  return {
+    save: async (path, bytes) => void files.set(path, { bytes, savedAt: Date.now() }),
+    read: async (path) => files.get(path).bytes,
+    remove: async (path) => void files.delete(path),
+    savedAt: async (path) => files.get(path).savedAt,
+    paths: () => files.keys(),
+  };
+}

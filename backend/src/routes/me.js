@@ -1,0 +1,52 @@
+import * as z from 'zod';
+import { LOCALES, ROLES } from '../../../rules/enums.js';
+import { newProfile, profileChange } from '../../../rules/schemas/account.js';
+import { deleteAccount } from '../services/account-deletion.js';
+import { changeProfile, createProfile, presentUser } from '../services/profile.js';
+import { count, moment, text, uuid } from './common.js';
+
+export const userReply = z.object({
+  id: uuid,
+  phone: text,
+  fullName: text,
+  roles: z.array(z.enum(ROLES)),
+  activeRole: z.enum(ROLES),
+  locale: z.enum(LOCALES),
+  pushToken: text.nullable(),
+  remindDaysBefore: count,
+  createdAt: moment,
+});
+
+export default [
+  {
+    method: 'POST',
+    url: '/me',
+    access: 'session',
+    summary: 'Set up the profile of a new number',
+    body: newProfile,
+    reply: userReply,
+    status: 201,
+    handle: (context, { body }) => createProfile(context, body),
+  },
+  {
+    method: 'GET',
+    url: '/me',
+    summary: 'The account',
+    reply: userReply,
+    handle: ({ user }) => presentUser(user),
+  },
+  {
+    method: 'PATCH',
+    url: '/me',
+    summary: 'Change the account. A new activeRole is added to its roles',
+    body: profileChange,
+    reply: userReply,
+    handle: (context, { body }) => changeProfile(context, body),
+  },
+  {
+    method: 'DELETE',
+    url: '/me',
+    summary: 'Delete the account, unless its units have active leases',
+    handle: deleteAccount,
+  },
+];

@@ -1,0 +1,81 @@
+// Deleting an account takes out the name and the number, and leaves the money to the other party.
+import { leaseStatus } from '../../../rules/status.js';
+import { hasRow } from '../database/filters.js';
+import { conflict } from '../refusal.js';
+import { action } from './context.js';
+import { forgetUnusedFiles } from './files.js';
+import { blankStoredReplies } from './idempotency.js';
+import { terminate } from './lease-actions.js';
+import { NO_TENANT, tenantColumns } from './lease-links.js';
+import { withdrawWaiting } from './lease-withdrawal.js';
+import { leasesRunningOn } from './leases.js';
+import { changeLedger } from './ledger.js';
+
+async function leaveAsLandlord(context) {
+  const { db, user, today } = context;
+  const leases = db.selectFrom('leases').select('id').where('landlordId', '=', user.id);
+  if (await hasRow(leases.where(leasesRunningOn(today)))) throw conflict('owns_active_leases');
+
+  for (const { id } of await leases.execute()) {
+    await changeLedger(context, id, async (lease) => {
+      await withdrawWaiting(context, lease);
+      if (leaseStatus(lease, today) === 'pending') await terminate(context, lease, today);
+    });
+  }
+  await db.deleteFrom('offers').where('landlordId', '=', user.id).execute();
+  await db
+    .updateTable('documents')
+    .set({ issuerName: null })
+    .where('landlordId', '=', user.id)
+    .execute();
+  await blankStoredReplies(context, (eb) => eb('leaseId', 'in', leases), ['landlordName']);
+}
+
+async function leaveAsTenant(context) {
+  const { db, user } = context;
+  const leases = db.selectFrom('leases').select('id').where('tenantPhone', '=', user.phone);
+  await blankStoredReplies(
+    context,
+    (eb) => eb.or([eb('leaseId', 'in', leases), eb('reply', 'like', `%${user.phone}%`)]),
+    ['tenantName', 'typedTenantName', 'tenantPhone'],
+  );
+  await db
+    .updateTable('leases')
+    .set({ ...NO_TENANT, ...tenantColumns(null, null) })
+    .where('tenantPhone', '=', user.phone)
+    .execute();
+  await db
+    .updateTable('documents')
+    .set({ accountName: null })
+    .where('tenantId', '=', user.id)
+    .execute();
+}
+
+const deleteRecords = action(async (context) => {
+  const { db, user, now } = context;
+  await context.lock(user.phone);
+  const landlords = await db
+    .selectFrom('leases')
+    .select('landlordId')
+    .where('tenantPhone', '=', user.phone)
+    .execute();
+  // One order for everyone, so that two deletions can't wait on each other.
+  for (const id of [user.id, ...landlords.map(({ landlordId }) => landlordId)].sort())
+    await context.lock(id);
+
+  await leaveAsLandlord(context);
+  await leaveAsTenant(context);
+  for (const table of ['notifications', 'sessions', 'idempotencyKeys']) {
+    await db.deleteFrom(table).where('userId', '=', user.id).execute();
+  }
+  await db
+    .updateTable('users')
+    .set({ phone: null, fullName: null, searchText: null, pushToken: null, deletedAt: now })
+    .where('id', '=', user.id)
+    .execute();
+  return forgetUnusedFiles(context, 'uploaderId', '=', user.id);
+});
+
+export async function deleteAccount(context) {
+  for (const path of await deleteRecords(context)) await context.files.remove(path);
+}

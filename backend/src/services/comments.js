@@ -1,0 +1,28 @@
+import { mapPage, newId, page } from '../database/paging.js';
+import { action } from './context.js';
+import { leaseIdOf, lockLease, partyOf } from './parties.js';
+import { findRequest, tellOtherParty } from './requests.js';
+
+const presentComment = (comment, request) => ({
+  ...comment,
+  by: partyOf(request, { id: comment.authorId }),
+});
+
+export async function listComments(context, requestId, paging) {
+  const request = await findRequest(context, requestId);
+  const query = context.db.selectFrom('comments').selectAll().where('requestId', '=', requestId);
+  return mapPage(await page(query, { by: ['id'], direction: 'asc' }, paging), (comment) =>
+    presentComment(comment, request),
+  );
+}
+
+export const addComment = action(async (context, requestId, { body }) => {
+  const { db, user, now } = context;
+  const lease = await lockLease(context, leaseIdOf(db, 'requests', requestId));
+  const request = await findRequest(context, requestId);
+  const comment = { id: newId(), requestId, authorId: user.id, body, createdAt: now };
+  await db.insertInto('comments').values(comment).execute();
+  await db.updateTable('requests').set({ updatedAt: now }).where('id', '=', requestId).execute();
+  await tellOtherParty(context, lease, request, 'request_commented');
+  return presentComment(comment, request);
+});

@@ -1,0 +1,65 @@
+// The real server on a loopback port, with a clock that tests move and an SMS sender that they read.
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { buildApp } from '../../src/app.js';
+import { readConfig } from '../../src/config.js';
+import { createWorkshop } from '../../src/files/workshop.js';
+import { STAND_IN_CODE } from '../../src/server.js';
+import { createContext } from '../../src/services/context.js';
+import { runDailyJob } from '../../src/services/daily-job.js';
+import { openMemoryStore, openStore } from '../../src/store.js';
+import { createTestDatabase } from './postgres.js';
+
+/** Settings for an empty store: on PostgreSQL under `npm run test:postgres`, else on SQLite. */
+export async function emptyStore() {
+  const DATA_DIR = await mkdtemp(join(tmpdir(), 'rental-lease-'));
+  const DATABASE_URL = process.env.TEST_POSTGRES_URL && (await createTestDatabase());
+  return {
+    env: { DATA_DIR, DATABASE_URL },
+    remove: () => rm(DATA_DIR, { recursive: true, force: true }),
+  };
+}
+
+/** Runs in real time until it is set. Then it stands still between moves. */
+function movableClock(start) {
+  let fixed = start && new Date(start);
+  const clock = () => new Date(fixed ?? Date.now());
+  clock.set = (moment) => void (fixed = new Date(moment));
+  clock.advance = (milliseconds) => clock.set(clock().getTime() + milliseconds);
+  return clock;
+}
+
+/** With `standIn` it is in memory, and any number signs in with 123456. */
+export async function startServer({ standIn = false, now, env, ...ownParts } = {}) {
+  const store = standIn || env?.DATA_DIR ? null : await emptyStore();
+  const config = readConfig({ RATE_LIMIT: '0', ...store?.env, ...env });
+  const messages = [];
+  const parts = {
+    ...(await (standIn ? openMemoryStore() : openStore(config))),
+    config,
+    clock: movableClock(now),
+    sendSms: (message) => void messages.push(message),
+    workshop: createWorkshop(),
+    standIn: standIn ? { code: STAND_IN_CODE } : undefined,
+    ...ownParts,
+  };
+  const app = await buildApp(parts);
+  return {
+    url: await app.listen({ host: '127.0.0.1', port: 0 }),
+    app,
+    parts,
+    db: parts.database.db,
+    clock: parts.clock,
+    messages,
+    lastCode: (phone) => messages.findLast(({ to }) => to === phone).text.match(/\d{6}/)[0],
+    runDailyJob: () => runDailyJob(createContext(parts)),
+    async close() {
+      app.server.closeAllConnections();
+      await app.close();
+      await parts.workshop.close();
+      await parts.database.db.destroy();
+      await store?.remove();
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import { signUp } from './client.js';
+
+export const UNIT = {
+  name: 'شقة 4',
+  buildingName: 'عمارة النخيل',
+  city: 'الرياض',
+  type: 'apartment',
+};
+
+/** Four quarterly installments of 15,000.00. */
+export const LEASE_A = {
+  startDate: '2025-01-01',
+  endDate: '2025-12-31',
+  rentAmount: '60000',
+  frequency: 'quarterly',
+};
+
+/** A landlord, a tenant, a unit and a lease, with the moves that tests make on them. */
+export async function newTenancy(server, { landlord, tenant, ...terms } = {}) {
+  landlord ??= await signUp(server, 'landlord');
+  tenant ??= await signUp(server, 'tenant');
+  const unit = await landlord.post('/units', UNIT);
+  const lease = await landlord.post('/leases', {
+    unitId: unit.id,
+    tenantPhone: tenant.phone,
+    ...LEASE_A,
+    ...terms,
+  });
+  const schedule = () => landlord.list(`/installments?leaseId=${lease.id}`);
+  const installments = await schedule();
+
+  const paymentOf = (seq, amount, more) => ({
+    installmentId: installments[seq - 1].id,
+    amount,
+    paidOn: '2025-01-01',
+    method: 'bank_transfer',
+    ...more,
+  });
+  let receiptPath;
+  const receipt = async () => (receiptPath ??= await tenant.upload());
+  const decide =
+    (by, status) =>
+    ({ id }, more) =>
+      by.patch(`/confirmations/${id}`, { status, ...more });
+
+  return {
+    landlord,
+    tenant,
+    unit,
+    lease,
+    installments,
+    schedule,
+    paymentOf,
+    receipt,
+    submit: async (seq, amount, more) =>
+      tenant.post(
+        '/confirmations',
+        paymentOf(seq, amount, { receiptPath: await receipt(), ...more }),
+      ),
+    record: (seq, amount, more) => landlord.post('/confirmations', paymentOf(seq, amount, more)),
+    approve: decide(landlord, 'approved'),
+    reject: (payment) =>
+      decide(landlord, 'rejected')(payment, { rejectReason: 'الإيصال غير واضح' }),
+    reverse: (payment) =>
+      decide(landlord, 'reversed')(payment, { reverseReason: 'لم تصل الحوالة' }),
+    withdraw: decide(tenant, 'withdrawn'),
+    terminate: (terminatedOn) =>
+      landlord.patch(`/leases/${lease.id}`, { status: 'terminated', terminatedOn }),
+    openRequest: (more) =>
+      tenant.post('/requests', {
+        unitId: unit.id,
+        category: 'ac',
+        description: 'المكيف لا يبرّد أبدًا',
+        priority: 'normal',
+        ...more,
+      }),
+    totals: async () => (await landlord.get(`/leases/${lease.id}`)).totals,
+    /** Each installment as its status and balance. */
+    states: async () => (await schedule()).map(({ status, balance }) => `${status} ${balance}`),
+  };
+}
