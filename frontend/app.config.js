@@ -8,7 +8,7 @@ const arabic = {
 };
 
 const english = {
-  CFBundleDisplayName: 'Rental Manager',
+  CFBundleDisplayName: 'Rental Lease',
   NSCameraUsageDescription: 'The camera is used to photograph payment receipts and repairs.',
   NSPhotoLibraryUsageDescription: 'Photos that you choose are attached as receipts or to repairs.',
 };

@@ -56,7 +56,7 @@ export const ar = {
 };
 
 export const en = {
-  appName: 'Rental Manager',
+  appName: 'Rental Lease',
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',

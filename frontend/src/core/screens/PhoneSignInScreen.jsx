@@ -13,9 +13,12 @@ export default function PhoneSignInScreen({ navigation, route }) {
     schema: codeRequest,
     defaults: { phone: '' },
     url: '/auth/otp/send',
-    onDone() {
-      navigation.setParams({ notice: undefined });
-      navigation.navigate('Code', { phone: readPhone(form.getValues('phone')) });
+    onDone: askForCode,
+    onError(error) {
+      // A code sent moments ago is still good.
+      const alreadySent = error.response?.data?.code === 'code_too_soon';
+      if (alreadySent) askForCode();
+      return alreadySent;
     },
   });
   const typed = form.watch('phone');
@@ -24,6 +27,11 @@ export default function PhoneSignInScreen({ navigation, route }) {
 
   // A number that is only unfinished is no error until the field is left.
   const wrong = typed && !valid && (form.formState.touchedFields.phone || !couldBecomePhone(typed));
+
+  function askForCode() {
+    navigation.setParams({ notice: undefined });
+    navigation.navigate('Code', { phone: readPhone(form.getValues('phone')) });
+  }
 
   function signInAs(phone) {
     form.setValue('phone', localPhone(phone));

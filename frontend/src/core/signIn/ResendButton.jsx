@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { leftToRight } from 'rental-lease-management/rules/format';
+import { limits } from 'rental-lease-management/rules/limits';
 import { SubmitButton } from '../../components';
 import { t } from '../../locales';
 import { useWrite } from '../../services/queries';
 
-const WAIT_MS = 60_000;
+const WAIT_MS = limits.resendSeconds * 1000;
 
 export function ResendButton({ phone, onSent }) {
   // Counted by the clock, because timers stop while the user reads the text message.
