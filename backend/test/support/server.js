@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildApp } from '../../src/app.js';
 import { readConfig } from '../../src/config.js';
+import { TABLES } from '../../src/database/copy.js';
 import { createWorkshop } from '../../src/files/workshop.js';
 import { STAND_IN_CODE } from '../../src/server.js';
 import { createContext } from '../../src/services/context.js';
@@ -62,4 +63,14 @@ export async function startServer({ standIn = false, now, env, ...ownParts } = {
       await store?.remove();
     },
   };
+}
+
+/** Every row of every table, as one text to search or compare. */
+export async function everythingStored({ db }) {
+  const tables = await Promise.all(
+    TABLES.map((table) => db.selectFrom(table).selectAll().execute()),
+  );
+  return JSON.stringify(
+    tables.map((rows) => rows.sort((first, second) => (first.id < second.id ? -1 : 1))),
+  );
 }

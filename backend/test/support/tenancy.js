@@ -15,6 +15,16 @@ export const LEASE_A = {
   frequency: 'quarterly',
 };
 
+export const OFFER = {
+  prospectName: 'خالد المطيري',
+  proposedRent: '60000',
+  frequency: 'quarterly',
+  durationMonths: 12,
+  validUntil: '2099-01-01',
+};
+
+export const REQUEST = { category: 'ac', description: 'المكيف لا يبرّد أبدًا', priority: 'normal' };
+
 /** A landlord, a tenant, a unit and a lease, with the moves that tests make on them. */
 export async function newTenancy(server, { landlord, tenant, ...terms } = {}) {
   landlord ??= await signUp(server, 'landlord');
@@ -66,14 +76,7 @@ export async function newTenancy(server, { landlord, tenant, ...terms } = {}) {
     withdraw: decide(tenant, 'withdrawn'),
     terminate: (terminatedOn) =>
       landlord.patch(`/leases/${lease.id}`, { status: 'terminated', terminatedOn }),
-    openRequest: (more) =>
-      tenant.post('/requests', {
-        unitId: unit.id,
-        category: 'ac',
-        description: 'المكيف لا يبرّد أبدًا',
-        priority: 'normal',
-        ...more,
-      }),
+    openRequest: (more) => tenant.post('/requests', { ...REQUEST, unitId: unit.id, ...more }),
     totals: async () => (await landlord.get(`/leases/${lease.id}`)).totals,
     /** Each installment as its status and balance. */
     states: async () => (await schedule()).map(({ status, balance }) => `${status} ${balance}`),

@@ -1,0 +1,278 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { assertRefused, newPhone, signUp } from './support/client.js';
+import { startServer } from './support/server.js';
+import { LEASE_A, newTenancy, UNIT } from './support/tenancy.js';
+
+let server;
+before(async () => (server = await startServer({ now: '2025-05-15T09:00:00Z' })));
+after(() => server.close());
+
+const change = (a, body) => a.landlord.call('PATCH', `/leases/${a.lease.id}`, body);
+const addLease = (a, startDate, endDate) =>
+  a.landlord.call('POST', '/leases', {
+    ...LEASE_A,
+    unitId: a.unit.id,
+    tenantPhone: newPhone(),
+    frequency: 'monthly',
+    lastPeriod: 'full',
+    startDate,
+    endDate,
+  });
+const kindsOf = async (person) => (await person.list('/notifications')).map(({ kind }) => kind);
+
+test('a lease is typed loosely, stored exactly and shown on both Homes', async () => {
+  const a = await newTenancy(server, { rentAmount: '٦٠٬٠٠٠ ر.س', deposit: '' });
+  assert.deepEqual(
+    [a.lease.rentAmount, a.lease.deposit, a.lease.status, a.lease.daysLeft],
+    ['60000.00', '0.00', 'active', 230],
+  );
+  assert.deepEqual(
+    a.installments.map(({ dueDate, amount, overdue }) => [dueDate, amount, overdue]),
+    [
+      ['2025-01-01', '15000.00', true],
+      ['2025-04-01', '15000.00', true],
+      ['2025-07-01', '15000.00', false],
+      ['2025-10-01', '15000.00', false],
+    ],
+  );
+  await a.submit(1, '15000');
+  for (const person of [a.landlord, a.tenant]) {
+    const home = await person.get('/home');
+    assert.deepEqual(
+      [home.overdueCount, home.overdueAmount, home.pendingReviews, home.unread],
+      [1, '15000.00', 1, 1],
+    );
+    assert.deepEqual(
+      (await person.list('/installments?overdue=true')).map(({ seq, daysLate }) => [seq, daysLate]),
+      [[2, 44]],
+    );
+  }
+  assert.equal((await a.tenant.get('/home')).nextDue.seq, 2);
+  assert.deepEqual(
+    (await a.tenant.list('/installments?payable=true')).map(({ seq }) => seq),
+    [2, 3],
+  );
+});
+
+test('an ended lease links at sign-up, adds the tenant role, and takes payments', async () => {
+  const phone = newPhone();
+  const a = await newTenancy(server, {
+    tenant: { phone },
+    startDate: '2024-01-01',
+    endDate: '2024-12-31',
+  });
+  const tenant = await signUp(server, 'landlord', { phone });
+  assert.deepEqual(
+    [tenant.roles, await kindsOf(tenant)],
+    [['tenant', 'landlord'], ['lease_linked']],
+  );
+  assert.deepEqual(await tenant.list('/leases'), []);
+  const [lease] = await tenant.list('/leases?as=tenant');
+  assert.deepEqual(
+    [lease.status, lease.daysLeft, lease.landlordName],
+    ['ended', 0, a.landlord.fullName],
+  );
+  await tenant.post(
+    '/confirmations',
+    a.paymentOf(1, '15000', { receiptPath: await tenant.upload() }),
+  );
+  assert.equal((await tenant.get('/home?as=tenant')).overdueAmount, '45000.00');
+});
+
+test('typing a number does not reveal whose it is', async () => {
+  const a = await newTenancy(server, { tenantName: 'أبو خالد' });
+  const seenByLandlord = async () =>
+    JSON.stringify(
+      await Promise.all(
+        ['/leases', '/units', '/installments', '/confirmations', '/documents'].map((path) =>
+          a.landlord.get(path),
+        ),
+      ),
+    );
+  await a.record(1, '15000');
+  assert.doesNotMatch(await seenByLandlord(), new RegExp(`${a.tenant.fullName}|${a.tenant.id}`));
+  assert.deepEqual(await a.landlord.list(`/leases?q=${a.tenant.fullName}`), []);
+  assert.equal(a.lease.tenantName, 'أبو خالد');
+
+  await a.openRequest();
+  assert.equal((await a.landlord.get(`/leases/${a.lease.id}`)).tenantName, a.tenant.fullName);
+  assertRefused(
+    await a.tenant.call('POST', `/leases/${a.lease.id}/decline`),
+    409,
+    'lease_acknowledged',
+  );
+});
+
+test('"Not my lease" unlinks it for good and tells the landlord', async () => {
+  const a = await newTenancy(server);
+  await a.tenant.post(`/leases/${a.lease.id}/decline`);
+  assert.deepEqual(await kindsOf(a.landlord), ['lease_update']);
+  await change(a, { tenantPhone: newPhone() });
+  await change(a, { tenantPhone: a.tenant.phone });
+  assert.deepEqual([await a.tenant.list('/leases'), await kindsOf(a.tenant)], [[], []]);
+});
+
+test('a landlord cannot lease to their own number', async () => {
+  const a = await newTenancy(server);
+  assertRefused(await change(a, { tenantPhone: a.landlord.phone }), 422, 'own_number');
+  assertRefused(
+    await a.landlord.call('POST', '/leases', {
+      ...LEASE_A,
+      unitId: a.unit.id,
+      tenantPhone: a.landlord.phone,
+    }),
+    422,
+    'own_number',
+  );
+});
+
+test('two leases of a unit cannot share a day, and a terminated one holds it only so far', async () => {
+  const a = await newTenancy(server);
+  assertRefused(await addLease(a, '2025-12-31', '2026-12-30'), 409, 'lease_overlap');
+  assertRefused(await addLease(a, '2024-01-01', '2025-01-01'), 409, 'lease_overlap');
+  await a.terminate('2025-03-31');
+  assertRefused(await addLease(a, '2025-03-31', '2025-09-30'), 409, 'lease_overlap');
+  assert.equal((await addLease(a, '2025-04-01', '2025-09-30')).status, 201);
+  assertRefused(await change(a, { terminatedOn: '2025-04-01' }), 409, 'lease_overlap');
+});
+
+test('termination keeps what was due, cancels the rest, and can be corrected', async () => {
+  const a = await newTenancy(server);
+  await a.record(1, '15000');
+  assertRefused(
+    await change(a, { status: 'terminated', terminatedOn: '2025-05-16' }),
+    422,
+    'date_in_future',
+  );
+  assertRefused(
+    await change(a, { status: 'terminated', terminatedOn: '2024-12-31' }),
+    422,
+    'date_before_start',
+  );
+
+  assert.equal((await a.terminate()).terminatedOn, '2025-05-15');
+  assert.deepEqual(await a.states(), [
+    'paid 0.00',
+    'unpaid 15000.00',
+    'cancelled 0.00',
+    'cancelled 0.00',
+  ]);
+  assert.equal((await kindsOf(a.tenant))[0], 'lease_update');
+  assertRefused(
+    await a.landlord.call('POST', '/confirmations', a.paymentOf(3, '15000')),
+    409,
+    'installment_cancelled',
+  );
+
+  assert.equal((await a.terminate('2025-03-31')).totals.remaining, '0.00');
+  assert.equal((await a.terminate()).terminatedOn, '2025-03-31');
+  assert.equal((await a.terminate('2025-04-01')).totals.remaining, '15000.00');
+});
+
+test('a lease terminated before it starts owes nothing and frees the unit', async () => {
+  const a = await newTenancy(server, { startDate: '2026-01-01', endDate: '2026-12-31' });
+  assert.deepEqual([a.lease.status, (await a.terminate()).totals.remaining], ['pending', '0.00']);
+  assert.equal((await addLease(a, '2025-01-01', '2026-12-31')).status, 201);
+});
+
+test('dates and rent can be edited until money is waiting or approved, and past attempts stay', async () => {
+  const a = await newTenancy(server);
+  const payment = await a.submit(4, '15000');
+  assertRefused(await change(a, { rentAmount: '48000' }), 409, 'lease_has_payments');
+  assert.equal(
+    (await change(a, { ...LEASE_A, deposit: '500', tenantName: 'سارة' })).body.deposit,
+    '500.00',
+  );
+
+  await a.reject(payment);
+  await change(a, { rentAmount: '48000', frequency: 'semiannual' });
+  assert.deepEqual(await a.states(), ['unpaid 24000.00', 'unpaid 24000.00']);
+  assert.equal((await a.tenant.get(`/confirmations/${payment.id}`)).status, 'rejected');
+  assertRefused(
+    await a.landlord.call('POST', '/confirmations', a.paymentOf(4, '15000')),
+    409,
+    'installment_cancelled',
+  );
+
+  await change(a, { frequency: 'monthly' });
+  assert.deepEqual(await a.states(), Array(12).fill('unpaid 4000.00'));
+  await a.terminate();
+  assertRefused(await change(a, { rentAmount: '1200' }), 409, 'lease_terminated');
+});
+
+test('the wrong person loses the lease, and the next tenant sees nothing of theirs', async () => {
+  const a = await newTenancy(server);
+  const [sent, request, recorded] = [
+    await a.submit(1, '15000'),
+    await a.openRequest(),
+    await a.record(2, '15000'),
+  ];
+  const right = await signUp(server, 'tenant');
+  await change(a, { tenantPhone: right.phone });
+
+  assert.deepEqual([await a.tenant.list('/leases'), await kindsOf(a.tenant)], [[], []]);
+  for (const person of [a.tenant, right]) {
+    for (const path of [
+      `/confirmations/${sent.id}`,
+      `/requests/${request.id}`,
+      `/files/${sent.receiptPath}`,
+    ]) {
+      assert.equal((await person.call('GET', path)).status, 404, path);
+    }
+  }
+  assert.deepEqual((await right.get(`/installments/${sent.installmentId}`)).timeline, []);
+  assert.equal((await right.get(`/documents/${recorded.documentId}`)).tenantName, null);
+  assert.equal((await a.landlord.get(`/confirmations/${sent.id}`)).status, 'withdrawn');
+  assert.equal((await a.landlord.get(`/requests/${request.id}`)).status, 'cancelled');
+  assert.equal((await a.landlord.get(`/leases/${a.lease.id}`)).tenantName, null);
+  await a.landlord.post(`/requests/${request.id}/comments`, { body: 'أُلغي' });
+  assert.deepEqual(await kindsOf(right), ['lease_linked']);
+});
+
+test("the number is fixed by an approved payment of the tenant's, until the lease has no tenant", async () => {
+  const a = await newTenancy(server);
+  await a.approve(await a.submit(1, '15000'));
+  assertRefused(await change(a, { tenantPhone: newPhone() }), 409, 'tenant_fixed');
+  await a.tenant.delete('/me');
+  assert.equal((await change(a, { tenantPhone: newPhone() })).body.totals.paid, '15000.00');
+});
+
+test('a lease is deleted only while nothing refers to it', async () => {
+  const [a, b] = [await newTenancy(server), await newTenancy(server)];
+  await a.landlord.delete(`/leases/${a.lease.id}`);
+  assert.deepEqual([await a.tenant.list('/leases'), await kindsOf(a.tenant)], [[], []]);
+  await b.withdraw(await b.submit(1, '15000'));
+  assertRefused(await b.landlord.call('DELETE', `/leases/${b.lease.id}`), 409, 'lease_has_records');
+});
+
+test('a unit in use cannot be deleted, and one with history is hidden with its records kept', async () => {
+  const a = await newTenancy(server);
+  assertRefused(await a.landlord.call('DELETE', `/units/${a.unit.id}`), 409, 'unit_in_use');
+  await a.terminate();
+  await a.landlord.delete(`/units/${a.unit.id}`);
+  assert.deepEqual(await a.landlord.list('/units'), []);
+  assert.equal((await a.tenant.get(`/leases/${a.lease.id}`)).unit.name, UNIT.name);
+  assert.equal((await addLease(a, '2026-01-01', '2026-12-31')).status, 404);
+});
+
+test('units are edited, searched and paged to the last row', async () => {
+  const landlord = await signUp(server, 'landlord');
+  const units = [];
+  for (let number = 1; number <= 4; number++)
+    units.push(await landlord.post('/units', { ...UNIT, name: `شقة ${number}` }));
+  await landlord.patch(`/units/${units[0].id}`, { buildingName: 'برج الأمل' });
+  assert.deepEqual(
+    (await landlord.list('/units?q=الامل')).map(({ name }) => name),
+    ['شقة 1'],
+  );
+
+  const first = await landlord.get('/units?limit=2');
+  await landlord.post('/units', UNIT);
+  const second = await landlord.get(`/units?limit=2&cursor=${first.nextCursor}`);
+  assert.deepEqual(
+    [...first.items, ...second.items].map(({ name }) => name),
+    ['شقة 4', 'شقة 3', 'شقة 2', 'شقة 1'],
+  );
+  assert.equal(second.nextCursor, null);
+});

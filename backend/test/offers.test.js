@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { assertRefused, newPhone, signUp } from './support/client.js';
+import { readPdf } from './support/read-pdf.js';
+import { makePdf, makePhoto } from './support/sample-files.js';
+import { startServer } from './support/server.js';
+import { LEASE_A, OFFER, UNIT } from './support/tenancy.js';
+
+let server, landlord;
+before(async () => {
+  server = await startServer({ now: '2025-05-15T20:59:00Z' });
+  landlord = await signUp(server, 'landlord');
+});
+after(() => server.close());
+
+const newOffer = async (more) =>
+  landlord.post('/offers', {
+    ...OFFER,
+    unitId: more?.unitId ?? (await landlord.post('/units', UNIT)).id,
+    ...more,
+  });
+const change = (offer, body) => landlord.call('PATCH', `/offers/${offer.id}`, body);
+const pdfText = async ({ pdfPath }) =>
+  (await readPdf(await landlord.get(`/files/${pdfPath}`))).join();
+
+test('an offer with no PDF is drawn, redrawn while a draft, and fixed once sent', async () => {
+  const draft = await newOffer({ durationMonths: '٧' });
+  assert.deepEqual([draft.status, draft.pdfSource], ['draft', 'drawn']);
+  assert.deepEqual(
+    draft.installments.map(({ month, amount }) => [month, amount]),
+    [
+      [1, '15000.00'],
+      [4, '15000.00'],
+      [7, '5000.00'],
+    ],
+  );
+  assert.match(await pdfText(draft), /60,000\.00/);
+
+  const { body: edited } = await change(draft, { proposedRent: '72000', pdfPath: draft.pdfPath });
+  assert.match(await pdfText(edited), /72,000\.00/);
+  assert.equal((await change(draft, { status: 'sent' })).body.pdfPath, edited.pdfPath);
+  assertRefused(await change(draft, { proposedRent: '1000' }), 409, 'offer_not_draft');
+  assertRefused(await landlord.call('DELETE', `/offers/${draft.id}`), 409, 'offer_not_draft');
+});
+
+test("the landlord's own PDF is kept byte for byte through edits, until it is dropped", async () => {
+  const bytes = makePdf({ pages: 2 });
+  const offer = await newOffer({ pdfPath: await landlord.upload(bytes) });
+  const { body: edited } = await change(offer, { prospectName: 'ريم' });
+  assert.deepEqual(await landlord.get(`/files/${edited.pdfPath}`), Buffer.from(bytes));
+  assertRefused(
+    await change(offer, { pdfPath: await landlord.upload(await makePhoto()) }),
+    422,
+    'file_not_pdf',
+  );
+  assert.equal((await change(offer, { pdfPath: null })).body.pdfSource, 'drawn');
+});
+
+test("a copy of a drawn offer gets its own drawing, not the old terms'", async () => {
+  const first = await newOffer();
+  assert.match(
+    await pdfText(await newOffer({ proposedRent: '99000', pdfPath: first.pdfPath })),
+    /99,000\.00/,
+  );
+});
+
+test('an offer moves from draft to sent to accepted, then makes one lease', async () => {
+  const offer = await newOffer();
+  const lease = (startDate, endDate) =>
+    landlord.call('POST', '/leases', {
+      ...LEASE_A,
+      startDate,
+      endDate,
+      unitId: offer.unitId,
+      tenantPhone: newPhone(),
+      offerId: offer.id,
+    });
+  assertRefused(await change(offer, { status: 'accepted' }), 409, 'offer_moved');
+  assertRefused(await lease('2026-01-01', '2026-12-31'), 409, 'offer_not_leasable');
+  await change(offer, { status: 'sent' });
+  await change(offer, { status: 'accepted' });
+  assertRefused(await change(offer, { status: 'declined' }), 409, 'offer_moved');
+  assert.equal((await newOffer({ unitId: offer.unitId, status: 'sent' })).otherAccepted, 1);
+
+  const { body: made } = await lease('2026-01-01', '2026-12-31');
+  assert.equal((await landlord.get(`/offers/${offer.id}`)).leaseId, made.id);
+  assertRefused(await lease('2027-01-01', '2027-12-31'), 409, 'offer_not_leasable');
+  await landlord.delete(`/leases/${made.id}`);
+  assert.equal((await landlord.get(`/offers/${offer.id}`)).leaseId, null);
+});
+
+test('offers expire at midnight in Riyadh, unless accepted, and an expired draft can be mended', async () => {
+  const draft = await newOffer({ validUntil: '2025-05-15' });
+  const lastDay = { unitId: draft.unitId, validUntil: '2025-05-15', status: 'sent' };
+  const [sent, accepted] = [await newOffer(lastDay), await newOffer(lastDay)];
+  await change(accepted, { status: 'accepted' });
+  const idsWith = async (status) =>
+    (await landlord.list(`/offers?unitId=${draft.unitId}&status=${status}`)).map(({ id }) => id);
+  assert.deepEqual([await idsWith('sent'), await idsWith('expired')], [[sent.id], []]);
+
+  server.clock.set('2025-05-15T21:00:00Z');
+  assert.deepEqual(
+    [await idsWith('sent'), await idsWith('expired'), await idsWith('accepted')],
+    [[], [sent.id, draft.id], [accepted.id]],
+  );
+  assertRefused(await change(sent, { status: 'accepted' }), 409, 'offer_expired');
+  assertRefused(await change(draft, { status: 'sent' }), 409, 'offer_expired');
+  assert.equal(
+    (await change(draft, { validUntil: '2025-06-01', status: 'sent' })).body.status,
+    'sent',
+  );
+});
