@@ -4,10 +4,10 @@ const SHORT_SIDE = 1600;
 const LONG_SIDE = 15_000;
 
 /** The size that a photo is kept at. Going by the short side, a long screenshot keeps its width. */
-export function keptPhotoSize({ width, height }) {
+export function keptPhotoSize({ width, height }, shortSide = SHORT_SIDE) {
   const scale = Math.min(
     1,
-    SHORT_SIDE / Math.min(width, height),
+    shortSide / Math.min(width, height),
     LONG_SIDE / Math.max(width, height),
   );
   const scaled = (side) => Math.max(1, Math.round(side * scale));

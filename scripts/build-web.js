@@ -6,6 +6,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import zlib from 'node:zlib';
+import { copyPdfjs } from './copy-pdfjs.js';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const frontend = path.join(root, 'frontend');
@@ -56,6 +57,7 @@ async function build(inputs) {
   const draft = path.join(frontend, '.expo', `web-${process.pid}`);
   try {
     exportApp(draft);
+    copyPdfjs(draft);
     precompress(draft);
     fs.writeFileSync(path.join(draft, STAMP), inputs);
     fs.rmSync(web, { recursive: true, force: true });

@@ -7,11 +7,13 @@ const { resolve } = createRequire(new URL('../frontend/package.json', import.met
 // Without `wasm`, JPEG 2000 and JBIG2 scans paint blank and report no error.
 const FOLDERS = ['wasm', 'cmaps', 'standard_fonts', 'iccs'];
 
-/** Puts what pdf.js fetches at run time beside the web build, so that no other host is asked. */
+/** Puts pdf.js and all that it fetches beside the web build, so that no other host is asked. */
 export function copyPdfjs(webFolder) {
   const source = dirname(resolve('pdfjs-dist/package.json'));
   const target = join(webFolder, 'pdfjs');
   for (const folder of FOLDERS)
     cpSync(join(source, folder), join(target, folder), { recursive: true });
-  cpSync(join(source, 'legacy/build/pdf.worker.min.mjs'), join(target, 'pdf.worker.min.mjs'));
+  for (const script of ['pdf.min.mjs', 'pdf.worker.min.mjs']) {
+    cpSync(join(source, 'legacy/build', script), join(target, script));
+  }
 }

@@ -5,6 +5,7 @@ import InstallmentScreen from './screens/InstallmentScreen';
 import PaymentScreen from './screens/PaymentScreen';
 import RequestScreen from './screens/RequestScreen';
 import ScheduleScreen from './screens/ScheduleScreen';
+import ViewerScreen from './viewer/ViewerScreen';
 
 /** The routes that both roles have. */
 export const sharedScreens = {
@@ -15,4 +16,5 @@ export const sharedScreens = {
   Payment: PaymentScreen,
   Request: RequestScreen,
   Document: DocumentScreen,
+  Viewer: ViewerScreen,
 };

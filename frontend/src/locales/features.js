@@ -1,5 +1,6 @@
 import * as common from './common';
 import * as documents from './documents';
+import * as files from './files';
 import * as home from './home';
 import * as inbox from './inbox';
 import * as leases from './leases';
@@ -14,6 +15,7 @@ import * as units from './units';
 export const features = {
   common,
   documents,
+  files,
   home,
   inbox,
   leases,

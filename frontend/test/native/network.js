@@ -1,7 +1,8 @@
 // The phone's radio: NetInfo, and a switch between axios and the real test server.
 import axios, { AxiosError } from 'axios';
+import { encodeForm } from './media';
 
-const overHttp = axios.getAdapter('http');
+const httpAdapter = axios.getAdapter('http');
 const listeners = new Set();
 let connected = true;
 let faults = [];
@@ -33,6 +34,16 @@ export function resetNetwork() {
   connected = true;
   faults = [];
   requests.length = 0;
+}
+
+async function overHttp(config) {
+  if (!(config.data instanceof FormData)) return httpAdapter(config);
+  const { type, body } = encodeForm(config.data);
+  return httpAdapter({
+    ...config,
+    data: body,
+    headers: config.headers.concat({ 'Content-Type': type }),
+  });
 }
 
 axios.defaults.proxy = false;

@@ -1,5 +1,7 @@
+import '../native/formData';
 import 'react-native-gesture-handler/jestSetup';
 import { cleanupAsync, configure } from '@testing-library/react-native';
+import { resetMedia } from '../native/media';
 import { resetNetwork } from '../native/network';
 import { secureItems } from '../native/secureStore';
 
@@ -13,6 +15,12 @@ jest.mock(
 jest.mock('@react-native-community/netinfo', () => require('../native/network').netInfo);
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-secure-store', () => require('../native/secureStore'));
+jest.mock('expo-camera', () => require('../native/media').camera);
+jest.mock('expo-document-picker', () => require('../native/media').documentPicker);
+jest.mock('expo-image-picker', () => require('../native/media').imagePicker);
+jest.mock('expo-image-manipulator', () => require('../native/media').imageManipulator);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-pdf', () => require('../native/Pdf'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
@@ -31,6 +39,7 @@ afterEach(async () => {
   await require('../../src/services/session').forgetSession();
   await require('@react-native-async-storage/async-storage').clear();
   secureItems.clear();
+  resetMedia();
   resetNetwork();
   require('../../src/services/connection').online.set(true);
 });

@@ -6,10 +6,11 @@ import { Skeleton } from '../states';
 
 /** Why the last try failed, and the form's button. A sheet uses this as its footer. */
 export function FormSubmit({ form, ...button }) {
+  const retry = form.failure?.error?.canRetryUpload && { title: t('files.retryUpload') };
   return (
     <>
       {form.failure && <Notice tone="red" text={form.failure.text} />}
-      <SubmitButton busy={form.busy} onPress={form.submit} {...button} />
+      <SubmitButton busy={form.busy} onPress={form.submit} {...button} {...retry} />
     </>
   );
 }

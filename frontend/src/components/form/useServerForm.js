@@ -6,6 +6,7 @@ import { currentLocale, t } from '../../locales';
 import { client, failureText } from '../../services/client';
 import { useRefresh } from '../../services/queries';
 import { showToast } from '../../utils/toast';
+import { useUploads } from '../attachments/useUploads';
 import { useDraft } from './useDraft';
 
 const asErrors = (messages) =>
@@ -30,13 +31,13 @@ function invalidSummary({ errors, submitCount }, shown) {
  * `ready`, `restored` and `discard`.
  *
  * - `schema` checks the values, or `toInput(values)`; its output is the request's body.
- * - `prepare(body, values)` may upload files, and returns the body to send.
+ * - Files of an `AttachmentField` are uploaded first, and their paths put in the body.
  * - `url` and `method` (post) say where it goes; `draft` names the stored draft.
  * - `onDone(record)` follows success. `onError(error)` returns true if it dealt with a failure.
  * - `findFirst(id)` fetches what an earlier try made, where that isn't at `url/id`.
  */
 export function useServerForm(options) {
-  const { schema, toInput, defaults, url, method = 'post', prepare, onDone, onError } = options;
+  const { schema, toInput, defaults, url, method = 'post', onDone, onError } = options;
   const { findFirst = async (id) => (await client.get(`${url}/${id}`)).data } = options;
   const form = useForm({
     defaultValues: defaults,
@@ -44,13 +45,13 @@ export function useServerForm(options) {
     resolver,
   });
   const draft = useDraft(options.draft, form);
+  const uploads = useUploads(form, Boolean(options.draft));
   const refresh = useRefresh();
   const running = useRef(false);
   const [shown] = useState(() => new Set());
   const [failure, setFailure] = useState(null);
 
-  async function send(input) {
-    const data = prepare ? await prepare(input, form.getValues()) : input;
+  async function send(data) {
     await draft.save();
     const keyed = method === 'post' && options.draft;
     const headers = keyed ? { 'Idempotency-Key': draft.currentKey() } : {};
@@ -70,17 +71,19 @@ export function useServerForm(options) {
   function showFailure(error) {
     if (error.response?.status === 409) refresh();
     if (onError?.(error)) return;
-    const fields = Object.entries(error.response?.data?.fields ?? {});
+    const fields = Object.entries(error.fields ?? error.response?.data?.fields ?? {});
     fields.forEach(([name, message]) => form.setError(name, { message }));
     if (fields.length === 0) setFailure({ text: failureText(error), error });
   }
 
   async function complete(input) {
     Keyboard.dismiss();
+    const values = form.getValues();
     try {
-      const record = await send(input);
+      const record = await uploads.send(input, send);
       await draft.clear();
       await onDone?.(record);
+      uploads.release(values);
       refresh(record);
     } catch (error) {
       showFailure(error);
@@ -91,12 +94,14 @@ export function useServerForm(options) {
     if (running.current) return;
     running.current = true;
     setFailure(null);
+    await uploads.prepared();
     await form
       .handleSubmit(complete)()
       .finally(() => (running.current = false));
   }
 
   async function discard() {
+    uploads.release();
     form.reset();
     setFailure(null);
     await draft.clear();
@@ -107,6 +112,7 @@ export function useServerForm(options) {
     submit,
     discard,
     shown,
+    uploads,
     busy: form.formState.isSubmitting,
     failure: failure ?? invalidSummary(form.formState, shown),
     ready: draft.ready,

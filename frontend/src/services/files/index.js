@@ -1,0 +1,3 @@
+export { prefetchFile } from './downloads';
+export { fileUrl } from './paths';
+export { shareFile } from './sharing';

@@ -1,0 +1,276 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { limits } from 'rental-lease-management/rules/limits';
+import { markUploaded } from '../src/services/files/attachments';
+import { draftFolder } from '../src/services/files/disk';
+import { signOut } from '../src/services/session';
+import { bytesAt, user } from './native/media';
+import { requireInNode } from './native/nodeModules';
+import {
+  goOnline,
+  goTo,
+  loseReply,
+  loseRequest,
+  openApp,
+  press,
+  requests,
+  restartApp,
+  seed,
+  storedText,
+} from './support/app';
+import {
+  attachFile,
+  filesOnPhone,
+  isUpright,
+  makeHeic,
+  makePdf,
+  makePhoto,
+} from './support/phoneFiles';
+
+// A form with one field stands in for a screen, over whichever real route the test names.
+const mockForm = { onDone: jest.fn() };
+jest.mock('../src/tenant/screens/NewRequestScreen', () => {
+  const { looseObject } = require('zod');
+  const { FormScreen, useServerForm } = require('../src/components');
+  const { AttachmentField } = require('../src/components/attachments');
+  return function SampleForm() {
+    const form = useServerForm({
+      draft: 'sample',
+      schema: looseObject({}),
+      ...mockForm.options,
+      onDone: mockForm.onDone,
+    });
+    return (
+      <FormScreen title="Sample" form={form} submit={{ title: 'Send' }}>
+        <AttachmentField form={form} label="Attachment" {...mockForm.field} />
+      </FormScreen>
+    );
+  };
+});
+
+let tenancy;
+
+async function openForm(field, options) {
+  Object.assign(mockForm, { field, options });
+  await openApp(tenancy.tenant, { language: 'en' });
+  await goTo('NewRequest');
+}
+
+function openReceiptForm(receiptPath = null, kind = 'receipt') {
+  const [{ id, dueDate }] = tenancy.installments;
+  const defaults = {
+    installmentId: id,
+    amount: '15000',
+    paidOn: dueDate,
+    method: 'cash',
+    receiptPath,
+  };
+  return openForm({ name: 'receiptPath', kind }, { url: '/confirmations', defaults });
+}
+
+function openPhotosForm() {
+  const defaults = {
+    unitId: tenancy.unit.id,
+    category: 'ac',
+    priority: 'low',
+    description: 'The air conditioner drips.',
+    photoPaths: [],
+  };
+  return openForm({ name: 'photoPaths', kind: 'photos' }, { url: '/requests', defaults });
+}
+
+async function send(title = 'Send') {
+  await press(title);
+  await waitFor(() => expect(mockForm.onDone).toHaveBeenCalled());
+  return mockForm.onDone.mock.calls[0][0];
+}
+
+const uploads = () => requests.filter((name) => name === 'POST /files').length;
+const download = (path) =>
+  tenancy.landlord.api.get(`/files/${path}`, { responseType: 'arraybuffer' });
+const attached = () => screen.findByRole('button', { name: 'Remove Attached file' });
+const localPath = async () => (await storedText()).match(/local-[\w-]+/)[0];
+
+async function attachReceipt(bytes, options) {
+  await openReceiptForm();
+  await attachFile(bytes, options);
+  await attached();
+}
+
+beforeEach(async () => {
+  mockForm.onDone.mockClear();
+  tenancy = await seed.tenancy();
+});
+
+describe('picking', () => {
+  test('a PDF arrives byte for byte, and leaves no copy on the phone', async () => {
+    const pdf = makePdf({ pages: 2 });
+    await attachReceipt(pdf, { name: 'إيصال ١.pdf' });
+    await screen.findByText(/إيصال ١\.pdf/);
+    expect(filesOnPhone()).toEqual([expect.stringContaining('/document/attachments/')]);
+    const { receiptPath } = await send();
+    expect(pdf.equals(await download(receiptPath))).toBe(true);
+    await waitFor(() => expect(filesOnPhone()).toEqual([]));
+  });
+
+  test('a 12-megapixel photo from the camera goes up small and upright', async () => {
+    const photo = await makePhoto({ width: 3024, height: 4032, orientation: 6, grainy: true });
+    expect(photo.length).toBeGreaterThan(3_000_000);
+    await attachReceipt(photo, { from: 'camera' });
+    const kept = filesOnPhone().map(bytesAt);
+    expect(kept).toHaveLength(1);
+    expect(kept[0].length).toBeLessThanOrEqual(600_000);
+    expect((await requireInNode('sharp')(kept[0]).metadata()).width).toBe(1600);
+    expect(await isUpright(await download((await send()).receiptPath))).toBe(true);
+  });
+
+  test('a photo over the size limit is shrunk before it is measured', async () => {
+    const photo = await makePhoto({ width: 2000, height: 3000, format: 'png', grainy: true });
+    expect(photo.length).toBeGreaterThan(limits.fileBytes);
+    await attachReceipt(photo, { from: 'library' });
+    expect(bytesAt(filesOnPhone()[0]).length).toBeLessThanOrEqual(600_000);
+  });
+
+  test('a HEIC that the phone can’t decode goes up as it is', async () => {
+    await attachReceipt(makeHeic());
+    expect(makeHeic().equals(bytesAt(filesOnPhone()[0]))).toBe(true);
+    expect(await isUpright(await download((await send()).receiptPath))).toBe(true);
+  });
+
+  test.each([
+    ['receipt', /over 10 MB/, () => Buffer.concat([makePdf(), Buffer.alloc(limits.fileBytes)])],
+    ['receipt', /is empty/, () => Buffer.alloc(0)],
+    ['receipt', /isn't supported/, () => Buffer.from('plain text')],
+    ['pdf', /must be a PDF/, () => makePhoto()],
+  ])('a %s field says at once that the file %s', async (kind, message, make) => {
+    await openReceiptForm(null, kind);
+    await attachFile(await make(), { name: 'receipt.pdf' });
+    await screen.findByText(message);
+    expect([uploads(), filesOnPhone()]).toEqual([0, []]);
+  });
+
+  test('the sixth photo is blocked, and five are sent in order', async () => {
+    const widths = [100, 200, 300, 400, 500, 600];
+    await openPhotosForm();
+    await attachFile(await Promise.all(widths.map((width) => makePhoto({ width }))), {
+      from: 'library',
+    });
+    await screen.findByText('You can attach at most 5 photos.');
+    expect(filesOnPhone()).toHaveLength(5);
+    await press('Remove Photo 2');
+    await attachFile(await makePhoto({ width: 700 }), { from: 'library' });
+    await screen.findByText('5 of 5 photos');
+    await press('Camera');
+    await screen.findByText('You can attach at most 5 photos.');
+
+    const widthOf = async (path) =>
+      (await requireInNode('sharp')(await download(path)).metadata()).width;
+    expect(await Promise.all((await send()).photoPaths.map(widthOf))).toEqual([
+      100, 300, 400, 500, 700,
+    ]);
+  });
+
+  test.each([
+    ['Camera', /needs the camera/],
+    ['Photos', /needs your photos/],
+  ])('denied access to %s is explained, with settings and the file picker', async (source, why) => {
+    Object.assign(user, { allowsCamera: false, allowsLibrary: false });
+    Linking.openSettings.mockClear();
+    await openReceiptForm();
+    await press(source);
+    await screen.findByText(why);
+    await press('Open settings');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    user.picks = [{ bytes: makePdf() }];
+    await press('Choose a file');
+    await attached();
+    expect(screen.queryByText(why)).toBeNull();
+  });
+
+  test.each([
+    ['removing it', () => press('Remove Attached file')],
+    ['signing out', signOut],
+    [
+      'starting over',
+      async () => {
+        await restartApp({ stored: 'draft:sample' });
+        await goTo('NewRequest');
+        await press('Start over');
+      },
+    ],
+  ])('a replaced file is deleted, and so is the new one on %s', async (_, leave) => {
+    await attachReceipt(makePdf());
+    await attachFile(makePdf({ seed: 1 }), { name: 'second.pdf' });
+    await screen.findByText(/second\.pdf/);
+    expect(filesOnPhone()).toHaveLength(1);
+    await leave();
+    await waitFor(() => expect(filesOnPhone()).toEqual([]));
+  });
+});
+
+describe('uploading', () => {
+  test('one failure is retried unasked', async () => {
+    await attachReceipt(makePdf());
+    loseRequest('POST /files');
+    await send();
+    expect(uploads()).toBe(2);
+  });
+
+  test('after two failures the form stays, with Retry upload', async () => {
+    await attachReceipt(makePdf());
+    loseRequest('POST /files');
+    loseRequest('POST /files');
+    await press('Send');
+    await screen.findByText(/The upload failed/);
+    expect(uploads()).toBe(2);
+    await goOnline();
+    expect((await send('Retry upload')).status).toBe('under_review');
+  });
+
+  test('after a lost reply and a restart, neither the file nor the record is made twice', async () => {
+    await attachReceipt(makePdf());
+    loseReply('POST /confirmations');
+    await press('Send');
+    await screen.findByText(/Couldn’t reach the server/);
+    await restartApp();
+    await goTo('NewRequest');
+    await attached();
+    const { id } = await send();
+    expect(uploads()).toBe(1);
+    expect((await tenancy.tenant.api.get('/confirmations')).items.map((item) => item.id)).toEqual([
+      id,
+    ]);
+  });
+
+  test('an upload that the server no longer has is sent again by itself', async () => {
+    await attachReceipt(makePdf());
+    await markUploaded(await localPath(), 'swept-away');
+    expect((await send()).receiptPath).not.toBe('swept-away');
+    expect(uploads()).toBe(1);
+  });
+
+  test('a file that the server refuses gets its cause beside the field, and no retry', async () => {
+    await attachReceipt(makePdf({ password: 'secret' }));
+    await press('Send');
+    await screen.findByText(/The PDF needs a password/);
+    expect(uploads()).toBe(1);
+    await attachFile(makePdf());
+    await waitFor(() => expect(screen.queryByText(/needs a password/)).toBeNull());
+    await send();
+  });
+
+  test('a file that is gone from the phone is asked for again', async () => {
+    await attachReceipt(makePdf());
+    draftFolder.wipe();
+    await press('Send');
+    await screen.findByText(/no longer on this device/);
+  });
+
+  test('a form can start from a file that is already on the server', async () => {
+    const path = await seed.upload(tenancy.tenant);
+    await openReceiptForm(path);
+    await attached();
+    expect((await send()).receiptPath).toBe(path);
+    expect(uploads()).toBe(0);
+  });
+});
