@@ -68,6 +68,12 @@ function manipulate(source) {
   return context;
 }
 
+export function measureImage(uri, onSize, onError) {
+  sharp(bytesAt(uri))
+    .metadata()
+    .then(({ width, height }) => onSize(width, height), onError);
+}
+
 export const imageManipulator = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
 
 /** React Native's FormData as the bytes that the phone would send, read from the disk. */

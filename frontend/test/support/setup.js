@@ -1,7 +1,8 @@
 import '../native/formData';
 import 'react-native-gesture-handler/jestSetup';
 import { cleanupAsync, configure } from '@testing-library/react-native';
-import { resetMedia } from '../native/media';
+import { Image } from 'react-native';
+import { measureImage, resetMedia } from '../native/media';
 import { resetNetwork } from '../native/network';
 import { secureItems } from '../native/secureStore';
 
@@ -25,6 +26,8 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('../../src/config/server', () => ({ serverUrl: process.env.TEST_SERVER_URL }));
+
+Image.getSize = measureImage;
 
 configure({ asyncUtilTimeout: 15_000 });
 

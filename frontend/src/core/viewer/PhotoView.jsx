@@ -14,7 +14,10 @@ function PosedPhoto({ uri, label, photo, frame, onExpand, onError }) {
     <>
       <GestureDetector gesture={pose.gesture}>
         <View collapsable={false} style={styles.photoStage}>
-          <Animated.View style={[styles.photo, photo, { transform: pose.transform }]}>
+          <Animated.View
+            testID="photo"
+            style={[styles.photo, photo, { transform: pose.transform }]}
+          >
             <Image
               accessible
               accessibilityLabel={label}

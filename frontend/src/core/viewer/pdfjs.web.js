@@ -10,9 +10,11 @@ async function loadLibrary() {
     const pdfjs = await import(/* @metro-ignore */ `${HOME}pdf.min.mjs?try=${failedLoads}`);
     pdfjs.GlobalWorkerOptions.workerSrc = `${HOME}pdf.worker.min.mjs`;
     worker ??= new pdfjs.PDFWorker();
+    await worker.promise;
     return pdfjs;
   } catch (error) {
     failedLoads += 1;
+    worker = undefined;
     throw error;
   }
 }

@@ -5,7 +5,7 @@ const TOOLBAR_HEIGHT = 48;
 const centred = { alignItems: 'center', justifyContent: 'center' };
 
 export const useViewerStyles = createStyles(({ colors }) => ({
-  frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.well },
+  frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.border },
   fill: { flex: 1 },
   loading: { ...centred, flex: 1, gap: 12 },
   progress: { width: 180 },

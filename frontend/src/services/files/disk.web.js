@@ -44,8 +44,7 @@ const held = memoryFolder();
 /** Files that belong to drafts. Those that fit in the tab's storage survive a reload. */
 export const draftFolder = {
   async find(name) {
-    const stored = sessionStorage.getItem(PREFIX + name);
-    return (await held.find(name)) ?? (stored && held.write(name, await readBlob(stored)));
+    return (await held.find(name)) ?? sessionStorage.getItem(PREFIX + name);
   },
   async adopt(name, uri) {
     const blob = await readBlob(uri);

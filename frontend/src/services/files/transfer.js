@@ -8,11 +8,14 @@ const REPLY_MS = 90_000;
 export async function transfer(request, onProgress) {
   const stalled = new AbortController();
   let timer;
+  let ended = false;
   function allow(milliseconds) {
     clearTimeout(timer);
     timer = setTimeout(() => stalled.abort(), milliseconds);
   }
   function advance({ progress = 0 }) {
+    // axios throttles these reports, so the last one can come after the end.
+    if (ended) return;
     allow(progress < 1 ? STALL_MS : REPLY_MS);
     onProgress(progress);
   }
@@ -27,6 +30,7 @@ export async function transfer(request, onProgress) {
       [watcher]: advance,
     });
   } finally {
+    ended = true;
     clearTimeout(timer);
   }
 }

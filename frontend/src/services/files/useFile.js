@@ -12,8 +12,7 @@ export function useFile({ url, version }) {
     let current = true;
     const update = (next) => current && setState(next);
     update({});
-    // The last word on progress can come after the file itself.
-    const advance = (progress) => update((now) => ({ ...now, progress }));
+    const advance = (progress) => update({ progress });
     openFile({ url, version }, advance).then(
       (file) => update({ file }),
       (error) => update({ error }),
