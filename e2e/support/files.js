@@ -30,3 +30,15 @@ export async function paintedColour(page, number, x, y) {
     { x, y },
   );
 }
+
+/** Opens the viewer directly. Screens have no addresses, so this borrows the navigator from React. */
+export async function openViewer(page, params) {
+  await page
+    .getByRole('heading')
+    .first()
+    .evaluate((heading, routeParams) => {
+      let fiber = heading[Object.keys(heading).find((key) => key.startsWith('__reactFiber'))];
+      while (!fiber.memoizedProps?.navigation) fiber = fiber.return;
+      fiber.memoizedProps.navigation.navigate('Viewer', routeParams);
+    }, params);
+}

@@ -6,7 +6,7 @@ import { createSeed } from './seed.js';
 export { expect };
 
 /** Puts a session where the web build keeps it. Only once: a reload must find the app's own. */
-function storeSession(entries) {
+export function storeSession(entries) {
   if (sessionStorage.getItem('seeded')) return;
   for (const [key, value] of Object.entries({ ...entries, seeded: 'yes' })) {
     sessionStorage.setItem(key, value);
