@@ -7,10 +7,10 @@ const centred = { alignItems: 'center', justifyContent: 'center' };
 export const useViewerStyles = createStyles(({ colors }) => ({
   frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.border },
   fill: { flex: 1 },
-  loading: { ...centred, flex: 1, gap: 12 },
+  loading: { ...centred, flex: 1, gap: 12, backgroundColor: colors.page },
   progress: { width: 180 },
   opening: { ...StyleSheet.absoluteFill, ...centred },
-  failure: { flexGrow: 1, justifyContent: 'center' },
+  failure: { flexGrow: 1, justifyContent: 'center', backgroundColor: colors.page },
   aboveToolbar: { ...StyleSheet.absoluteFill, bottom: TOOLBAR_HEIGHT },
   photoStage: { ...centred, flex: 1, overflow: 'hidden' },
   photo: { position: 'absolute', pointerEvents: 'none', backgroundColor: colors.paper },
