@@ -1,3 +1,4 @@
+import ContractsScreen from '../core/screens/ContractsScreen';
 import ProfileScreen from '../core/screens/ProfileScreen';
 import { sharedScreens } from '../core/sharedScreens';
 import { t } from '../locales';
@@ -61,6 +62,7 @@ const screens = {
   RecordPayment: RecordPaymentScreen,
   Unit: UnitScreen,
   UnitEditor: UnitEditorScreen,
+  Contracts: ContractsScreen,
   LeaseEditor: LeaseEditorScreen,
   TerminateLease: TerminateLeaseScreen,
   Requests: RequestsScreen,

@@ -1,10 +1,10 @@
+import ContractsScreen from '../core/screens/ContractsScreen';
 import ProfileScreen from '../core/screens/ProfileScreen';
 import { sharedScreens } from '../core/sharedScreens';
 import { t } from '../locales';
 import { RoleTabs } from '../navigation/RoleTabs';
 import { ScreenStack } from '../navigation/ScreenStack';
 import ConfirmPaymentScreen from './screens/ConfirmPaymentScreen';
-import ContractsScreen from './screens/ContractsScreen';
 import MaintenanceScreen from './screens/MaintenanceScreen';
 import NewRequestScreen from './screens/NewRequestScreen';
 import PayScreen from './screens/PayScreen';

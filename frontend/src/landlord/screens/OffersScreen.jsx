@@ -1,6 +1,22 @@
-import { Screen } from '../../components';
+import { useState } from 'react';
+import { Button, Screen } from '../../components';
 import { t } from '../../locales';
+import { useOffers } from '../../services/offers';
+import { OfferList } from '../offers/OfferList';
 
-export default function OffersScreen() {
-  return <Screen title={t('offers.title')} />;
+export default function OffersScreen({ navigation }) {
+  const [status, onStatus] = useState(null);
+  const list = useOffers({ status });
+  const add = (
+    <Button
+      icon="plus"
+      title={t('offers.newTitle')}
+      onPress={() => navigation.navigate('OfferEditor')}
+    />
+  );
+  return (
+    <Screen title={t('offers.title')} query={list} footer={add} scroll={false}>
+      <OfferList {...{ list, status, onStatus }} />
+    </Screen>
+  );
 }

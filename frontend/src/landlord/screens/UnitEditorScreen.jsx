@@ -1,6 +1,42 @@
-import { Screen } from '../../components';
+import { UNIT_TYPES } from 'rental-lease-management/rules/enums';
+import { newUnit } from 'rental-lease-management/rules/schemas/unit';
+import { ChoiceField, FormScreen, TextField, useServerForm } from '../../components';
 import { t } from '../../locales';
+import { unitSaving, useUnit } from '../../services/units';
+import { useFormat } from '../../utils/format';
+import { EditorGate } from '../EditorGate';
 
-export default function UnitEditorScreen() {
-  return <Screen title={t('units.newTitle')} />;
+function UnitForm({ title, unit = {}, onDone }) {
+  const { id, name = '', buildingName = '', city = '', type = 'apartment' } = unit;
+  const types = useFormat().options('unitType', UNIT_TYPES);
+  const form = useServerForm({
+    ...unitSaving(id),
+    draft: `unit:${id ?? 'new'}`,
+    schema: newUnit,
+    defaults: { name, buildingName, city, type },
+    doneText: t('common.saved'),
+    onDone,
+  });
+  return (
+    <FormScreen title={title} form={form} submit={{ title: t('units.save') }}>
+      <TextField form={form} name="name" label={t('units.name')} hint={t('units.nameHint')} />
+      <TextField form={form} name="buildingName" label={t('units.building')} optional />
+      <TextField form={form} name="city" label={t('units.city')} />
+      <ChoiceField form={form} name="type" label={t('units.type')} options={types} />
+    </FormScreen>
+  );
+}
+
+/** With `id` it edits. A new unit opens once saved, unless another form waits for it (`returns`). */
+export default function UnitEditorScreen({ navigation, route }) {
+  const { id, returns } = route.params ?? {};
+  const query = useUnit(id);
+  const title = t(id ? 'units.editTitle' : 'units.newTitle');
+  const onDone = (unit) =>
+    id || returns ? navigation.goBack() : navigation.replace('Unit', { id: unit.id });
+  return (
+    <EditorGate title={title} query={id && query}>
+      {(unit) => <UnitForm {...{ title, unit, onDone }} />}
+    </EditorGate>
+  );
 }

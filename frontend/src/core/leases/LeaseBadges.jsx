@@ -1,0 +1,16 @@
+import { Badge, Row } from '../../components';
+import { t } from '../../locales';
+import { useFormat } from '../../utils/format';
+
+export function StatusBadge({ lease }) {
+  return <Badge status={lease.status} label={useFormat().label('leaseStatus', lease.status)} />;
+}
+
+export function EndsSoonBadge({ lease }) {
+  if (!lease.endsSoon) return null;
+  return (
+    <Row>
+      <Badge tone="amber" label={t('leases.endsSoon')} />
+    </Row>
+  );
+}

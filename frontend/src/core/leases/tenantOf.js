@@ -1,0 +1,8 @@
+import { formatPhone, isolate } from 'rental-lease-management/rules/format';
+import { t } from '../../locales';
+
+/** What a landlord calls a lease's tenant. A deleted account leaves neither name nor number. */
+export function tenantOf({ tenantName, tenantPhone }) {
+  if (tenantName) return isolate(tenantName);
+  return tenantPhone ? formatPhone(tenantPhone) : t('leases.deletedAccount');
+}

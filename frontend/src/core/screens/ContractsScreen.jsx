@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { Screen, SearchField } from '../../components';
+import { useSession } from '../../contexts/session';
+import { t } from '../../locales';
+import { useLeases } from '../../services/leases';
+import { LeaseList } from '../leases/LeaseList';
+
+export default function ContractsScreen({ navigation }) {
+  const isLandlord = useSession().role === 'landlord';
+  const [q, setQ] = useState('');
+  const list = useLeases({ q });
+  const add = isLandlord && {
+    icon: 'plus',
+    label: t('leases.newTitle'),
+    onPress: () => navigation.navigate('LeaseEditor'),
+  };
+  const search = isLandlord && <SearchField placeholder={t('leases.search')} onSearch={setQ} />;
+  return (
+    <Screen title={t('leases.contractsTitle')} query={list} actions={[add]} scroll={false}>
+      <LeaseList list={list} header={search} filtered={Boolean(q)} />
+    </Screen>
+  );
+}
