@@ -1,6 +1,60 @@
-import { Screen } from '../../components';
+import { useMemo, useState } from 'react';
+import { todayInRiyadh } from 'rental-lease-management/rules/dates';
+import { PagedList, Screen, SubmitButton } from '../../components';
 import { t } from '../../locales';
+import { useSchedule } from '../../services/installments';
+import { ListHeading } from '../payments/ListHeading';
+import { groupedRows } from '../schedule/groups';
+import { PaidThroughSheet } from '../schedule/PaidThroughSheet';
+import { ScheduleRow } from '../schedule/ScheduleRow';
+import { ScheduleTotals } from '../schedule/ScheduleTotals';
 
-export default function ScheduleScreen() {
-  return <Screen title={t('payments.scheduleTitle')} />;
+function Summary({ schedule }) {
+  const [recording, setRecording] = useState(false);
+  const today = todayInRiyadh();
+  const canCatchUp =
+    schedule.lease.party === 'landlord' &&
+    schedule.items.some(({ payable, dueDate }) => payable && dueDate <= today);
+  return (
+    <>
+      <ScheduleTotals schedule={schedule} />
+      {canCatchUp && (
+        <SubmitButton
+          compact
+          variant="tinted"
+          icon="calendar-check-outline"
+          title={t('review.paidThrough')}
+          onPress={() => setRecording(true)}
+        />
+      )}
+      {recording && <PaidThroughSheet schedule={schedule} onClose={() => setRecording(false)} />}
+    </>
+  );
+}
+
+export default function ScheduleScreen({ navigation, route }) {
+  const query = useSchedule(route.params.leaseId);
+  const items = useMemo(() => groupedRows(query.data?.items ?? []), [query.data]);
+
+  function renderRow({ id, group, count, installment }) {
+    if (!installment) {
+      const title = t(`payments.groups.${group.name}`);
+      return <ListHeading title={title} count={count} tone={group.tone} />;
+    }
+    const pays = installment.party === 'tenant' && installment.payable;
+    const open = () => navigation.navigate(pays ? 'ConfirmPayment' : 'Installment', { id });
+    return <ScheduleRow installment={installment} group={group} onPress={open} />;
+  }
+
+  return (
+    <Screen title={t('payments.scheduleTitle')} query={query} scroll={false}>
+      {(schedule) => (
+        <PagedList
+          list={{ ...query, items }}
+          header={<Summary schedule={schedule} />}
+          renderItem={renderRow}
+        />
+      )}
+    </Screen>
+  );
 }

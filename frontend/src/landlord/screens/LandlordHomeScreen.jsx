@@ -1,6 +1,67 @@
-import { Screen } from '../../components';
+import { QuickAction, Section, StatTile, TileGrid } from '../../components';
+import { HomeFrame } from '../../core/home/HomeFrame';
 import { t } from '../../locales';
+import { useFormat } from '../../utils/format';
 
-export default function LandlordHomeScreen() {
-  return <Screen title={t('home.title')} />;
+const ACTIONS = [
+  { screen: 'UnitEditor', icon: 'home-plus-outline', tone: 'green', text: 'home.addUnit' },
+  { screen: 'LeaseEditor', icon: 'file-sign', tone: 'blue', text: 'home.newLease' },
+  { screen: 'Offers', icon: 'tag-multiple-outline', tone: 'purple', text: 'home.offers' },
+  { screen: 'Requests', icon: 'wrench-outline', tone: 'amber', text: 'home.requests' },
+  {
+    screen: 'DocumentEditor',
+    icon: 'receipt-text-plus-outline',
+    tone: 'green',
+    text: 'home.newDocument',
+  },
+  { screen: 'Arrears', icon: 'cash-clock', tone: 'red', text: 'review.arrearsTitle' },
+];
+
+export default function LandlordHomeScreen({ navigation }) {
+  const format = useFormat();
+  return (
+    <HomeFrame>
+      {({ pendingReviews, openRequests, overdueAmount, overdueCount }) => (
+        <>
+          <TileGrid>
+            <StatTile
+              icon="clipboard-check-outline"
+              tone="amber"
+              value={pendingReviews}
+              label={t('home.pendingReviews')}
+              onPress={() => navigation.navigate('ReviewQueue', { openedAt: Date.now() })}
+            />
+            <StatTile
+              icon="wrench-outline"
+              tone="blue"
+              value={openRequests}
+              label={t('home.openRequests')}
+              onPress={() => navigation.navigate('Requests')}
+            />
+            <StatTile
+              wide
+              icon="cash-clock"
+              tone={overdueCount > 0 ? 'red' : 'green'}
+              value={format.money(overdueAmount)}
+              label={t('home.overdueAmount')}
+              caption={overdueCount > 0 && t('home.installments', { count: overdueCount })}
+              onPress={() => navigation.navigate('Arrears')}
+            />
+          </TileGrid>
+          <Section title={t('home.quickActions')}>
+            <TileGrid>
+              {ACTIONS.map(({ screen, text, ...look }) => (
+                <QuickAction
+                  key={screen}
+                  {...look}
+                  label={t(text)}
+                  onPress={() => navigation.navigate(screen)}
+                />
+              ))}
+            </TileGrid>
+          </Section>
+        </>
+      )}
+    </HomeFrame>
+  );
 }

@@ -1,0 +1,27 @@
+import { isolate } from 'rental-lease-management/rules/format';
+import { Screen, Stack, Text } from '../../components';
+import { useSession } from '../../contexts/session';
+import { t } from '../../locales';
+import { useHome } from '../../services/home';
+import { useFormat } from '../../utils/format';
+
+/** What both Homes share. `children` is a function of the server's figures. */
+export function HomeFrame({ children }) {
+  const format = useFormat();
+  const { user } = useSession();
+  return (
+    <Screen title={t('home.title')} query={useHome()}>
+      {(home) => (
+        <>
+          <Stack gap={0}>
+            <Text variant="title">{t('home.greeting', { name: isolate(user.fullName) })}</Text>
+            <Text variant="caption" color="secondary">
+              {[format.date(home.today), format.hijri(home.today)].filter(Boolean).join(' · ')}
+            </Text>
+          </Stack>
+          {children(home)}
+        </>
+      )}
+    </Screen>
+  );
+}
