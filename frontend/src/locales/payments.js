@@ -15,6 +15,7 @@ export const ar = {
     paid: 'مسددة',
     cancelled: 'ملغاة',
   },
+  tapToPay: 'اضغط على دفعة غير مسددة لتأكيد سدادها.',
   partPaid: 'مسددة جزئيًا',
   late: {
     zero: 'مستحقة اليوم',
@@ -110,6 +111,7 @@ export const en = {
     paid: 'Paid',
     cancelled: 'Cancelled',
   },
+  tapToPay: 'Tap an unpaid installment to confirm its payment.',
   partPaid: 'Part paid',
   late: {
     one: '1 day late',

@@ -9,7 +9,7 @@ export function ScheduleLink({ leaseId }) {
       variant="tinted"
       icon="calendar-month-outline"
       title={t('payments.scheduleTitle')}
-      onPress={() => navigation.navigate('Schedule', { leaseId })}
+      onPress={() => navigation.navigate('Schedule', { leaseId }, { pop: true })}
     />
   );
 }

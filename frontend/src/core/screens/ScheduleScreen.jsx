@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { todayInRiyadh } from 'rental-lease-management/rules/dates';
-import { PagedList, Screen, SubmitButton } from '../../components';
+import { PagedList, Screen, SubmitButton, Text } from '../../components';
 import { t } from '../../locales';
 import { useSchedule } from '../../services/installments';
 import { ListHeading } from '../payments/ListHeading';
@@ -18,6 +18,11 @@ function Summary({ schedule }) {
   return (
     <>
       <ScheduleTotals schedule={schedule} />
+      {schedule.lease.party === 'tenant' && schedule.items.some(({ payable }) => payable) && (
+        <Text variant="caption" color="secondary" align="center">
+          {t('payments.tapToPay')}
+        </Text>
+      )}
       {canCatchUp && (
         <SubmitButton
           compact

@@ -8,7 +8,7 @@ import { ApproveSheet } from './ApproveSheet';
 
 const COMMON_REASONS = ['unreadable', 'notReceived', 'wrongAmount', 'reused'];
 // Longer than a double tap, and shorter than reading a name and an amount.
-const ARRIVAL_PAUSE_MS = 700;
+export const ARRIVAL_PAUSE_MS = 700;
 
 function RejectSheet({ payment: { id }, ...sheet }) {
   return (

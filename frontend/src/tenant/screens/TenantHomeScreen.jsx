@@ -33,15 +33,17 @@ function NextDue({ installment, navigation }) {
   const { id, balance, overdue, payable, unit } = installment;
   const when = [dueOn(installment, format), overdue && lateness(installment)].filter(Boolean);
   return (
-    <StatTile
-      wide
-      icon="wallet-outline"
-      tone={overdue ? 'red' : 'green'}
-      value={format.money(balance)}
-      label={t('home.nextDue')}
-      caption={`${installmentName(installment)} · ${format.unit(unit)}\n${when.join(' · ')}`}
-      onPress={() => navigation.navigate(payable ? 'ConfirmPayment' : 'Installment', { id })}
-    />
+    <TileGrid>
+      <StatTile
+        wide
+        icon="wallet-outline"
+        tone={overdue ? 'red' : 'green'}
+        value={format.money(balance)}
+        label={t('home.nextDue')}
+        caption={`${installmentName(installment)} · ${format.unit(unit)}\n${when.join(' · ')}`}
+        onPress={() => navigation.navigate(payable ? 'ConfirmPayment' : 'Installment', { id })}
+      />
+    </TileGrid>
   );
 }
 
