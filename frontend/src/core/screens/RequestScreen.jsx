@@ -1,6 +1,34 @@
-import { Screen } from '../../components';
+import { PagedList, Screen } from '../../components';
 import { t } from '../../locales';
+import { useComments, useMaintenanceRequest } from '../../services/requests';
+import { Comment, CommentsHeading } from '../requests/comments';
+import { RequestMoves } from '../requests/RequestMoves';
+import { RequestSummary } from '../requests/RequestSummary';
 
-export default function RequestScreen() {
-  return <Screen title={t('requests.requestTitle')} />;
+export default function RequestScreen({ route }) {
+  const { id } = route.params;
+  const query = useMaintenanceRequest(id);
+  const comments = useComments(id);
+  return (
+    <Screen
+      title={t('requests.requestTitle')}
+      query={query}
+      scroll={false}
+      footer={(request) => request.moves.length > 0 && <RequestMoves request={request} />}
+    >
+      {(request) => (
+        <PagedList
+          list={comments}
+          renderItem={(comment) => <Comment comment={comment} party={request.party} />}
+          header={
+            <>
+              <RequestSummary request={request} />
+              <CommentsHeading requestId={id} />
+            </>
+          }
+          empty={{ icon: 'comment-text-outline', tone: 'gray', title: t('requests.noComments') }}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,12 @@
 import { Screen } from '../../components';
+import { FilteredRequests, UNFINISHED, useRequestFilter } from '../../core/requests/RequestList';
 import { t } from '../../locales';
 
 export default function RequestsScreen() {
-  return <Screen title={t('requests.title')} />;
+  const filter = useRequestFilter({ status: UNFINISHED });
+  return (
+    <Screen title={t('requests.title')} query={filter.list} scroll={false}>
+      <FilteredRequests {...filter} />
+    </Screen>
+  );
 }

@@ -1,6 +1,19 @@
-import { Screen } from '../../components';
+import { Button, Screen } from '../../components';
+import { FilteredRequests, useRequestFilter } from '../../core/requests/RequestList';
 import { t } from '../../locales';
 
-export default function MaintenanceScreen() {
-  return <Screen title={t('requests.title')} />;
+export default function MaintenanceScreen({ navigation }) {
+  const filter = useRequestFilter({});
+  const add = (
+    <Button
+      icon="plus"
+      title={t('requests.newTitle')}
+      onPress={() => navigation.navigate('NewRequest')}
+    />
+  );
+  return (
+    <Screen title={t('requests.title')} query={filter.list} scroll={false}>
+      <FilteredRequests {...filter} header={add} />
+    </Screen>
+  );
 }

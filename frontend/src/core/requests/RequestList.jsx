@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Badge, FilterChips, ListCard, PagedList, Text } from '../../components';
+import { useSession } from '../../contexts/session';
+import { t } from '../../locales';
+import { useRequests } from '../../services/requests';
+import { useFormat } from '../../utils/format';
+
+/** The requests that Home counts. */
+export const UNFINISHED = 'open,in_progress';
+
+function RequestCard({ request }) {
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { id, status, party, tenantName } = request;
+  return (
+    <ListCard
+      title={format.label('category', request.category)}
+      badge={<Badge status={status} label={format.label('requestStatus', status)} />}
+      lines={[
+        request.priority === 'urgent' && {
+          icon: 'alert-outline',
+          color: 'red',
+          text: t('requests.urgent'),
+        },
+        { icon: 'office-building-outline', text: format.unit(request.unit) },
+        party === 'landlord' && tenantName && { icon: 'account-outline', text: tenantName },
+        { icon: 'clock-outline', text: format.moment(request.createdAt) },
+      ]}
+      onPress={() => navigation.navigate('Request', { id })}
+    >
+      <Text numberOfLines={2}>{request.description}</Text>
+    </ListCard>
+  );
+}
+
+/** The requests of a unit or of all units, and the status filter that shapes them. */
+export function useRequestFilter({ unitId, status: initialStatus = '' }) {
+  const [status, setStatus] = useState(initialStatus);
+  return { list: useRequests({ unitId, status }), status, setStatus };
+}
+
+export function FilteredRequests({ list, status, setStatus, header }) {
+  const format = useFormat();
+  const { role } = useSession();
+  const options = [
+    { value: '', label: t('common.all') },
+    { value: UNFINISHED, label: t('requests.unfinished') },
+    ...format.options('requestStatus', ['resolved', 'closed', 'cancelled']),
+  ];
+  return (
+    <PagedList
+      list={list}
+      renderItem={(request) => <RequestCard request={request} />}
+      header={
+        <>
+          {header}
+          <FilterChips
+            label={t('requests.status')}
+            options={options}
+            value={status}
+            onChange={setStatus}
+          />
+        </>
+      }
+      empty={{
+        icon: 'wrench-outline',
+        title: status ? t('requests.noneInStatus') : t('requests.empty'),
+        text: role === 'tenant' ? t('requests.emptyForTenant') : t('requests.emptyForLandlord'),
+      }}
+    />
+  );
+}
+
+/** A full-height list of one unit's requests, for a screen that has a query of its own. */
+export function RequestList({ unitId, header }) {
+  return <FilteredRequests {...useRequestFilter({ unitId })} header={header} />;
+}

@@ -1,0 +1,90 @@
+import { REOPEN_DAYS } from 'rental-lease-management/rules/transitions';
+import {
+  Badge,
+  Card,
+  DetailRows,
+  Divider,
+  Notice,
+  Row,
+  Section,
+  Text,
+  Timeline,
+  toneOf,
+} from '../../components';
+import { FileThumbnail } from '../../components/attachments';
+import { t } from '../../locales';
+import { fileUrl } from '../../services/files';
+import { useFormat } from '../../utils/format';
+
+const ICONS = {
+  open: 'flag-outline',
+  in_progress: 'progress-wrench',
+  resolved: 'check',
+  closed: 'lock-outline',
+  cancelled: 'close',
+};
+
+function stepOf({ status, at }, index) {
+  const step = status === 'open' && index > 0 ? 'reopened' : status;
+  return { at, title: t(`requests.steps.${step}`), icon: ICONS[status], tone: toneOf(status) };
+}
+
+function Photos({ paths }) {
+  return (
+    <Row wrap>
+      {paths.map((path, index) => (
+        <FileThumbnail
+          key={path}
+          size={56}
+          url={fileUrl(path)}
+          label={t('requests.photo', { number: index + 1 })}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function RequestSummary({ request }) {
+  const format = useFormat();
+  const { status, priority, photoPaths, tenantPhone } = request;
+  const otherParty =
+    request.party === 'tenant'
+      ? [{ label: format.label('role', 'landlord'), value: request.landlordName }]
+      : [
+          { label: format.label('role', 'tenant'), value: request.tenantName },
+          { label: t('signIn.phone'), value: tenantPhone && format.phone(tenantPhone) },
+        ];
+  const rows = [
+    { label: t('requests.unit'), value: format.unit(request.unit) },
+    {
+      label: t('requests.priority'),
+      value: format.label('priority', priority),
+      color: priority === 'urgent' ? 'red' : 'text',
+    },
+    ...otherParty,
+  ];
+  return (
+    <>
+      {request.moves.includes('open') && (
+        <Notice
+          text={t('requests.reopenHint', { days: t('common.days', { count: REOPEN_DAYS }) })}
+        />
+      )}
+      <Card>
+        <Row spread wrap>
+          <Text variant="title">{format.label('category', request.category)}</Text>
+          <Badge status={status} label={format.label('requestStatus', status)} />
+        </Row>
+        <Text selectable>{request.description}</Text>
+        {photoPaths.length > 0 && <Photos paths={photoPaths} />}
+        <Divider />
+        <DetailRows rows={rows} />
+      </Card>
+      <Section title={t('requests.timeline')}>
+        <Card>
+          <Timeline steps={request.timeline.map(stepOf)} />
+        </Card>
+      </Section>
+    </>
+  );
+}
