@@ -63,7 +63,7 @@ test('after a restart with no network, the last data shows under the banner', as
 
 test('an unreachable server counts as offline, and its return is noticed', async () => {
   const { tenant } = await seed.tenancy();
-  loseRequest('GET /home');
+  ['GET /home', 'GET /notifications', 'GET /installments'].forEach(loseRequest);
   await openApp(tenant);
   await screen.findByText('غير متصل');
   await screen.findByRole('button', { name: /غير المقروءة/ });

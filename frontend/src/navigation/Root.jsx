@@ -1,9 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Direction } from '../components/Direction';
 import { ToastHost } from '../components/ToastHost';
 import { ServerData } from '../contexts/ServerData';
 import { useSession } from '../contexts/session';
+import { NoticeWatcher } from '../core/inbox/NoticeWatcher';
 import CodeScreen from '../core/screens/CodeScreen';
 import PhoneSignInScreen from '../core/screens/PhoneSignInScreen';
 import ProfileSetupScreen from '../core/screens/ProfileSetupScreen';
@@ -12,6 +13,7 @@ import { currentDirection, locale, t } from '../locales';
 import { useTheme } from '../styles';
 import { TenantRoutes } from '../tenant/TenantRoutes';
 import { useStore } from '../utils/store';
+import { useDestination } from './destination';
 import { navigationRef } from './navigationRef';
 import { ScreenStack } from './ScreenStack';
 
@@ -23,15 +25,18 @@ function Routes() {
 }
 
 /** Remounts for a new language, so that every text is read again, and stays on the same screen. */
-function Navigation({ language }) {
+function Navigation({ language, role }) {
   const { dark, colors } = useTheme();
   const place = useRef(undefined);
+  const [ready, setReady] = useState(false);
+  useDestination(ready && role);
   const base = dark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
       key={language}
       ref={navigationRef}
       initialState={place.current}
+      onReady={() => setReady(true)}
       onStateChange={(state) => (place.current = state)}
       direction={currentDirection()}
       theme={{ ...base, colors: { ...base.colors, background: colors.page, card: colors.card } }}
@@ -48,7 +53,8 @@ export function Root() {
   return (
     <Direction direction={currentDirection()} style={{ flex: 1 }}>
       <ServerData key={user?.id} userId={user?.id}>
-        <Navigation key={role ?? stage} language={language} />
+        <Navigation key={role ?? stage} language={language} role={role} />
+        {user && <NoticeWatcher user={user} />}
       </ServerData>
       <ToastHost />
     </Direction>

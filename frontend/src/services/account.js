@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useSession } from '../contexts/session';
-import { useRecord } from './queries';
-import { updateUser } from './session';
+import { useRecord, useWrite } from './queries';
+import { forgetSession, updateUser } from './session';
 
 /** The stored user, brought up to date: a linked lease may have added a role since sign-in. */
 export function useFreshUser() {
@@ -11,3 +11,6 @@ export function useFreshUser() {
   }, [data]);
   return useSession().user;
 }
+
+export const useDeleteAccount = (options) =>
+  useWrite(() => ({ method: 'delete', url: '/me' }), { ...options, onDone: forgetSession });

@@ -63,6 +63,13 @@ export async function updateUser(fresh) {
   if (user?.id === fresh.id) await show({ ...fresh, activeRole: user.activeRole });
 }
 
+/** Takes in roles that the server has shown the user to hold, as when a lease was linked. */
+export async function noteRoles(held) {
+  const { user } = session.get();
+  const roles = [...new Set([...user.roles, ...held])];
+  if (roles.length > user.roles.length) await show({ ...user, roles });
+}
+
 /** Works offline for a role that the user holds. A new role needs the server, and may throw. */
 export async function switchRole(activeRole) {
   const { user } = session.get();

@@ -4,6 +4,7 @@ import { cleanupAsync, configure } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { measureImage, resetMedia } from '../native/media';
 import { resetNetwork } from '../native/network';
+import { resetNotifications } from '../native/notifications';
 import { secureItems } from '../native/secureStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -20,6 +21,7 @@ jest.mock('expo-camera', () => require('../native/media').camera);
 jest.mock('expo-document-picker', () => require('../native/media').documentPicker);
 jest.mock('expo-image-picker', () => require('../native/media').imagePicker);
 jest.mock('expo-image-manipulator', () => require('../native/media').imageManipulator);
+jest.mock('expo-notifications', () => require('../native/notifications').notifications);
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-pdf', () => require('../native/Pdf'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
@@ -44,5 +46,6 @@ afterEach(async () => {
   secureItems.clear();
   resetMedia();
   resetNetwork();
+  resetNotifications();
   require('../../src/services/connection').online.set(true);
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ConfirmDialog, SettingsGroup, SettingsRow } from '../../components';
 import { t } from '../../locales';
 import { signOut } from '../../services/session';
+import { DeleteAccountRow } from './DeleteAccountRow';
 
 function SignOutRow() {
   const [step, setStep] = useState('idle');
@@ -34,10 +35,11 @@ function SignOutRow() {
   );
 }
 
-export function SessionActions() {
+export function SessionActions({ user }) {
   return (
     <SettingsGroup>
       <SignOutRow />
+      <DeleteAccountRow user={user} />
     </SettingsGroup>
   );
 }

@@ -1,6 +1,29 @@
-import { Screen } from '../../components';
+import { PagedList, Screen } from '../../components';
 import { t } from '../../locales';
+import { useOnline } from '../../services/connection';
+import { useCounts } from '../../services/home';
+import { useMarkAllRead, useNotifications } from '../../services/notifications';
+import { NoticeRow } from '../inbox/NoticeRow';
 
 export default function InboxScreen() {
-  return <Screen title={t('inbox.title')} />;
+  const list = useNotifications();
+  const markAll = useMarkAllRead();
+  const online = useOnline();
+  const anyUnread = useCounts().unread > 0 || list.items?.some((notice) => !notice.read);
+  const markAllAction = anyUnread && {
+    icon: 'check-all',
+    label: t('inbox.markAllRead'),
+    disabled: !online || markAll.busy,
+    onPress: markAll.run,
+  };
+  return (
+    <Screen title={t('inbox.title')} query={list} scroll={false} actions={[markAllAction]}>
+      <PagedList
+        flush
+        list={list}
+        renderItem={(notice) => <NoticeRow notice={notice} />}
+        empty={{ icon: 'bell-outline', title: t('inbox.empty'), text: t('inbox.emptyHint') }}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,7 @@
 import { Screen } from '../../components';
 import { t } from '../../locales';
 import { useFreshUser } from '../../services/account';
+import { NotificationSettings } from '../profile/NotificationSettings';
 import { PersonCard } from '../profile/PersonCard';
 import { Preferences } from '../profile/Preferences';
 import { SessionActions } from '../profile/SessionActions';
@@ -11,7 +12,8 @@ export default function ProfileScreen() {
     <Screen title={t('profile.title')}>
       <PersonCard user={user} />
       <Preferences user={user} />
-      <SessionActions />
+      <NotificationSettings user={user} />
+      <SessionActions user={user} />
     </Screen>
   );
 }

@@ -1,0 +1,20 @@
+import { client } from './client';
+import { online } from './connection';
+import { usePagedList, useWrite } from './queries';
+
+// One inbox serves both roles, so one stored copy does too.
+export const useNotifications = () =>
+  usePagedList('/notifications', null, { queryKey: ['/notifications', {}] });
+
+export const useMarkAllRead = () =>
+  useWrite(() => ({ method: 'patch', url: '/notifications', data: { read: true } }));
+
+/** A failure only leaves the notice unread, which is no reason to hold up its target. */
+export const markRead = (id) =>
+  client.patch(`/notifications/${id}`, { read: true }).catch(() => {});
+
+export async function awaitsReview(confirmationId) {
+  if (!online.get()) return false;
+  const reply = await client.get(`/confirmations/${confirmationId}`).catch(() => null);
+  return reply?.data.status === 'under_review';
+}
