@@ -66,8 +66,10 @@ export function ProgressBar({ value, label }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(value || 0, 0), 1) * 100);
+  // gluestack would add an orientation, which a progress bar may not have, and a first tab stop.
+  const plain = { 'aria-orientation': undefined, tabIndex: -1 };
   return (
-    <Progress value={percent} aria-label={label} style={styles.track}>
+    <Progress value={percent} aria-label={label} {...plain} style={styles.track}>
       <ProgressFilledTrack style={[styles.filled, { backgroundColor: colors.accent }]} />
     </Progress>
   );

@@ -16,6 +16,7 @@ export const ar = {
     cancelled: 'ملغاة',
   },
   tapToPay: 'اضغط على دفعة غير مسددة لتأكيد سدادها.',
+  openContract: 'عرض العقد',
   partPaid: 'مسددة جزئيًا',
   late: {
     zero: 'مستحقة اليوم',
@@ -112,6 +113,7 @@ export const en = {
     cancelled: 'Cancelled',
   },
   tapToPay: 'Tap an unpaid installment to confirm its payment.',
+  openContract: 'Open the contract',
   partPaid: 'Part paid',
   late: {
     one: '1 day late',

@@ -4,6 +4,7 @@ import { useSession } from '../../contexts/session';
 import { t } from '../../locales';
 import { useHome } from '../../services/home';
 import { useFormat } from '../../utils/format';
+import { PermissionBanner } from '../inbox/PermissionBanner';
 
 /** What both Homes share. `children` is a function of the server's figures. */
 export function HomeFrame({ children }) {
@@ -19,6 +20,7 @@ export function HomeFrame({ children }) {
               {[format.date(home.today), format.hijri(home.today)].filter(Boolean).join(' · ')}
             </Text>
           </Stack>
+          <PermissionBanner />
           {children(home)}
         </>
       )}

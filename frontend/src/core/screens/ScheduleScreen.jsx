@@ -51,8 +51,13 @@ export default function ScheduleScreen({ navigation, route }) {
     return <ScheduleRow installment={installment} group={group} onPress={open} />;
   }
 
+  const contract = {
+    icon: 'file-document-outline',
+    label: t('payments.openContract'),
+    onPress: () => navigation.navigate('Contract', { id: route.params.leaseId }, { pop: true }),
+  };
   return (
-    <Screen title={t('payments.scheduleTitle')} query={query} scroll={false}>
+    <Screen title={t('payments.scheduleTitle')} actions={[contract]} query={query} scroll={false}>
       {(schedule) => (
         <PagedList
           list={{ ...query, items }}

@@ -14,7 +14,12 @@ const ACTIONS = [
     tone: 'green',
     text: 'home.newDocument',
   },
-  { screen: 'Arrears', icon: 'cash-clock', tone: 'red', text: 'review.arrearsTitle' },
+  {
+    screen: 'Contracts',
+    icon: 'file-document-outline',
+    tone: 'blue',
+    text: 'common.tabs.contracts',
+  },
 ];
 
 export default function LandlordHomeScreen({ navigation }) {
