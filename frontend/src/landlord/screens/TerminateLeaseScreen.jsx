@@ -4,8 +4,8 @@ import { termination } from 'rental-lease-management/rules/schemas/lease';
 import { DateField, FormScreen, IconLine, Notice, Stack, useServerForm } from '../../components';
 import { tenantOf } from '../../core/leases/tenantOf';
 import { t } from '../../locales';
+import { useSchedule } from '../../services/installments';
 import { leaseSaving } from '../../services/leases';
-import { useRecord } from '../../services/queries';
 import { useFormat } from '../../utils/format';
 import { EditorGate } from '../EditorGate';
 import { TerminationPreview } from '../leases/TerminationPreview';
@@ -50,7 +50,7 @@ function TerminationForm({ schedule, onDone }) {
 }
 
 export default function TerminateLeaseScreen({ navigation, route }) {
-  const query = useRecord('/installments', { leaseId: route.params.id });
+  const query = useSchedule(route.params.id);
   return (
     <EditorGate title={t('leases.terminateTitle')} query={query}>
       {(schedule) => <TerminationForm schedule={schedule} onDone={() => navigation.goBack()} />}

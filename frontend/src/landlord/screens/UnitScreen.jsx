@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button, Screen, Tabs } from '../../components';
 import { WriteDialog } from '../../components/WriteDialog';
 import { LeaseList } from '../../core/leases/LeaseList';
+import { RequestList } from '../../core/requests/RequestList';
 import { t } from '../../locales';
 import { useLeases } from '../../services/leases';
 import { useOffers } from '../../services/offers';
@@ -22,6 +23,7 @@ function UnitOffers({ unitId, header }) {
 const TABS = {
   leases: { List: UnitLeases, adds: { route: 'LeaseEditor', title: 'leases.newTitle' } },
   offers: { List: UnitOffers, adds: { route: 'OfferEditor', title: 'offers.newTitle' } },
+  requests: { List: RequestList },
 };
 
 export default function UnitScreen({ navigation, route }) {
