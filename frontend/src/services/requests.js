@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useLeases } from './leases';
 import { usePagedList, useRecord, useWrite } from './queries';
 
 export const useRequests = (filters) => usePagedList('/requests', filters);
@@ -26,7 +27,7 @@ export const useMoveRequest = (id, options) =>
 
 /** The tenant's leases as a query, with `open`: for each unit, the lease that takes its requests. */
 export function useRequestLeases() {
-  const list = usePagedList('/leases');
+  const list = useLeases();
   const { items = [], hasNextPage, isFetching, isError, fetchNextPage } = list;
   useEffect(() => {
     if (hasNextPage && !isFetching && !isError) fetchNextPage();

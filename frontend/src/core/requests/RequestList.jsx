@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Badge, FilterChips, ListCard, PagedList, Text } from '../../components';
+import { Badge, FilterChips, ListCard, PagedList } from '../../components';
 import { useSession } from '../../contexts/session';
 import { t } from '../../locales';
 import { useRequests } from '../../services/requests';
 import { useFormat } from '../../utils/format';
+import { Prose } from './Prose';
 
 /** The requests that Home counts. */
 export const UNFINISHED = 'open,in_progress';
@@ -29,7 +30,7 @@ function RequestCard({ request }) {
       ]}
       onPress={() => navigation.navigate('Request', { id })}
     >
-      <Text numberOfLines={2}>{request.description}</Text>
+      <Prose numberOfLines={2} text={request.description} />
     </ListCard>
   );
 }

@@ -15,6 +15,7 @@ import { FileThumbnail } from '../../components/attachments';
 import { t } from '../../locales';
 import { fileUrl } from '../../services/files';
 import { useFormat } from '../../utils/format';
+import { Prose } from './Prose';
 
 const ICONS = {
   open: 'flag-outline',
@@ -75,7 +76,7 @@ export function RequestSummary({ request }) {
           <Text variant="title">{format.label('category', request.category)}</Text>
           <Badge status={status} label={format.label('requestStatus', status)} />
         </Row>
-        <Text selectable>{request.description}</Text>
+        <Prose selectable text={request.description} />
         {photoPaths.length > 0 && <Photos paths={photoPaths} />}
         <Divider />
         <DetailRows rows={rows} />

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../utils/format';
+import { Prose } from './Prose';
 
 export function Comment({ comment, party }) {
   const format = useFormat();
@@ -29,7 +30,7 @@ export function Comment({ comment, party }) {
             {format.moment(comment.createdAt)}
           </Text>
         </Row>
-        <Text selectable>{comment.body}</Text>
+        <Prose selectable text={comment.body} />
       </Stack>
     </Card>
   );

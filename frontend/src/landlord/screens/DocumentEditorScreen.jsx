@@ -1,6 +1,5 @@
 import { todayInRiyadh } from 'rental-lease-management/rules/dates';
 import { DOCUMENT_TYPES } from 'rental-lease-management/rules/enums';
-import { isolate } from 'rental-lease-management/rules/format';
 import { newDocument } from 'rental-lease-management/rules/schemas/document';
 import {
   AmountField,
@@ -12,16 +11,17 @@ import {
   useServerForm,
 } from '../../components';
 import { AttachmentField } from '../../components/attachments';
+import { tenantOf } from '../../core/leases/tenantOf';
 import { t } from '../../locales';
 import { useFormat } from '../../utils/format';
 
-function describeLease({ unit, tenantName, tenantPhone, startDate, endDate }, format) {
-  const tenant = tenantName ? isolate(tenantName) : tenantPhone && format.phone(tenantPhone);
+function describeLease(lease, format) {
+  const { unit, startDate, endDate } = lease;
   const term = `${format.date(startDate)} – ${format.date(endDate)}`;
   return {
     icon: 'file-document-outline',
     title: format.unit(unit),
-    text: [tenant, term].filter(Boolean).join('\n'),
+    text: `${tenantOf(lease)}\n${term}`,
   };
 }
 
