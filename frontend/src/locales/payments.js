@@ -183,7 +183,7 @@ export const en = {
   withdrawQuestion: 'Withdraw this confirmation?',
   withdrawHint: 'The installment goes back to unpaid. You can send a new confirmation afterwards.',
   withdrawn: 'Confirmation withdrawn.',
-  openVoucher: 'Open voucher',
+  openVoucher: 'Open',
   shareVoucher: 'Share',
   voided: 'Voided',
 };

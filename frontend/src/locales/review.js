@@ -129,7 +129,7 @@ export const en = {
   reverse: 'Reverse approval',
   reverseHint: 'The payment stays on record, and the tenant is told why.',
   reversed: 'Approval reversed.',
-  recordTitle: 'Record a payment',
+  recordTitle: 'Record payment',
   record: 'Record and issue voucher',
   recorded: 'Payment recorded, and its voucher issued.',
   writeOff: 'Write off',

@@ -6,6 +6,6 @@ export const usePaymentStyles = createStyles(({ colors }) => ({
   end: { alignItems: 'flex-end', maxWidth: '45%' },
   listHeading: { marginTop: 8 },
   figures: { padding: 12, borderRadius: 12, backgroundColor: colors.well },
-  figure: { flexGrow: 1, flexBasis: '40%' },
+  figure: { minWidth: '48%' },
   receipt: { borderRadius: 12, borderWidth: 1, borderColor: colors.border, overflow: 'hidden' },
 }));
