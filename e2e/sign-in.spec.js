@@ -10,7 +10,9 @@ async function askForCode(page, phone) {
   await expect(page.getByLabel('الخانة 1 من الرمز')).toBeFocused();
 }
 
-test('acceptance 1: a first sign-in as a landlord reaches Home', async ({ openApp }) => {
+test('acceptance 1: a first sign-in as a landlord shows zero counts on Home', async ({
+  openApp,
+}) => {
   const page = await openApp();
   await askForCode(page, newPhone());
   await expect(button(page, /إعادة إرسال الرمز بعد/)).toBeDisabled();
@@ -20,16 +22,13 @@ test('acceptance 1: a first sign-in as a landlord reaches Home', async ({ openAp
   await page.getByLabel('الاسم الكامل').fill('خالد العتيبي');
   await page.getByRole('radio', { name: 'المؤجر' }).click();
   await expectAccessible(page);
-  const home = page.waitForResponse(/\/home/);
   await button(page, 'ابدأ').click();
 
   await expect(page.getByRole('heading', { name: 'الرئيسية' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'المراجعة', exact: true })).toBeVisible();
-  expect(await (await home).json()).toMatchObject({
-    pendingReviews: 0,
-    openRequests: 0,
-    overdueAmount: '0.00',
-  });
+  await expect(button(page, 'بانتظار المراجعة: 0')).toBeVisible();
+  await expect(button(page, 'طلبات مفتوحة: 0')).toBeVisible();
+  await expect(button(page, 'المبالغ المتأخرة: 0.00')).toBeVisible();
 });
 
 test('acceptance 2: "12345" gets an inline error and cannot be sent', async ({ openApp }) => {
