@@ -1,8 +1,26 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useSession } from '../contexts/session';
 import { usePagedList, useRecord } from './queries';
 
 export const useLeases = (params) => usePagedList('/leases', params);
 
 export const useLease = (id) => useRecord(id && `/leases/${id}`);
+
+/** A lease to read. Until it is fetched, as when offline, a list's row stands in, with no `can…`. */
+export function useContract(id) {
+  const query = useLease(id);
+  const cache = useQueryClient();
+  const { role } = useSession();
+  if (query.data) return query;
+  const copies = cache
+    .getQueryCache()
+    .findAll({ queryKey: ['/leases', { as: role }] })
+    .map(({ state: { data, dataUpdatedAt } }) => ({
+      data: data?.pages?.flatMap((page) => page.items).find((row) => row.id === id),
+      dataUpdatedAt,
+    }));
+  return { ...query, ...copies.find(({ data }) => data) };
+}
 
 export const leaseSaving = (id) =>
   id ? { method: 'patch', url: `/leases/${id}` } : { url: '/leases' };

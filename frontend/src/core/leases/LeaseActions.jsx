@@ -30,7 +30,7 @@ export function LandlordActions({ lease }) {
       <RemovalRow
         title={t('leases.delete')}
         text={t('leases.deleteText')}
-        lockedText={!lease.canDelete && t('leases.deleteLocked')}
+        lockedText={lease.canDelete === false && t('leases.deleteLocked')}
         confirmTitle={t('common.delete')}
         request={leaseRemoval(id)}
         doneText={t('leases.deleted')}

@@ -1,7 +1,7 @@
 import { toHalalas } from 'rental-lease-management/rules/money';
 import { Button, Card, DetailRows, ListCard, Notice, Screen } from '../../components';
 import { t } from '../../locales';
-import { useLease } from '../../services/leases';
+import { useContract } from '../../services/leases';
 import { useFormat } from '../../utils/format';
 import { LandlordActions, TenantActions } from '../leases/LeaseActions';
 import { EndsSoonBadge, StatusBadge } from '../leases/LeaseBadges';
@@ -43,7 +43,7 @@ function Terms({ lease }) {
 
 export default function ContractScreen({ navigation, route }) {
   const { id } = route.params;
-  const query = useLease(id);
+  const query = useContract(id);
   const format = useFormat();
   const footer = () => (
     <Button

@@ -44,10 +44,14 @@ function TenantPhone({ form, lease }) {
 }
 
 export function TenantFields({ form, lease }) {
+  // A tenant who can no longer be replaced goes by their account's name.
+  const isNamed = lease && !lease.canChangeTenant;
   return (
     <>
       <TenantPhone {...{ form, lease }} />
-      <TextField form={form} name="tenantName" label={t('leases.tenantName')} optional />
+      {!isNamed && (
+        <TextField form={form} name="tenantName" label={t('leases.tenantName')} optional />
+      )}
     </>
   );
 }

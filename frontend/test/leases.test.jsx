@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { goOffline, goTo, newPhone, openApp, pickDate, press, seed, type } from './support/app';
+
+test('a lease is made with the unit picker and the native date pickers', async () => {
+  const landlord = await seed.landlord();
+  const unit = await seed.unit(landlord);
+  await openApp(landlord);
+  await goTo('LeaseEditor');
+  await press(/^الوحدة:/);
+  await press(/شقة 12/);
+  await type('جوال المستأجر', newPhone());
+  await pickDate('تاريخ البداية', '2027-01-31');
+  await screen.findByRole('button', { name: 'تاريخ النهاية: 30 يناير 2028' });
+  await pickDate('تاريخ النهاية', '2029-01-30');
+  await type('الإيجار السنوي', '100000');
+  await press('شهري', 'radio');
+
+  await screen.findByText('28 فبراير 2027');
+  expect(screen.getAllByText(/^8,333\.33/)).toHaveLength(3);
+  expect(screen.getByText(/^8,333\.41/)).toBeOnTheScreen();
+  await press('عرض كل الدفعات');
+  expect(screen.getAllByText(/^8,333\.33/)).toHaveLength(23);
+
+  await press('حفظ العقد');
+  await screen.findByRole('heading', { name: 'جدول سداد الدفعات' });
+  expect((await landlord.api.get('/leases')).items).toMatchObject([
+    { unitId: unit.id, startDate: '2027-01-31', endDate: '2029-01-30', frequency: 'monthly' },
+  ]);
+});
+
+test('a lease whose tenant deleted their account can still be corrected', async () => {
+  const { landlord, tenant, lease } = await seed.tenancy();
+  await tenant.api.delete('/me');
+  await openApp(landlord);
+  await goTo('Contract', { id: lease.id });
+  await screen.findByText('حساب محذوف');
+  await press('تعديل العقد');
+  await type('مبلغ الضمان', '500');
+  await press('حفظ العقد');
+  await screen.findByText(/^500\.00/);
+});
+
+test('offline, a termination is previewed but cannot be sent', async () => {
+  const { landlord, lease } = await seed.tenancy();
+  await openApp(landlord);
+  await goTo('TerminateLease', { id: lease.id });
+  await screen.findByText('دفعات تُلغى');
+  await goOffline();
+  expect(screen.getAllByText(/^45,000\.00/)).toHaveLength(2);
+  expect(screen.getByRole('button', { name: 'إنهاء العقد' })).toBeDisabled();
+});
+
+test('offline, a contract that was only seen in the list still opens', async () => {
+  const { tenant } = await seed.tenancy({ deposit: '2500' });
+  await openApp(tenant);
+  await goTo('Contracts');
+  await screen.findByText('ربع سنوي');
+  await goOffline();
+  await press(/ربع سنوي/);
+  expect(await screen.findByText(/^2,500\.00/)).toBeOnTheScreen();
+});
