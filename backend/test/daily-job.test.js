@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import { test } from 'node:test';
-import { addDays, DAY, riyadhMoment } from '../../rules/dates.js';
+import { addDays, riyadhMoment } from '../../rules/dates.js';
 import { newPhone, signUp } from './support/client.js';
 import { startServer } from './support/server.js';
 import { newTenancy } from './support/tenancy.js';
@@ -97,8 +99,8 @@ test('the sweep removes spent codes, tokens, keys and unattached files, and noth
     { date: '2025-01-01' },
     { 'idempotency-key': 'once' },
   );
-  const { files } = server.parts;
-  await files.save('0'.repeat(40), Buffer.from('left by a crash'));
+  const unknown = '0'.repeat(40);
+  await server.parts.files.save(unknown, Buffer.from("another database's receipt"));
   const counts = () =>
     Promise.all(
       ['signInCodes', 'codeSends', 'sessions', 'tokens', 'idempotencyKeys', 'files'].map(
@@ -108,10 +110,9 @@ test('the sweep removes spent codes, tokens, keys and unattached files, and noth
 
   await server.runDailyJob();
   assert.deepEqual(await counts(), [2, 2, 2, 4, 1, 2]);
-  server.clock.set(Date.now() + 2 * DAY);
+  server.clock.set('2025-05-01T09:00:00Z');
   await server.runDailyJob();
   assert.deepEqual(await counts(), [0, 0, 0, 0, 0, 1]);
-  const left = [];
-  for await (const path of files.paths()) left.push(path);
-  assert.deepEqual(left, [receiptPath]);
+  const left = await readdir(join(server.parts.config.dataDir, 'files'));
+  assert.deepEqual(left.sort(), [unknown, receiptPath]);
 });

@@ -1,5 +1,5 @@
 // Where file bytes live: a folder, or memory for the demo.
-import { mkdir, open, opendir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 async function flushFolder(folder) {
@@ -25,20 +25,14 @@ export async function folderStore(folder) {
     },
     read: (path) => readFile(join(folder, path)),
     remove,
-    savedAt: async (path) => (await stat(join(folder, path))).mtimeMs,
-    async *paths() {
-      for await (const entry of await opendir(folder)) if (entry.isFile()) yield entry.name;
-    },
   };
 }
 
 export function memoryStore() {
   const files = new Map();
   return {
-    save: async (path, bytes) => void files.set(path, { bytes, savedAt: Date.now() }),
-    read: async (path) => files.get(path).bytes,
+    save: async (path, bytes) => void files.set(path, bytes),
+    read: async (path) => files.get(path),
     remove: async (path) => void files.delete(path),
-    savedAt: async (path) => files.get(path).savedAt,
-    paths: () => files.keys(),
   };
 }

@@ -1,9 +1,15 @@
 // Reading confirmations.
 import { paymentEffect, reversalEffect } from '../../../rules/effects.js';
-import { filtered, searched } from '../database/filters.js';
+import { filtered } from '../database/filters.js';
 import { page } from '../database/paging.js';
 import { loadLedger } from './ledger.js';
-import { findVisible, heldAs, presentParties, selectWithParties } from './parties.js';
+import {
+  findVisible,
+  heldAs,
+  presentParties,
+  searchedByLease,
+  selectWithParties,
+} from './parties.js';
 import { attemptsOn, timelineOf } from './timeline.js';
 
 const selectConfirmations = (db) =>
@@ -46,7 +52,7 @@ const MOST_TWINS = 10;
 async function presentConfirmations(context, rows) {
   const matches = await sameReceipts(context, rows);
   return rows.map((row) => {
-    const confirmation = { ...row, ...presentParties(row, context.user) };
+    const confirmation = Object.assign(row, presentParties(row, context.user));
     const {
       installmentId: id,
       seq,
@@ -100,13 +106,13 @@ export async function listConfirmations(
     ['confirmations.installmentId', '=', installmentId],
     ['confirmations.updatedAt', '>=', updatedSince],
   );
-  const people =
-    as === 'landlord'
-      ? ['leases.searchText', 'shown.searchText', 'sender.searchText']
-      : ['landlord.searchText'];
   // The queue is worked oldest first. History is read newest first.
   const direction = status === 'under_review' ? 'asc' : 'desc';
-  const query = searched(narrowed, q, ['units.searchText', ...people]);
+  const query = searchedByLease(context, narrowed, {
+    role: as,
+    column: 'confirmations.leaseId',
+    q,
+  });
   const { items, nextCursor } = await page(query, { by: ['confirmations.id'], direction }, paging);
   return { items: await presentConfirmations(context, items), nextCursor };
 }

@@ -1,24 +1,29 @@
 import { daysBetween } from '../../../rules/dates.js';
 import { isOverdue } from '../../../rules/status.js';
-import { filtered, searched } from '../database/filters.js';
+import { filtered } from '../database/filters.js';
 import { mapPage, page } from '../database/paging.js';
 import { presentLease } from './leases.js';
 import { loadLedger } from './ledger.js';
-import { findLease, findVisible, heldAs, presentParties, selectWithParties } from './parties.js';
+import {
+  findLease,
+  findVisible,
+  heldAs,
+  presentParties,
+  searchedByLease,
+  selectWithParties,
+} from './parties.js';
 import { attemptsOn, timelineOf } from './timeline.js';
 
 export const OLDEST_FIRST = { by: ['installments.dueDate', 'installments.id'], direction: 'asc' };
 
-/** `lease` is any row that has the lease's parties. */
+/** Fills in the row itself, which is quicker than a copy. `lease` is any row that has the lease's parties. */
 export function presentInstallment(installment, { user, today }, lease = installment) {
   const overdue = isOverdue(installment, today);
-  return {
-    ...installment,
-    ...presentParties(lease, user),
+  return Object.assign(installment, presentParties(lease, user), {
     overdue,
     daysLate: overdue ? daysBetween(installment.dueDate, today) : 0,
     payable: installment.status === 'unpaid' && !lease.landlordGoneAt,
-  };
+  });
 }
 
 export const installmentsHeld = ({ db, user }, role) =>
@@ -66,10 +71,7 @@ export async function listInstallments(
     ['installments.dueDate', '<', overdue ? context.today : null],
   );
   if (payable) query = query.where('landlord.deletedAt', 'is', null).where(overdueOrNext(context));
-  query = searched(query, q, [
-    'units.searchText',
-    ...(as === 'landlord' ? ['leases.searchText', 'shown.searchText'] : []),
-  ]);
+  query = searchedByLease(context, query, { role: as, column: 'installments.leaseId', q });
   return mapPage(await page(query, OLDEST_FIRST, paging), (row) =>
     presentInstallment(row, context),
   );

@@ -1,8 +1,8 @@
 // Reading leases.
 import { leaseStanding } from '../../../rules/status.js';
-import { filtered, searched } from '../database/filters.js';
+import { filtered } from '../database/filters.js';
 import { mapPage, page } from '../database/paging.js';
-import { findLease, heldAs, presentParties, selectLeases } from './parties.js';
+import { findLease, heldAs, presentParties, searchedByLease, selectLeases } from './parties.js';
 
 /** A condition: leases that are active on a day. */
 export const leasesRunningOn = (day) => (eb) =>
@@ -58,12 +58,11 @@ export async function readLease(context, id) {
 
 export async function listLeases(context, { as = context.user.activeRole, unitId, q, ...paging }) {
   const held = selectLeases(context.db).where(heldAs(as, context.user, 'leases'));
-  const people =
-    as === 'landlord' ? ['leases.searchText', 'shown.searchText'] : ['landlord.searchText'];
-  const query = searched(filtered(held, ['leases.unitId', '=', unitId]), q, [
-    'units.searchText',
-    ...people,
-  ]);
+  const query = searchedByLease(context, filtered(held, ['leases.unitId', '=', unitId]), {
+    role: as,
+    column: 'leases.id',
+    q,
+  });
   const rows = await page(
     query,
     { by: ['leases.startDate', 'leases.id'], direction: 'desc' },

@@ -1,4 +1,5 @@
 // Who may see a lease and what hangs from it, and what each side is shown of the other.
+import { searched } from '../database/filters.js';
 import { forbidden, found } from '../refusal.js';
 
 export const partyOf = (record, user) => (record.landlordId === user.id ? 'landlord' : 'tenant');
@@ -92,3 +93,24 @@ export async function lockLease(context, id) {
 /** A subquery for the lease that a record hangs from. */
 export const leaseIdOf = (db, table, id) =>
   db.selectFrom(table).select('leaseId').where('id', '=', id);
+
+/**
+ * Narrows a query to the leases whose unit or other party matches the typed words. Leases are
+ * searched once each, not once for every payment or installment of theirs.
+ */
+export function searchedByLease({ db, user }, query, { role, column, q }) {
+  if (!q) return query;
+  const otherParty = role === 'landlord' ? 'leases.shownTenantId' : 'leases.landlordId';
+  const leases = db
+    .selectFrom('leases')
+    .innerJoin('units', 'units.id', 'leases.unitId')
+    .leftJoin('users', 'users.id', otherParty)
+    .select('leases.id')
+    .where(heldAs(role, user, 'leases'));
+  const typedByLandlord = role === 'landlord' ? ['leases.searchText'] : [];
+  return query.where(
+    column,
+    'in',
+    searched(leases, q, ['units.searchText', 'users.searchText', ...typedByLandlord]),
+  );
+}
