@@ -31,3 +31,4 @@ export { QuickAction, StatTile, TileGrid } from './tiles';
 export { Timeline } from './Timeline';
 export { Touchable } from './Touchable';
 export { Amount, DateText, DetailRows, ProgressBar } from './values';
+export { RemovalRow, WriteDialog } from './WriteDialog';

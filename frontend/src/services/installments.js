@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useOnline } from './connection';
+import { newestCopy } from './newestCopy';
 import { usePagedList, useRecord } from './queries';
 
 /** A lease's installments, with the `lease` and the `payments` that previews need. */
@@ -11,22 +12,6 @@ export const usePayable = () => usePagedList('/installments', { payable: true })
 export const useArrears = (q) => usePagedList('/installments', { overdue: true, q });
 
 export const useInstallment = (id) => useRecord(`/installments/${id}`);
-
-const rowsOf = (data) =>
-  data?.pages?.flatMap((page) => page.items) ?? data?.items ?? [data?.nextDue ?? data];
-
-function newestCopy(cache, id) {
-  const copies = cache
-    .getQueryCache()
-    .getAll()
-    .map(({ state }) => ({
-      data: rowsOf(state.data).find((row) => row?.id === id),
-      dataUpdatedAt: state.dataUpdatedAt,
-    }))
-    .filter(({ data }) => data)
-    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt);
-  return copies[0];
-}
 
 /**
  * An installment for a form to start from. Online, that waits for the server's present word.

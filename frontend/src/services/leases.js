@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../contexts/session';
+import { newestCopy } from './newestCopy';
 import { usePagedList, useRecord } from './queries';
 
 export const useLeases = (params) => usePagedList('/leases', params);
@@ -12,14 +13,7 @@ export function useContract(id) {
   const cache = useQueryClient();
   const { role } = useSession();
   if (query.data) return query;
-  const copies = cache
-    .getQueryCache()
-    .findAll({ queryKey: ['/leases', { as: role }] })
-    .map(({ state: { data, dataUpdatedAt } }) => ({
-      data: data?.pages?.flatMap((page) => page.items).find((row) => row.id === id),
-      dataUpdatedAt,
-    }));
-  return { ...query, ...copies.find(({ data }) => data) };
+  return { ...query, ...newestCopy(cache, id, ['/leases', { as: role }]) };
 }
 
 export const leaseSaving = (id) =>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { SettingsGroup, SettingsRow } from '../../components';
-import { RemovalRow } from '../../components/WriteDialog';
+import { RemovalRow, SettingsGroup, SettingsRow } from '../../components';
 import { t } from '../../locales';
 import { leaseDecline, leaseRemoval } from '../../services/leases';
 

@@ -1,6 +1,5 @@
 import { isolate } from 'rental-lease-management/rules/format';
-import { Notice } from '../../components';
-import { WriteDialog } from '../../components/WriteDialog';
+import { Notice, WriteDialog } from '../../components';
 import { t } from '../../locales';
 import { offerMove } from '../../services/offers';
 

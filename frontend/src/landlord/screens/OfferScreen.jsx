@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { riyadhClock } from 'rental-lease-management/rules/dates';
-import { Card, DetailRows, Notice, Screen, SettingsGroup, SettingsRow } from '../../components';
-import { RemovalRow } from '../../components/WriteDialog';
+import {
+  Card,
+  DetailRows,
+  Notice,
+  RemovalRow,
+  Screen,
+  SettingsGroup,
+  SettingsRow,
+} from '../../components';
 import { t } from '../../locales';
 import { shareFile } from '../../services/files';
 import { offerRemoval, useOffer } from '../../services/offers';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { Button, Screen, Tabs } from '../../components';
-import { WriteDialog } from '../../components/WriteDialog';
+import { Button, Screen, Tabs, WriteDialog } from '../../components';
 import { LeaseList } from '../../core/leases/LeaseList';
 import { RequestList } from '../../core/requests/RequestList';
 import { t } from '../../locales';
