@@ -1,15 +1,8 @@
 import { addDays, todayInRiyadh } from '../rules/dates.js';
 import { localPhone } from '../rules/phone.js';
 import { button } from './support/controls.js';
-import { expect, expectAccessible, shown, test } from './support/fixtures.js';
-import {
-  confirmWith,
-  expectShown,
-  fillIn,
-  input,
-  openUnit,
-  tableRows,
-} from './support/landlord.js';
+import { expect, expectAccessible, see, shown, test } from './support/fixtures.js';
+import { confirmWith, fillIn, input, openUnit, tableRows } from './support/landlord.js';
 import { CODE, newPhone } from './support/seed.js';
 
 const QUARTERS = ['يناير', 'أبريل', 'يوليو', 'أكتوبر'].map((month) => `1 ${month} 2025`);
@@ -67,7 +60,7 @@ test('acceptance checks 3 and 4: installment generation, and lease linking', asy
   await expectAccessible(tenantPage);
   await button(tenantPage, /شقة 12/).click();
   for (const text of ['1 يناير 2025', '1 رجب 1446', '31 ديسمبر 2025', '60,000.00', 'ربع سنوي']) {
-    await expectShown(tenantPage, text);
+    await see(tenantPage, text);
   }
   await expectAccessible(tenantPage);
   await button(tenantPage, 'جدول سداد الدفعات').click();
@@ -86,11 +79,11 @@ test('an uneven term shows both amounts, and needs a choice', async ({ openApp, 
   await expect(page.getByRole('radio', { name: 'دفعة كاملة' })).toContainText(' 15,000.00');
   await expect(prorated).toContainText(' 5,000.00');
   await button(page, 'حفظ العقد').click();
-  await expectShown(page, 'اختر احتسابها كاملة أو بقدر مدتها');
+  await see(page, 'اختر احتسابها كاملة أو بقدر مدتها');
   await prorated.click();
-  await expectShown(page, '35,000.00');
+  await see(page, '35,000.00');
   await button(page, 'حفظ العقد').click();
-  await expectShown(page, 'حُفظ العقد');
+  await see(page, 'حُفظ العقد');
   const { items } = await landlord.api.get('/installments');
   expect(items.map(({ amount }) => amount)).toEqual(['15000.00', '15000.00', '5000.00']);
 });
@@ -100,7 +93,7 @@ test('an overlap is refused, and nothing typed is lost', async ({ openApp, seed 
   const page = await openApp(landlord);
   await typeLease(page, { start: '2025-12-31', end: '2026-12-31' });
   await button(page, 'حفظ العقد').click();
-  await expectShown(page, 'للوحدة عقد آخر');
+  await see(page, 'للوحدة عقد آخر');
 
   await page.reload();
   await openUnit(page);
@@ -108,7 +101,7 @@ test('an overlap is refused, and nothing typed is lost', async ({ openApp, seed 
   await expect(input(page, 'الإيجار السنوي')).toHaveValue('٦٠٬٠٠٠');
   await fillIn(page, { 'تاريخ البداية': '2026-01-01' });
   await button(page, 'حفظ العقد').click();
-  await expectShown(page, 'حُفظ العقد');
+  await see(page, 'حُفظ العقد');
   const { items } = await landlord.api.get('/leases');
   expect(items[0]).toMatchObject({ startDate: '2026-01-01', endDate: '2026-12-31' });
 });
@@ -117,19 +110,19 @@ test('a lease is corrected, then deleted', async ({ openApp, seed }) => {
   const { landlord, tenant } = await seed.tenancy({ startDate: addDays(todayInRiyadh(), -330) });
   const page = await openApp(landlord);
   await openContract(page);
-  await expectShown(page, 'ينتهي خلال 60 يومًا');
+  await see(page, 'ينتهي خلال 60 يومًا');
   await expectAccessible(page);
   await button(page, 'تعديل العقد').click();
   await fillIn(page, { 'الإيجار السنوي': '48000', 'جوال المستأجر': newPhone() });
-  await expectShown(page, 'هذا العقد وإشعاراته');
+  await see(page, 'هذا العقد وإشعاراته');
   await button(page, 'حفظ العقد').click();
   await expect(page.getByRole('heading', { name: 'تفاصيل العقد' })).toBeVisible();
-  await expectShown(page, '48,000.00');
+  await see(page, '48,000.00');
   expect((await tenant.api.get('/leases')).items).toEqual([]);
 
   await button(page, 'حذف العقد').click();
   await confirmWith(page, 'حذف');
-  await expectShown(page, 'لا توجد عقود بعد');
+  await see(page, 'لا توجد عقود بعد');
 });
 
 test('a paid lease says what is locked, and is terminated', async ({ openApp, seed }) => {
@@ -140,13 +133,13 @@ test('a paid lease says what is locked, and is terminated', async ({ openApp, se
   }
   const page = await openApp(landlord);
   await openContract(page);
-  await expectShown(page, 'لا يُحذف عقد له تأكيدات سداد');
+  await see(page, 'لا يُحذف عقد له تأكيدات سداد');
   await button(page, 'تعديل العقد').click();
-  await expectShown(page, 'لا يمكن تغيير الرقم');
-  await expectShown(page, 'لا يمكن تعديل التواريخ والإيجار');
+  await see(page, 'لا يمكن تغيير الرقم');
+  await see(page, 'لا يمكن تعديل التواريخ والإيجار');
   await fillIn(page, { 'مبلغ الضمان': '2500' });
   await button(page, 'حفظ العقد').click();
-  await expectShown(page, '2,500.00');
+  await see(page, '2,500.00');
 
   await button(page, 'إنهاء العقد').click();
   await fillIn(page, { 'تاريخ الإنهاء': '2025-05-15' });
@@ -155,13 +148,13 @@ test('a paid lease says what is locked, and is terminated', async ({ openApp, se
   await expect(shown(page, 'مدفوع مقدمًا').locator('..')).toContainText('15,000.00');
   await expectAccessible(page);
   await button(page, 'إنهاء العقد').click();
-  await expectShown(page, 'تم إنهاؤه');
+  await see(page, 'تم إنهاؤه');
 
   await button(page, 'تصحيح تاريخ الإنهاء').click();
   await fillIn(page, { 'تاريخ الإنهاء': '2025-07-01' });
   await expect(tableRows(page, 'دفعات تبقى مستحقة')).toHaveCount(2);
   await button(page, 'حفظ').click();
-  await expectShown(page, 'تم الحفظ');
+  await see(page, 'تم الحفظ');
   expect(await landlord.api.get(`/leases/${lease.id}`)).toMatchObject({
     terminatedOn: '2025-07-01',
     totals: { remaining: '30000.00' },
@@ -178,7 +171,7 @@ test('"Not my lease" unlinks it, and the landlord corrects the number', async ({
   await button(stranger, /شقة 12/).click();
   await button(stranger, 'ليس عقدي').click();
   await confirmWith(stranger, 'إزالة العقد');
-  await expectShown(stranger, 'لا يوجد عقد مرتبط بعد');
+  await see(stranger, 'لا يوجد عقد مرتبط بعد');
 
   const meant = await seed.tenant();
   const page = await openApp(landlord);

@@ -2,15 +2,8 @@ import { makePdf, PDF_PAGE_COLOURS } from '../backend/test/support/sample-files.
 import { addDays, todayInRiyadh } from '../rules/dates.js';
 import { button } from './support/controls.js';
 import { attachFile, paintedColour } from './support/files.js';
-import { expect, expectAccessible, shown, test } from './support/fixtures.js';
-import {
-  confirmWith,
-  expectShown,
-  fillIn,
-  input,
-  openUnit,
-  tableRows,
-} from './support/landlord.js';
+import { expect, expectAccessible, see, shown, test } from './support/fixtures.js';
+import { confirmWith, fillIn, input, openUnit, tableRows } from './support/landlord.js';
 import { newPhone } from './support/seed.js';
 
 // A colour profile in the file can move a channel by one or two.
@@ -57,10 +50,10 @@ test('acceptance check 11: an offer is made with a PDF, which renders', async ({
   const { page } = await openOffers({ openApp, seed });
   await typeOffer(page, '12');
   await attachFile(page, makePdf({ pages: 3 }));
-  await expectShown(page, 'يبقى ملفك كما هو');
+  await see(page, 'يبقى ملفك كما هو');
   await expectAccessible(page);
   await button(page, 'حفظ ومعاينة').click();
-  await expectShown(page, 'ملفك المرفق');
+  await see(page, 'ملفك المرفق');
   await button(page, 'رجوع').click();
   await button(page, /نورة القحطاني/).click();
   await expectOwnPdf(page);
@@ -68,7 +61,31 @@ test('acceptance check 11: an offer is made with a PDF, which renders', async ({
   await button(page, 'ملء الشاشة').click();
   await expect(button(page, 'مشاركة العرض')).toBeHidden();
   await expectOwnPdf(page);
-  await expectShown(page, 'صفحة 1 من 3');
+  await see(page, 'صفحة 1 من 3');
+});
+
+test('a dropped upload keeps the offer, which "Retry upload" then saves once', async ({
+  openApp,
+  seed,
+}) => {
+  const { page, landlord } = await openOffers({ openApp, seed });
+  const offers = async () => (await landlord.api.get('/offers')).items;
+  await typeOffer(page, '12');
+  await attachFile(page, makePdf({ pages: 2 }));
+  await see(page, 'يبقى ملفك كما هو');
+  await page.route('**/files', (route) => route.abort());
+  await button(page, 'حفظ ومعاينة').click();
+  await see(page, 'تعذّر رفع الملف');
+  await expect(input(page, 'المستأجر المحتمل')).toHaveValue('نورة القحطاني');
+  expect(await offers()).toEqual([]);
+
+  await page.unroute('**/files');
+  await button(page, 'إعادة الرفع').click();
+  await see(page, 'صفحة 1 من 2');
+  await expectOwnPdf(page);
+  expect(await offers()).toMatchObject([
+    { prospectName: 'نورة القحطاني', proposedRent: '60000.00' },
+  ]);
 });
 
 test('a drawn offer is shared, sent, accepted and made a lease', async ({ openApp, seed }) => {
@@ -97,7 +114,7 @@ test('a drawn offer is shared, sent, accepted and made a lease', async ({ openAp
   await expect(page.getByRole('heading', { name: 'جدول سداد الدفعات' })).toBeVisible();
   await button(page, 'رجوع').click();
   await button(page, 'فتح العقد').click();
-  await expectShown(page, '31 يوليو 2030');
+  await see(page, '31 يوليو 2030');
   expect((await landlord.api.get('/leases')).items).toMatchObject([
     { tenantName: 'نورة القحطاني', totals: { remaining: '35000.00' } },
   ]);
@@ -139,14 +156,14 @@ test('a draft is edited, has its PDF replaced, and is deleted', async ({ openApp
   await edit(() => attachFile(page, makePdf({ pages: 2 })));
   await expectOwnPdf(page);
   await edit(() => fillIn(page, { 'الإيجار السنوي': '72000' }));
-  await expectShown(page, '18,000.00');
-  await expectShown(page, 'صفحة 1 من 2');
+  await see(page, '18,000.00');
+  await see(page, 'صفحة 1 من 2');
   await edit(() => button(page, /^إزالة/).click());
   await expectDrawnPdf(page);
 
   await button(page, 'حذف المسودة').click();
   await confirmWith(page, 'حذف');
-  await expectShown(page, 'لا توجد عروض بعد');
+  await see(page, 'لا توجد عروض بعد');
 });
 
 test('an expired offer is copied to a new draft', async ({ openApp, seed }) => {
@@ -159,11 +176,11 @@ test('an expired offer is copied to a new draft', async ({ openApp, seed }) => {
   await button(page, /نورة/).click();
   await button(page, 'نسخ إلى مسودة جديدة').click();
   await fillIn(page, { 'صالح حتى': addDays(todayInRiyadh(), -1) });
-  await expectShown(page, 'مضى هذا التاريخ');
+  await see(page, 'مضى هذا التاريخ');
   await fillIn(page, { 'صالح حتى': todayInRiyadh() });
   await expect(shown(page, 'مضى هذا التاريخ')).toBeHidden();
   await button(page, 'حفظ ومعاينة').click();
-  await expectShown(page, 'تنتهي صلاحيته اليوم');
+  await see(page, 'تنتهي صلاحيته اليوم');
   expect((await landlord.api.get('/offers')).items).toMatchObject([
     { status: 'draft', prospectName: 'نورة القحطاني', proposedRent: '60000.00' },
     { status: 'expired' },

@@ -1,8 +1,8 @@
 import { addMonths, todayInRiyadh } from '../rules/dates.js';
-import { expect, expectAccessible, test } from './support/fixtures.js';
+import { button, openTab } from './support/controls.js';
+import { expect, expectAccessible, see, test } from './support/fixtures.js';
 import {
   approve,
-  button,
   confirmationsOf,
   expectFigures,
   expectTotals,
@@ -10,8 +10,6 @@ import {
   fillConfirmation,
   openReview,
   openSchedule,
-  openTab,
-  see,
   sendConfirmation,
   sheet,
 } from './support/payments.js';

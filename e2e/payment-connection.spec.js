@@ -1,12 +1,11 @@
-import { expect, expectAccessible, shown, test } from './support/fixtures.js';
+import { button } from './support/controls.js';
+import { expect, expectAccessible, see, shown, test } from './support/fixtures.js';
 import {
-  button,
   confirmationsOf,
   expectTotals,
   field,
   fillConfirmation,
   openSchedule,
-  see,
   sendConfirmation,
 } from './support/payments.js';
 

@@ -1,9 +1,9 @@
 import { makePdf } from '../backend/test/support/sample-files.js';
+import { button, openTab } from './support/controls.js';
 import { attachFile, paintedColour } from './support/files.js';
-import { expect, expectAccessible, test } from './support/fixtures.js';
+import { expect, expectAccessible, see, test } from './support/fixtures.js';
 import {
   approve,
-  button,
   confirmationsOf,
   expectTotals,
   field,
@@ -11,8 +11,6 @@ import {
   noticeKinds,
   openReview,
   openSchedule,
-  openTab,
-  see,
   sendConfirmation,
   sheet,
 } from './support/payments.js';

@@ -1,17 +1,9 @@
 import { makePhoto } from '../backend/test/support/sample-files.js';
 import { addMonths, todayInRiyadh } from '../rules/dates.js';
 import { termEnd } from '../rules/schedule.js';
-import { expect, expectAccessible, shown, test } from './support/fixtures.js';
-import {
-  approve,
-  button,
-  confirmationsOf,
-  expectFigures,
-  field,
-  openReview,
-  openTab,
-  see,
-} from './support/payments.js';
+import { button, openTab } from './support/controls.js';
+import { expect, expectAccessible, see, shown, test } from './support/fixtures.js';
+import { approve, confirmationsOf, expectFigures, field, openReview } from './support/payments.js';
 
 /** A monthly lease with `count` receipts waiting, each a picture of its own. */
 async function queueOf(seed, count) {

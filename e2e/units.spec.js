@@ -1,6 +1,6 @@
 import { button } from './support/controls.js';
-import { expect, expectAccessible, test } from './support/fixtures.js';
-import { confirmWith, expectShown, fillIn, openUnit } from './support/landlord.js';
+import { expect, expectAccessible, see, test } from './support/fixtures.js';
+import { confirmWith, fillIn, openUnit } from './support/landlord.js';
 
 test('a unit is added, found, edited and deleted', async ({ openApp, seed }) => {
   const landlord = await seed.landlord();
@@ -12,7 +12,7 @@ test('a unit is added, found, edited and deleted', async ({ openApp, seed }) => 
   await page.getByRole('radio', { name: 'فيلا' }).click();
   await expectAccessible(page);
   await button(page, 'حفظ الوحدة').click();
-  await expectShown(page, 'لا توجد عقود بعد');
+  await see(page, 'لا توجد عقود بعد');
   await expectAccessible(page);
 
   await button(page, 'رجوع').click();
@@ -25,11 +25,11 @@ test('a unit is added, found, edited and deleted', async ({ openApp, seed }) => 
   await button(page, 'تعديل الوحدة').click();
   await fillIn(page, { المدينة: 'الدمام' });
   await button(page, 'حفظ الوحدة').click();
-  await expectShown(page, 'الدمام');
+  await see(page, 'الدمام');
 
   await button(page, 'حذف الوحدة').click();
   await confirmWith(page, 'حذف');
-  await expectShown(page, 'لا توجد نتائج');
+  await see(page, 'لا توجد نتائج');
   expect((await landlord.api.get('/units')).items).toMatchObject([{ name: 'شقة 12' }]);
 });
 
@@ -40,7 +40,7 @@ test('a let unit lists its requests, and says why it stays', async ({ openApp, s
   await tenant.api.post('/requests', { ...request, description });
   const page = await openApp(landlord);
   await openUnit(page, 'الطلبات');
-  await expectShown(page, description);
+  await see(page, description);
   await button(page, 'حذف الوحدة').click();
   await confirmWith(page, 'حذف');
   await expect(page.getByRole('dialog')).toContainText('لا يمكن حذف وحدة عليها عقد ساري');
@@ -54,8 +54,8 @@ test("a deleted unit's lease is still found", async ({ openApp, seed }) => {
   await page.getByRole('tab', { name: 'الوحدات' }).click();
   await button(page, 'كل العقود').click();
   await fillIn(page, { 'ابحث بالوحدة أو المستأجر': 'نورة' });
-  await expectShown(page, 'لا توجد نتائج');
+  await see(page, 'لا توجد نتائج');
   await fillIn(page, { 'ابحث بالوحدة أو المستأجر': 'امل' });
   await button(page, /شقة 12/).click();
-  await expectShown(page, '31 ديسمبر 2023');
+  await see(page, '31 ديسمبر 2023');
 });

@@ -69,6 +69,8 @@ export const shown = (page, text, options) =>
     .filter({ visible: true })
     .and(page.locator(':not([aria-hidden="true"] *)'));
 
+export const see = (page, text) => expect(shown(page, text).first()).toBeVisible();
+
 /** Fails on what axe rates serious or critical, in light and in dark. */
 export async function expectAccessible(page) {
   // A sheet takes its role only once it has faded in.

@@ -1,6 +1,5 @@
 // Steps that the journeys of units, leases and offers share.
 import { button } from './controls.js';
-import { expect, shown } from './fixtures.js';
 
 export const input = (page, label) =>
   page
@@ -9,8 +8,6 @@ export const input = (page, label) =>
     .and(page.locator('input:not([aria-hidden="true"] *)'));
 
 export const confirmWith = (page, name) => button(page.getByRole('dialog'), name).click();
-
-export const expectShown = (page, text) => expect(shown(page, text).first()).toBeVisible();
 
 export const tableRows = (page, name) => page.getByRole('list', { name }).getByRole('listitem');
 

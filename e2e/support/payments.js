@@ -1,17 +1,11 @@
 import { makePhoto } from '../../backend/test/support/sample-files.js';
+import { button } from './controls.js';
 import { attachFile } from './files.js';
-import { expect, shown } from './fixtures.js';
-
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
+import { expect, see, shown } from './fixtures.js';
 
 export const field = (page, name) => page.getByRole('textbox', { name });
 
 export const sheet = (page) => page.getByRole('dialog');
-
-export const see = (page, text) => expect(shown(page, text).first()).toBeVisible();
-
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** Waits for the amounts under these labels, as in `{ 'إجمالي المسدد': '15,000.00' }`. */
 export async function expectFigures(page, figures) {
