@@ -2,7 +2,8 @@ import { ListCard } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../utils/format';
 import { InstallmentBadge } from './badges';
-import { dueOn, installmentName, lateness, tenantOf } from './wording';
+import { tenantOf } from '../leases/tenantOf';
+import { dueOn, installmentName, lateness } from './wording';
 
 /** An installment outside its schedule: whose it is, when it is due and what is left. */
 export function InstallmentCard({ installment, ...card }) {
@@ -13,7 +14,7 @@ export function InstallmentCard({ installment, ...card }) {
       title={installmentName(installment)}
       badge={<InstallmentBadge installment={installment} />}
       lines={[
-        party === 'landlord' && { icon: 'account-outline', text: tenantOf(installment, format) },
+        party === 'landlord' && { icon: 'account-outline', text: tenantOf(installment) },
         { icon: 'office-building-outline', text: format.unit(unit) },
         {
           icon: 'calendar-outline',

@@ -2,7 +2,8 @@ import { ListCard } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../utils/format';
 import { PaymentBadge } from './badges';
-import { installmentName, isPositive, tenantOf } from './wording';
+import { tenantOf } from '../leases/tenantOf';
+import { installmentName, isPositive } from './wording';
 
 /** A confirmation in a list. One that waits shows what about it needs a closer look. */
 export function PaymentCard({ payment, ...card }) {
@@ -17,7 +18,7 @@ export function PaymentCard({ payment, ...card }) {
   const reused = waits && duplicateOf?.length > 0;
   return (
     <ListCard
-      title={party === 'landlord' ? tenantOf(payment, format) : name}
+      title={party === 'landlord' ? tenantOf(payment) : name}
       badge={<PaymentBadge payment={payment} />}
       lines={[
         {

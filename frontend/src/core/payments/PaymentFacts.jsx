@@ -1,7 +1,8 @@
 import { Card, DetailRows } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../utils/format';
-import { isPositive, tenantOf } from './wording';
+import { tenantOf } from '../leases/tenantOf';
+import { isPositive } from './wording';
 
 export function PaymentFacts({ payment }) {
   const format = useFormat();
@@ -10,7 +11,7 @@ export function PaymentFacts({ payment }) {
   const rows = [
     {
       label: format.label('role', other),
-      value: other === 'tenant' ? tenantOf(payment, format) : payment.landlordName,
+      value: other === 'tenant' ? tenantOf(payment) : payment.landlordName,
     },
     { label: t('payments.dueDate'), date: installment.dueDate },
     { label: t('payments.paidOn'), date: payment.paidOn },

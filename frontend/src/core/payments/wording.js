@@ -1,16 +1,9 @@
-import { isolate } from 'rental-lease-management/rules/format';
 import { toHalalas } from 'rental-lease-management/rules/money';
 import { t } from '../../locales';
 
 export const isPositive = (decimal) => toHalalas(decimal) > 0;
 
 export const installmentName = ({ seq }) => t('payments.installment', { seq });
-
-/** The landlord may know a tenant by number alone, and a deleted account has neither. */
-export function tenantOf({ tenantName, tenantPhone }, format) {
-  if (tenantName) return isolate(tenantName);
-  return tenantPhone ? format.phone(tenantPhone) : format.label('role', 'tenant');
-}
 
 export const lateness = ({ daysLate }) => t('payments.late', { count: daysLate });
 

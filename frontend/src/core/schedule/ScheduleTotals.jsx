@@ -3,7 +3,8 @@ import { Card, ProgressBar, Stack, Text } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../utils/format';
 import { Figures } from '../payments/Figures';
-import { isPositive, tenantOf } from '../payments/wording';
+import { tenantOf } from '../leases/tenantOf';
+import { isPositive } from '../payments/wording';
 
 export function ScheduleTotals({ schedule: { lease, items } }) {
   const format = useFormat();
@@ -18,7 +19,7 @@ export function ScheduleTotals({ schedule: { lease, items } }) {
     <Card>
       <Stack gap={0}>
         <Text variant="heading">{format.unit(lease.unit)}</Text>
-        {lease.party === 'landlord' && <Text color="secondary">{tenantOf(lease, format)}</Text>}
+        {lease.party === 'landlord' && <Text color="secondary">{tenantOf(lease)}</Text>}
       </Stack>
       <Figures
         figures={[

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { SHORTFALLS } from 'rental-lease-management/rules/enums';
 import { Button, ConfirmDialog, Notice, Sheet, Stack, SubmitButton, Text } from '../../components';
-import { effectLines, isPositive, tenantOf } from '../../core/payments/wording';
+import { tenantOf } from '../../core/leases/tenantOf';
+import { effectLines, isPositive } from '../../core/payments/wording';
 import { t } from '../../locales';
 import { failureText } from '../../services/client';
 import { isConflict, useDecision } from '../../services/confirmations';
@@ -23,7 +24,7 @@ export function ApproveSheet({ payment, onDone, onConflict, onClose }) {
 
   const title = t('review.approveQuestion', {
     amount: format.money(amount),
-    tenant: tenantOf(payment, format),
+    tenant: tenantOf(payment),
   });
   const sheet = { visible: true, title, onClose };
   const warnings = (

@@ -9,7 +9,8 @@ import { PaymentFacts } from '../../core/payments/PaymentFacts';
 import { usePaymentStyles } from '../../core/payments/payments.styles';
 import { PaymentTimeline } from '../../core/payments/PaymentTimeline';
 import { ScheduleLink } from '../../core/payments/ScheduleLink';
-import { installmentName, tenantOf } from '../../core/payments/wording';
+import { tenantOf } from '../../core/leases/tenantOf';
+import { installmentName } from '../../core/payments/wording';
 import { t } from '../../locales';
 import { fileUrl } from '../../services/files';
 import { useFormat } from '../../utils/format';
@@ -41,7 +42,7 @@ export function Claim({ payment }) {
         <Stack gap={2}>
           <Row align="flex-start">
             <Text variant="title" style={styles.fill}>
-              {tenantOf(payment, format)}
+              {tenantOf(payment)}
             </Text>
             <PaymentBadge payment={payment} />
           </Row>

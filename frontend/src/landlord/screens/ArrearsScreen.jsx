@@ -12,7 +12,8 @@ import {
   SearchField,
 } from '../../components';
 import { Figures } from '../../core/payments/Figures';
-import { dueOn, installmentName, lateness, tenantOf } from '../../core/payments/wording';
+import { tenantOf } from '../../core/leases/tenantOf';
+import { dueOn, installmentName, lateness } from '../../core/payments/wording';
 import { t } from '../../locales';
 import { useHome } from '../../services/home';
 import { useArrears } from '../../services/installments';
@@ -22,7 +23,7 @@ import { showToast } from '../../utils/toast';
 function ArrearsCard({ installment, onOpen }) {
   const format = useFormat();
   const { tenantPhone, unit, balance } = installment;
-  const tenant = tenantOf(installment, format);
+  const tenant = tenantOf(installment);
   const call = () =>
     Linking.openURL(`tel:${tenantPhone}`).catch(() =>
       showToast(t('review.cannotCall', { phone: format.phone(tenantPhone) }), 'amber'),

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Button, Notice, Screen } from '../../components';
-import { tenantOf } from '../../core/payments/wording';
+import { tenantOf } from '../../core/leases/tenantOf';
 import { t } from '../../locales';
 import { failureText } from '../../services/client';
 import { useConfirmation } from '../../services/confirmations';
@@ -77,7 +77,7 @@ export default function ReviewScreen({ navigation, route }) {
     setDecided((ids) => [...ids, payment.id]);
     const outcome = t(`review.decided.${payment.status}`, {
       amount: format.money(payment.amount),
-      tenant: tenantOf(payment, format),
+      tenant: tenantOf(payment),
     });
     // The landlord may have left, or skipped ahead, while the reply was on its way.
     const shown = navigation.getState().routes.at(-1);
