@@ -276,3 +276,30 @@ test('units are edited, searched and paged to the last row', async () => {
   );
   assert.equal(second.nextCursor, null);
 });
+
+test("a list narrowed to one parent has that parent's rows, and only for its parties", async () => {
+  const a = await newTenancy(server);
+  const b = await newTenancy(server, { landlord: a.landlord });
+  const [payment] = [
+    await a.record(1, '15000'),
+    await a.record(2, '15000'),
+    await b.record(1, '15000'),
+  ];
+  for (const [path, count] of [
+    [`/leases?unitId=${a.unit.id}`, 1],
+    [`/documents?leaseId=${a.lease.id}`, 2],
+    [`/confirmations?installmentId=${payment.installmentId}`, 1],
+  ]) {
+    const lists = [
+      await a.landlord.list(path),
+      await a.tenant.list(path),
+      await b.tenant.list(path),
+      await b.tenant.list(`${path}&as=landlord`),
+    ];
+    assert.deepEqual(
+      lists.map(({ length }) => length),
+      [count, count, 0, 0],
+      path,
+    );
+  }
+});

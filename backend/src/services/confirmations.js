@@ -5,7 +5,7 @@ import { page } from '../database/paging.js';
 import { loadLedger } from './ledger.js';
 import {
   findVisible,
-  heldAs,
+  heldUnder,
   presentParties,
   searchedByLease,
   selectWithParties,
@@ -101,9 +101,10 @@ export async function listConfirmations(
   { as = context.user.activeRole, status, installmentId, updatedSince, q, ...paging },
 ) {
   const narrowed = filtered(
-    selectConfirmations(context.db).where(heldAs(as, context.user, 'confirmations')),
+    selectConfirmations(context.db).where(
+      heldUnder(as, context.user, 'confirmations', ['installmentId', installmentId]),
+    ),
     ['confirmations.status', '=', status],
-    ['confirmations.installmentId', '=', installmentId],
     ['confirmations.updatedAt', '>=', updatedSince],
   );
   // The queue is worked oldest first. History is read newest first.

@@ -10,7 +10,7 @@ import { attachFile, PDF } from './files.js';
 import {
   findLease,
   findVisible,
-  heldAs,
+  heldUnder,
   partyOf,
   requireParty,
   selectWithParties,
@@ -72,9 +72,8 @@ export async function listDocuments(
   { as = user.activeRole, type, leaseId, ...paging },
 ) {
   const query = filtered(
-    selectDocuments(db).where(heldAs(as, user, 'documents')),
+    selectDocuments(db).where(heldUnder(as, user, 'documents', ['leaseId', leaseId])),
     ['documents.type', '=', type],
-    ['documents.leaseId', '=', leaseId],
   );
   const rows = await page(
     query,

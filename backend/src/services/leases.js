@@ -1,8 +1,7 @@
 // Reading leases.
 import { leaseStanding } from '../../../rules/status.js';
-import { filtered } from '../database/filters.js';
 import { mapPage, page } from '../database/paging.js';
-import { findLease, heldAs, presentParties, searchedByLease, selectLeases } from './parties.js';
+import { findLease, heldUnder, presentParties, searchedByLease, selectLeases } from './parties.js';
 
 /** A condition: leases that are active on a day. */
 export const leasesRunningOn = (day) => (eb) =>
@@ -57,8 +56,10 @@ export async function readLease(context, id) {
 }
 
 export async function listLeases(context, { as = context.user.activeRole, unitId, q, ...paging }) {
-  const held = selectLeases(context.db).where(heldAs(as, context.user, 'leases'));
-  const query = searchedByLease(context, filtered(held, ['leases.unitId', '=', unitId]), {
+  const held = selectLeases(context.db).where(
+    heldUnder(as, context.user, 'leases', ['unitId', unitId]),
+  );
+  const query = searchedByLease(context, held, {
     role: as,
     column: 'leases.id',
     q,

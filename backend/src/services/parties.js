@@ -1,4 +1,5 @@
 // Who may see a lease and what hangs from it, and what each side is shown of the other.
+import { sql } from 'kysely';
 import { searched } from '../database/filters.js';
 import { forbidden, found } from '../refusal.js';
 
@@ -21,6 +22,19 @@ export const heldAs = (role, user, table) => (eb) => {
     eb.or([eb(`${table}.tenantId`, 'is', null), eb(`${table}.tenantId`, '=', user.id)]),
   ]);
 };
+
+/**
+ * `heldAs`, for the rows of one parent record when its id is given. `is true` keeps the planner
+ * on the parent's index, where it would otherwise walk all of the landlord's rows.
+ */
+export const heldUnder =
+  (role, user, table, [column, parentId]) =>
+  (eb) => {
+    const held = heldAs(role, user, table)(eb);
+    return parentId
+      ? eb.and([eb(`${table}.${column}`, '=', parentId), sql`(${held}) is true`])
+      : held;
+  };
 
 export const visibleTo = (user, table) => (eb) =>
   eb.or([heldAs('landlord', user, table)(eb), heldAs('tenant', user, table)(eb)]);
