@@ -3,7 +3,11 @@ import assert from 'node:assert/strict';
 import { randomInt, randomUUID } from 'node:crypto';
 import { makePdf } from './sample-files.js';
 
-export const newPhone = () => `+9665${String(randomInt(1e8)).padStart(8, '0')}`;
+// The terminal names a number by its last four digits, so those don't repeat.
+let phonesMade = 0;
+const fourDigits = (number) => String(number % 10_000).padStart(4, '0');
+export const newPhone = () =>
+  `+9665${fourDigits(2000 + randomInt(8000))}${fourDigits(phonesMade++)}`;
 
 /** `call` gives `{status, headers, body}` whatever the outcome. The verbs insist on success. */
 export function clientFor(server, accessToken, ownHeaders) {
