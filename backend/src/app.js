@@ -41,6 +41,8 @@ export async function buildApp(parts) {
       encodings: ['gzip'],
       threshold: 4096,
       zlibOptions: { level: 1 },
+      // A page of rows is compressed in less time than it takes to hand it to another thread.
+      syncThreshold: 128 * 1024,
       globalDecompression: false,
     });
     await addBodyParsers(api);

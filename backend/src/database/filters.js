@@ -9,6 +9,9 @@ export const filtered = (query, ...conditions) =>
     query,
   );
 
+/** A condition that is checked on each row, so that the planner uses another condition's index. */
+export const unindexed = (condition) => sql`(${condition}) is true`;
+
 export const searchTextOf = (...parts) => foldForSearch(parts.filter(Boolean).join(' '));
 
 /** Keeps the rows in which every typed word is in one of the `searchText` columns. */

@@ -1,9 +1,6 @@
 import { sql } from 'kysely';
 import { invalid } from '../refusal.js';
 
-// Ids grow with time, so they stand for the order of creation and break ties.
-export { v7 as newId } from 'uuid';
-
 /**
  * One page of a query, as `{items, nextCursor}`. The cursor holds the last row's sort values, so
  * a page costs the same however deep it is, and rows added meanwhile shift nothing.

@@ -19,6 +19,22 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+// The driver names each value of each row through V8's C++ API. Naming them here takes a third
+// less time, and gives objects of one shape, which are quicker to read afterwards.
+function prepare(connection, text) {
+  const statement = connection.prepare(text);
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
+    return row;
+  }
+  statement.raw();
+  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+}
+
 function connect(file) {
   const connection = new Database(file);
   // secure_delete overwrites what a deleted account leaves behind in the file.
@@ -30,7 +46,7 @@ function connect(file) {
   ]) {
     connection.pragma(pragma);
   }
-  const statements = new LRUCache({ max: 400, memoMethod: (text) => connection.prepare(text) });
+  const statements = new LRUCache({ max: 400, memoMethod: (text) => prepare(connection, text) });
   return {
     prepare: (text) => statements.memo(text),
     close: () => connection.close(),

@@ -1,4 +1,5 @@
 // Turns the route tables in routes/ into Fastify routes.
+import * as z from 'zod';
 import { checkInput } from '../../../rules/schemas/check.js';
 import { found, parse } from '../refusal.js';
 import { errorReply, noContent } from '../routes/common.js';
@@ -21,7 +22,8 @@ function sendFile(reply, { bytes, contentType, fileName }) {
 
 function handlerFor(route, parts) {
   // Only the fields that a reply's schema names ever leave the server.
-  const serialize = (result) => JSON.stringify(route.reply.parse(result));
+  const replySchema = route.reply && z.compile(route.reply);
+  const serialize = (result) => JSON.stringify(replySchema.parse(result));
   const takesKey = route.method === 'POST' && route.access !== 'public' && !route.upload;
 
   return async (request, reply) => {

@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 // Nothing loads from another host. React Native for the web needs inline styles, and pdf.js WebAssembly.
 const POLICY = {
@@ -16,7 +16,9 @@ const POLICY = {
 };
 
 export async function addSecurityHeaders(app, { corsOrigins }) {
-  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: POLICY } });
+  // Made once here, where Fastify's helmet plugin would make it for every request.
+  const setHeaders = helmet({ contentSecurityPolicy: { useDefaults: false, directives: POLICY } });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
   if (corsOrigins.length > 0) {
     await app.register(cors, {
       origin: corsOrigins,

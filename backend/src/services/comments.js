@@ -1,4 +1,5 @@
-import { mapPage, newId, page } from '../database/paging.js';
+import { newId } from '../database/ids.js';
+import { mapPage, page } from '../database/paging.js';
 import { action } from './context.js';
 import { leaseIdOf, lockLease, partyOf } from './parties.js';
 import { findRequest, tellOtherParty } from './requests.js';
@@ -18,7 +19,7 @@ export async function listComments(context, requestId, paging) {
 
 export const addComment = action(async (context, requestId, { body }) => {
   const { db, user, now } = context;
-  const lease = await lockLease(context, leaseIdOf(db, 'requests', requestId));
+  const lease = await lockLease(context, await leaseIdOf(context, 'requests', requestId));
   const request = await findRequest(context, requestId);
   const comment = { id: newId(), requestId, authorId: user.id, body, createdAt: now };
   await db.insertInto('comments').values(comment).execute();

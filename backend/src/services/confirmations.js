@@ -2,15 +2,23 @@
 import { paymentEffect, reversalEffect } from '../../../rules/effects.js';
 import { filtered } from '../database/filters.js';
 import { page } from '../database/paging.js';
+import { heldMatching } from './lease-search.js';
 import { loadLedger } from './ledger.js';
-import {
-  findVisible,
-  heldUnder,
-  presentParties,
-  searchedByLease,
-  selectWithParties,
-} from './parties.js';
+import { addParties, selectWithParties, visibleFinder } from './parties.js';
 import { attemptsOn, timelineOf } from './timeline.js';
+
+const COUNTED = new Set(['under_review', 'approved']);
+const MOST_TWINS = 10;
+
+// Few receipts are sent twice, so most pages need no second query to name the others.
+const hasTwin = ({ exists, selectFrom }) =>
+  exists(
+    selectFrom('confirmations as twin')
+      .select('twin.id')
+      .whereRef('twin.landlordId', '=', 'confirmations.landlordId')
+      .whereRef('twin.receiptHash', '=', 'confirmations.receiptHash')
+      .whereRef('twin.id', '!=', 'confirmations.id'),
+  ).as('hasTwin');
 
 const selectConfirmations = (db) =>
   selectWithParties(db, 'confirmations')
@@ -28,14 +36,13 @@ const selectConfirmations = (db) =>
       'sender.fullName as senderName',
       'documents.id as documentId',
       'documents.number as documentNumber',
+      hasTwin,
     ]);
-
-const COUNTED = new Set(['under_review', 'approved']);
 
 /** The landlord's approved and waiting confirmations that carry the same bytes as any of these. */
 async function sameReceipts({ db, user }, rows) {
   const hashes = rows
-    .filter((row) => row.landlordId === user.id && row.receiptHash)
+    .filter((row) => row.landlordId === user.id && row.hasTwin)
     .map((row) => row.receiptHash);
   if (hashes.length === 0) return [];
   const matches = await db
@@ -47,33 +54,26 @@ async function sameReceipts({ db, user }, rows) {
   return matches.filter(({ status }) => COUNTED.has(status));
 }
 
-const MOST_TWINS = 10;
-
 async function presentConfirmations(context, rows) {
   const matches = await sameReceipts(context, rows);
-  return rows.map((row) => {
-    const confirmation = Object.assign(row, presentParties(row, context.user));
-    const {
-      installmentId: id,
-      seq,
-      dueDate,
-      installmentAmount: amount,
-      balance,
-      installmentStatus: status,
-    } = row;
-    confirmation.installment = { id, seq, dueDate, amount, balance, status };
-    if (row.status === 'under_review') confirmation.dueAmount = balance;
+  for (const row of rows) {
+    const { installmentId: id, seq, dueDate, installmentAmount: amount, balance } = row;
+    addParties(row, context.user);
+    row.installment = { id, seq, dueDate, amount, balance, status: row.installmentStatus };
+    if (row.status === 'under_review') row.dueAmount = balance;
     // What an earlier holder of the lease sent stays under their name.
-    if (row.tenantId && row.tenantId !== row.holderId)
-      Object.assign(confirmation, { tenantName: row.senderName, tenantPhone: null });
-    if (confirmation.party === 'landlord') {
-      confirmation.duplicateOf = matches
+    if (row.tenantId && row.tenantId !== row.holderId) {
+      row.tenantName = row.senderName;
+      row.tenantPhone = null;
+    }
+    if (row.party === 'landlord') {
+      row.duplicateOf = matches
         .filter((match) => match.receiptHash === row.receiptHash && match.id !== row.id)
         .slice(0, MOST_TWINS)
         .map((match) => match.id);
     }
-    return confirmation;
-  });
+  }
+  return rows;
 }
 
 /** What each decision still open on a confirmation would do. */
@@ -86,8 +86,10 @@ async function effectsOf(context, confirmation) {
   return { keep: approvingWith('keep'), waive: approvingWith('waive') };
 }
 
+const findConfirmation = visibleFinder('confirmations', selectConfirmations);
+
 export async function readConfirmation(context, id) {
-  const row = await findVisible(selectConfirmations(context.db), context.user, 'confirmations', id);
+  const row = await findConfirmation(context, id);
   const [confirmation] = await presentConfirmations(context, [row]);
   return {
     ...confirmation,
@@ -100,20 +102,16 @@ export async function listConfirmations(
   context,
   { as = context.user.activeRole, status, installmentId, updatedSince, q, ...paging },
 ) {
-  const narrowed = filtered(
+  const under = ['installmentId', installmentId];
+  const query = filtered(
     selectConfirmations(context.db).where(
-      heldUnder(as, context.user, 'confirmations', ['installmentId', installmentId]),
+      await heldMatching(context, { role: as, table: 'confirmations', q, under }),
     ),
     ['confirmations.status', '=', status],
     ['confirmations.updatedAt', '>=', updatedSince],
   );
   // The queue is worked oldest first. History is read newest first.
   const direction = status === 'under_review' ? 'asc' : 'desc';
-  const query = searchedByLease(context, narrowed, {
-    role: as,
-    column: 'confirmations.leaseId',
-    q,
-  });
   const { items, nextCursor } = await page(query, { by: ['confirmations.id'], direction }, paging);
   return { items: await presentConfirmations(context, items), nextCursor };
 }

@@ -8,7 +8,7 @@ import { action } from './context.js';
 import { issueDocument } from './documents.js';
 import { changeLedger } from './ledger.js';
 import { notify } from './notifications.js';
-import { findVisible, leaseIdOf, requireParty } from './parties.js';
+import { leaseIdOf, requireParty, visibleFinder } from './parties.js';
 import { openingEvent } from './timeline.js';
 
 export const noticeOfPayment = (to, event, { payment, installment }, values) => ({
@@ -97,16 +97,19 @@ async function reverse(context, subject, { reverseReason }) {
 
 const DECISIONS = { approved: approve, rejected: reject, withdrawn: withdraw, reversed: reverse };
 
+const findPayment = visibleFinder('confirmations', (db) =>
+  db
+    .selectFrom('confirmations')
+    .innerJoin('leases', 'leases.id', 'confirmations.leaseId')
+    .selectAll('confirmations'),
+);
+
 export const decideConfirmation = action(async (context, id, decision) => {
-  const { db, user } = context;
-  await changeLedger(context, leaseIdOf(db, 'confirmations', id), async (lease, ledger) => {
-    const confirmations = db
-      .selectFrom('confirmations')
-      .innerJoin('leases', 'leases.id', 'confirmations.leaseId')
-      .selectAll('confirmations');
-    const payment = await findVisible(confirmations, user, 'confirmations', id);
+  const leaseId = await leaseIdOf(context, 'confirmations', id);
+  await changeLedger(context, leaseId, async (lease, ledger) => {
+    const payment = await findPayment(context, id);
     const { by, from } = CONFIRMATION_MOVES[decision.status];
-    requireParty(lease, user, by);
+    requireParty(lease, context.user, by);
     if (payment.status !== from) throw conflict(`confirmation_${payment.status}`);
     const installment = ledger.installments.find(
       (candidate) => candidate.id === payment.installmentId,

@@ -3,18 +3,18 @@ import { automaticNumber } from '../../../rules/document-numbers.js';
 import { formatPhone } from '../../../rules/format.js';
 import { toHalalas } from '../../../rules/money.js';
 import { filtered, hasRow } from '../database/filters.js';
-import { mapPage, newId, page } from '../database/paging.js';
+import { newId } from '../database/ids.js';
+import { mapPage, page } from '../database/paging.js';
 import { forbidden, Refusal } from '../refusal.js';
 import { action } from './context.js';
 import { attachFile, PDF } from './files.js';
 import {
+  addParties,
   findLease,
-  findVisible,
   heldUnder,
-  partyOf,
   requireParty,
   selectWithParties,
-  unitOf,
+  visibleFinder,
 } from './parties.js';
 
 async function nextNumber({ db, user }, type) {
@@ -55,17 +55,18 @@ export async function issueDocument(context, document, lease, payerId) {
 
 const selectDocuments = (db) => selectWithParties(db, 'documents', 'leftJoin');
 
-const presentDocument = (row, user) => ({
-  ...row,
-  party: partyOf(row, user),
-  unit: row.unitId && unitOf(row),
-  landlordName: row.issuerName,
-  tenantName: row.tenantId ? row.accountName : row.typedTenantName,
-  tenantPhone: row.tenantId ? null : row.tenantPhone,
-});
+const findDocument = visibleFinder('documents', selectDocuments);
 
-export const readDocument = async ({ db, user }, id) =>
-  presentDocument(await findVisible(selectDocuments(db), user, 'documents', id), user);
+function presentDocument(row, user) {
+  addParties(row, user);
+  row.landlordName = row.issuerName;
+  row.tenantName = row.tenantId ? row.accountName : row.typedTenantName;
+  if (row.tenantId) row.tenantPhone = null;
+  return row;
+}
+
+export const readDocument = async (context, id) =>
+  presentDocument(await findDocument(context, id), context.user);
 
 export async function listDocuments(
   { db, user },

@@ -1,48 +1,58 @@
+import { ROLES } from '../../../rules/enums.js';
+import { compiledOnce } from '../database/compiled.js';
 import { countOf } from '../database/filters.js';
-import { page } from '../database/paging.js';
-import { installmentsHeld, OLDEST_FIRST, presentInstallment } from './installments.js';
+import { presentInstallment, selectInstallments } from './installments.js';
 import { unreadOf } from './notifications.js';
 import { heldAs } from './parties.js';
 import { UNFINISHED } from './requests.js';
 
-async function nextDueOf(context) {
-  const unpaid = installmentsHeld(context, 'tenant').where('installments.status', '=', 'unpaid');
-  const {
-    items: [oldest],
-  } = await page(unpaid, OLDEST_FIRST, { limit: 1 });
-  return oldest ? presentInstallment(oldest, context) : null;
-}
+const readOldestUnpaid = compiledOnce((db, { userId }) =>
+  selectInstallments(db)
+    .where(heldAs('tenant', { id: userId }, 'installments'))
+    .where('installments.status', '=', 'unpaid')
+    .orderBy('installments.dueDate')
+    .orderBy('installments.id')
+    .limit(1),
+);
+
+const figuresReader = (role) =>
+  compiledOnce((db, { userId, today }) => {
+    const user = { id: userId };
+    // Without the join, a landlord's figures are read from indexes alone.
+    const held = (table) => {
+      const rows = db.selectFrom(table);
+      const joined =
+        role === 'tenant' && table !== 'leases'
+          ? rows.innerJoin('leases', 'leases.id', `${table}.leaseId`)
+          : rows;
+      return joined.where(heldAs(role, user, table));
+    };
+    return held('installments')
+      .where('installments.status', '=', 'unpaid')
+      .where('installments.dueDate', '<', today)
+      .select(({ fn }) => [
+        fn.countAll().as('overdueCount'),
+        fn.sum('installments.balance').as('overdueAmount'),
+        countOf(held('confirmations').where('confirmations.status', '=', 'under_review')).as(
+          'pendingReviews',
+        ),
+        countOf(held('requests').where('requests.status', 'in', UNFINISHED)).as('openRequests'),
+        countOf(held('leases')).as('leaseCount'),
+        countOf(unreadOf(db, user)).as('unread'),
+      ]);
+  });
+
+const readFigures = Object.fromEntries(ROLES.map((role) => [role, figuresReader(role)]));
 
 export async function readHome(context, { as: role = context.user.activeRole }) {
-  const { db, user, today } = context;
-  // Without the join, a landlord's figures are read from indexes alone.
-  const held = (table) => {
-    const rows = db.selectFrom(table);
-    const joined =
-      role === 'tenant' && table !== 'leases'
-        ? rows.innerJoin('leases', 'leases.id', `${table}.leaseId`)
-        : rows;
-    return joined.where(heldAs(role, user, table));
-  };
-  const figures = await held('installments')
-    .where('installments.status', '=', 'unpaid')
-    .where('installments.dueDate', '<', today)
-    .select(({ fn }) => [
-      fn.countAll().as('overdueCount'),
-      fn.sum('installments.balance').as('overdueAmount'),
-      countOf(held('confirmations').where('confirmations.status', '=', 'under_review')).as(
-        'pendingReviews',
-      ),
-      countOf(held('requests').where('requests.status', 'in', UNFINISHED)).as('openRequests'),
-      countOf(held('leases')).as('leaseCount'),
-      countOf(unreadOf(db, user)).as('unread'),
-    ])
-    .executeTakeFirst();
+  const { user, today } = context;
+  const [figures] = await readFigures[role](context, { userId: user.id, today });
+  const [oldest] = role === 'tenant' ? await readOldestUnpaid(context, { userId: user.id }) : [];
   return {
     ...figures,
     as: role,
     today,
     overdueAmount: figures.overdueAmount ?? 0,
-    nextDue: role === 'tenant' ? await nextDueOf(context) : null,
+    nextDue: oldest ? presentInstallment(oldest, context) : null,
   };
 }

@@ -2,34 +2,25 @@ import { daysBetween } from '../../../rules/dates.js';
 import { isOverdue } from '../../../rules/status.js';
 import { filtered } from '../database/filters.js';
 import { mapPage, page } from '../database/paging.js';
+import { heldMatching } from './lease-search.js';
 import { presentLease } from './leases.js';
 import { loadLedger } from './ledger.js';
-import {
-  findLease,
-  findVisible,
-  heldAs,
-  presentParties,
-  searchedByLease,
-  selectWithParties,
-} from './parties.js';
+import { addParties, findLease, selectWithParties, visibleFinder } from './parties.js';
 import { attemptsOn, timelineOf } from './timeline.js';
 
 export const OLDEST_FIRST = { by: ['installments.dueDate', 'installments.id'], direction: 'asc' };
 
-/** Fills in the row itself, which is quicker than a copy. `lease` is any row that has the lease's parties. */
-export function presentInstallment(installment, { user, today }, lease = installment) {
-  const overdue = isOverdue(installment, today);
-  return Object.assign(installment, presentParties(lease, user), {
-    overdue,
-    daysLate: overdue ? daysBetween(installment.dueDate, today) : 0,
-    payable: installment.status === 'unpaid' && !lease.landlordGoneAt,
-  });
+/** `lease` is any row that has the lease's parties. */
+export function presentInstallment(row, { user, today }, lease = row) {
+  addParties(row, user, lease);
+  row.overdue = isOverdue(row, today);
+  row.daysLate = row.overdue ? daysBetween(row.dueDate, today) : 0;
+  row.payable = row.status === 'unpaid' && !lease.landlordGoneAt;
+  return row;
 }
 
-export const installmentsHeld = ({ db, user }, role) =>
-  selectWithParties(db, 'installments')
-    .where(heldAs(role, user, 'installments'))
-    .where('installments.retiredAt', 'is', null);
+export const selectInstallments = (db) =>
+  selectWithParties(db, 'installments').where('installments.retiredAt', 'is', null);
 
 /** The whole schedule, with the payments from which the app can preview an action. */
 async function readSchedule(context, leaseId, overdue) {
@@ -66,24 +57,24 @@ export async function listInstallments(
 ) {
   if (leaseId) return readSchedule(context, leaseId, overdue);
   let query = filtered(
-    installmentsHeld(context, as),
+    selectInstallments(context.db).where(
+      await heldMatching(context, { role: as, table: 'installments', q }),
+    ),
     ['installments.status', '=', overdue || payable ? 'unpaid' : status],
     ['installments.dueDate', '<', overdue ? context.today : null],
   );
   if (payable) query = query.where('landlord.deletedAt', 'is', null).where(overdueOrNext(context));
-  query = searchedByLease(context, query, { role: as, column: 'installments.leaseId', q });
   return mapPage(await page(query, OLDEST_FIRST, paging), (row) =>
     presentInstallment(row, context),
   );
 }
 
+const findInstallment = visibleFinder('installments', (db) =>
+  selectWithParties(db, 'installments'),
+);
+
 export async function readInstallment(context, id) {
-  const installment = await findVisible(
-    selectWithParties(context.db, 'installments'),
-    context.user,
-    'installments',
-    id,
-  );
+  const installment = await findInstallment(context, id);
   const attempts = await attemptsOn(context, id);
   return { ...presentInstallment(installment, context), timeline: timelineOf(attempts), attempts };
 }

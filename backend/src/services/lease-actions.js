@@ -2,7 +2,7 @@
 import { toDecimal, toHalalas } from '../../../rules/money.js';
 import { leaseTerms, termination } from '../../../rules/schemas/lease.js';
 import { hasRow } from '../database/filters.js';
-import { newId } from '../database/paging.js';
+import { newId } from '../database/ids.js';
 import { conflict, invalid, parse } from '../refusal.js';
 import { action } from './context.js';
 import { linkLeases, tenantColumns, unlinkTenant } from './lease-links.js';

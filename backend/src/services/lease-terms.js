@@ -2,7 +2,7 @@
 import { toHalalas } from '../../../rules/money.js';
 import { isEvenTerm, leaseSchedule } from '../../../rules/schedule.js';
 import { leasesOverlap } from '../../../rules/status.js';
-import { newId } from '../database/paging.js';
+import { newId } from '../database/ids.js';
 import { conflict } from '../refusal.js';
 
 export const termColumns = (terms) => ({

@@ -1,7 +1,8 @@
 // Reading leases.
 import { leaseStanding } from '../../../rules/status.js';
 import { mapPage, page } from '../database/paging.js';
-import { findLease, heldUnder, presentParties, searchedByLease, selectLeases } from './parties.js';
+import { heldMatching } from './lease-search.js';
+import { addParties, findLease, selectLeases } from './parties.js';
 
 /** A condition: leases that are active on a day. */
 export const leasesRunningOn = (day) => (eb) =>
@@ -11,20 +12,19 @@ export const leasesRunningOn = (day) => (eb) =>
     eb('leases.endDate', '>=', day),
   ]);
 
-export function presentLease(lease, { user, today }) {
-  const parties = presentParties(lease, user);
-  const isLandlord = parties.party === 'landlord';
-  const { paid, waived, remaining, credit } = lease;
-  return {
-    ...lease,
-    ...parties,
-    ...leaseStanding(lease, today),
-    // Whether a typed number has an account is not the landlord's to know.
-    tenantId: isLandlord ? lease.shownTenantId : lease.tenantId,
-    typedTenantName: isLandlord ? lease.typedTenantName : null,
-    landlordGone: lease.landlordGoneAt !== null,
-    totals: { paid, waived, remaining, credit },
-  };
+export function presentLease(row, { user, today }) {
+  const { paid, waived, remaining, credit } = row;
+  const { status, daysLeft, endsSoon } = leaseStanding(row, today);
+  addParties(row, user);
+  row.status = status;
+  row.daysLeft = daysLeft;
+  row.endsSoon = endsSoon;
+  row.landlordGone = row.landlordGoneAt !== null;
+  row.totals = { paid, waived, remaining, credit };
+  // Whether a typed number has an account is not the landlord's to know.
+  if (row.party === 'landlord') row.tenantId = row.shownTenantId;
+  else row.typedTenantName = null;
+  return row;
 }
 
 /** What the lease's records still allow. */
@@ -52,18 +52,14 @@ export async function freedomsOf({ db }, lease) {
 
 export async function readLease(context, id) {
   const lease = await findLease(context, id);
-  return { ...presentLease(lease, context), ...(await freedomsOf(context, lease)) };
+  const freedoms = await freedomsOf(context, lease);
+  return { ...presentLease(lease, context), ...freedoms };
 }
 
 export async function listLeases(context, { as = context.user.activeRole, unitId, q, ...paging }) {
-  const held = selectLeases(context.db).where(
-    heldUnder(as, context.user, 'leases', ['unitId', unitId]),
+  const query = selectLeases(context.db).where(
+    await heldMatching(context, { role: as, table: 'leases', q, under: ['unitId', unitId] }),
   );
-  const query = searchedByLease(context, held, {
-    role: as,
-    column: 'leases.id',
-    q,
-  });
   const rows = await page(
     query,
     { by: ['leases.startDate', 'leases.id'], direction: 'desc' },

@@ -1,26 +1,33 @@
 import { settle } from '../../../rules/ledger.js';
+import { compiledOnce } from '../database/compiled.js';
 import { lockLease } from './parties.js';
 
 const SETTLED_COLUMNS = ['status', 'paid', 'waived', 'balance', 'paidAt'];
 
-/** The input of rules/ledger.js. Its installments also carry their stored balances. */
-export async function loadLedger({ db }, { id, terminatedOn }) {
-  const installments = await db
+const readInstallments = compiledOnce((db, { id }) =>
+  db
     .selectFrom('installments')
     .selectAll()
     .where('leaseId', '=', id)
     .where('retiredAt', 'is', null)
-    .orderBy('seq')
-    .execute();
-  const payments = await db
+    .orderBy('seq'),
+);
+
+const readPayments = compiledOnce((db, { id }) =>
+  db
     .selectFrom('confirmations')
     .select(['id', 'installmentId', 'status', 'amount', 'waived', 'paidOn'])
     .where('leaseId', '=', id)
     .where('status', 'in', ['under_review', 'approved'])
-    .orderBy('id')
-    .execute();
-  return { installments, payments, terminatedOn };
-}
+    .orderBy('id'),
+);
+
+/** The input of rules/ledger.js. Its installments also carry their stored balances. */
+export const loadLedger = async (context, { id, terminatedOn }) => ({
+  installments: await readInstallments(context, { id }),
+  payments: await readPayments(context, { id }),
+  terminatedOn,
+});
 
 async function storeBalances(context, leaseId) {
   const { db } = context;

@@ -1,6 +1,7 @@
 import { NOTICES, noticeText } from '../../../rules/text/notices.js';
 import { filtered } from '../database/filters.js';
-import { mapPage, newId, page } from '../database/paging.js';
+import { newId } from '../database/ids.js';
+import { mapPage, page } from '../database/paging.js';
 import { found } from '../refusal.js';
 import { action } from './context.js';
 
@@ -35,12 +36,14 @@ export async function notify(context, lease, notice) {
     .execute();
 }
 
-const presentNotice = (row, locale) => ({
-  ...row,
-  ...noticeText(row.event, JSON.parse(row.details), locale),
-  kind: NOTICES[row.event].kind,
-  read: row.readAt !== null,
-});
+function presentNotice(row, locale) {
+  const { title, body } = noticeText(row.event, JSON.parse(row.details), locale);
+  row.title = title;
+  row.body = body;
+  row.kind = NOTICES[row.event].kind;
+  row.read = row.readAt !== null;
+  return row;
+}
 
 export const unreadOf = (db, user) =>
   db.selectFrom('notifications').where('userId', '=', user.id).where('readAt', 'is', null);

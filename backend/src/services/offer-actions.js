@@ -6,7 +6,7 @@ import { newOffer } from '../../../rules/schemas/offer.js';
 import { offerStatus } from '../../../rules/status.js';
 import { OFFER_MOVES } from '../../../rules/transitions.js';
 import { hasRow } from '../database/filters.js';
-import { newId } from '../database/paging.js';
+import { newId } from '../database/ids.js';
 import { conflict, parse } from '../refusal.js';
 import { action } from './context.js';
 import { attachFile, PDF, releaseFile, storeFile } from './files.js';

@@ -24,13 +24,13 @@ const offersOf = ({ db, user }) =>
 export const findOffer = async (context, id) =>
   found(await offersOf(context).where('offers.id', '=', id).executeTakeFirst());
 
-const presentOffer = (offer, today) => ({
-  ...offer,
-  unit: unitOf(offer),
-  status: offerStatus(offer, today),
-  daysLeft: daysUntil(offer.validUntil, today),
-  editable: offer.status === 'draft',
-});
+function presentOffer(row, today) {
+  row.unit = unitOf(row);
+  row.daysLeft = daysUntil(row.validUntil, today);
+  row.editable = row.status === 'draft';
+  row.status = offerStatus(row, today);
+  return row;
+}
 
 export async function readOffer(context, id) {
   const offer = await findOffer(context, id);

@@ -1,6 +1,6 @@
 // Who may see a lease and what hangs from it, and what each side is shown of the other.
-import { sql } from 'kysely';
-import { searched } from '../database/filters.js';
+import { compiledOnce } from '../database/compiled.js';
+import { unindexed } from '../database/filters.js';
 import { forbidden, found } from '../refusal.js';
 
 export const partyOf = (record, user) => (record.landlordId === user.id ? 'landlord' : 'tenant');
@@ -23,17 +23,12 @@ export const heldAs = (role, user, table) => (eb) => {
   ]);
 };
 
-/**
- * `heldAs`, for the rows of one parent record when its id is given. `is true` keeps the planner
- * on the parent's index, where it would otherwise walk all of the landlord's rows.
- */
+/** `heldAs`, for the rows of one parent record when its id is given. They are read from its index. */
 export const heldUnder =
-  (role, user, table, [column, parentId]) =>
+  (role, user, table, [column, parentId] = []) =>
   (eb) => {
     const held = heldAs(role, user, table)(eb);
-    return parentId
-      ? eb.and([eb(`${table}.${column}`, '=', parentId), sql`(${held}) is true`])
-      : held;
+    return parentId ? eb.and([eb(`${table}.${column}`, '=', parentId), unindexed(held)]) : held;
   };
 
 export const visibleTo = (user, table) => (eb) =>
@@ -76,55 +71,42 @@ export const unitOf = (row) => ({
 /** The landlord sees the name that they typed until the tenant has sent them something. */
 export const tenantNameForLandlord = (row) => row.shownName ?? row.typedTenantName;
 
-export function presentParties(row, user) {
-  const party = partyOf(row, user);
-  return {
-    party,
-    unit: row.unitId && unitOf(row),
-    landlordName: row.landlordName,
-    tenantName: party === 'tenant' ? user.fullName : tenantNameForLandlord(row),
-    tenantPhone: row.tenantPhone,
-  };
+/**
+ * Fills in the row itself, from any row that has its lease's parties. Presenters of long lists
+ * assign by name, since a spread or Object.assign turns a wide row into a slow dictionary.
+ */
+export function addParties(row, user, lease = row) {
+  row.party = partyOf(lease, user);
+  row.unit = lease.unitId && unitOf(lease);
+  row.landlordName = lease.landlordName;
+  row.tenantName = row.party === 'tenant' ? user.fullName : tenantNameForLandlord(lease);
+  row.tenantPhone = lease.tenantPhone;
 }
 
 export const selectLeases = (db) => withParties(db.selectFrom('leases')).selectAll('leases');
 
-/** The one row of a query with this id that the caller may see. */
-export const findVisible = async (query, user, table, id) =>
-  found(await query.where(`${table}.id`, '=', id).where(visibleTo(user, table)).executeTakeFirst());
+/** Makes `(context, id) => row`: the one row of `select(db)` with that id, if the caller may see it. */
+export function visibleFinder(table, select) {
+  const read = compiledOnce((db, { id, userId }) =>
+    select(db)
+      .where(`${table}.id`, '=', id)
+      .where(visibleTo({ id: userId }, table)),
+  );
+  return async (context, id) => found((await read(context, { id, userId: context.user.id }))[0]);
+}
 
-export const findLease = ({ db, user }, id) => findVisible(selectLeases(db), user, 'leases', id);
+export const findLease = visibleFinder('leases', selectLeases);
 
 /**
  * Takes the lock that guards a lease, then reads it. The lock is its landlord's, so that it also
- * covers the unit's other leases and the run of voucher numbers. `id` may be a subquery.
+ * covers the unit's other leases and the run of voucher numbers.
  */
 export async function lockLease(context, id) {
   await context.lock(context.db.selectFrom('leases').select('landlordId').where('id', '=', id));
   return findLease(context, id);
 }
 
-/** A subquery for the lease that a record hangs from. */
-export const leaseIdOf = (db, table, id) =>
-  db.selectFrom(table).select('leaseId').where('id', '=', id);
-
-/**
- * Narrows a query to the leases whose unit or other party matches the typed words. Leases are
- * searched once each, not once for every payment or installment of theirs.
- */
-export function searchedByLease({ db, user }, query, { role, column, q }) {
-  if (!q) return query;
-  const otherParty = role === 'landlord' ? 'leases.shownTenantId' : 'leases.landlordId';
-  const leases = db
-    .selectFrom('leases')
-    .innerJoin('units', 'units.id', 'leases.unitId')
-    .leftJoin('users', 'users.id', otherParty)
-    .select('leases.id')
-    .where(heldAs(role, user, 'leases'));
-  const typedByLandlord = role === 'landlord' ? ['leases.searchText'] : [];
-  return query.where(
-    column,
-    'in',
-    searched(leases, q, ['units.searchText', 'users.searchText', ...typedByLandlord]),
-  );
-}
+/** The lease that a record hangs from. That never changes, so it can be read before the lock. */
+export const leaseIdOf = async ({ db }, table, id) =>
+  found(await db.selectFrom(table).select('leaseId').where('id', '=', id).executeTakeFirst())
+    .leaseId;

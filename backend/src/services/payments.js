@@ -3,7 +3,7 @@ import { openBalancesThrough } from '../../../rules/effects.js';
 import { sumOf, toDecimal, toHalalas } from '../../../rules/money.js';
 import { confirmationBy } from '../../../rules/schemas/confirmation.js';
 import { paidThroughBy } from '../../../rules/schemas/lease.js';
-import { newId } from '../database/paging.js';
+import { newId } from '../database/ids.js';
 import { conflict, parse } from '../refusal.js';
 import { readConfirmation } from './confirmations.js';
 import { action } from './context.js';
@@ -29,7 +29,7 @@ export const createConfirmation = action(async (context, typed) => {
   const { db, user, today } = context;
   const id = await changeLedger(
     context,
-    leaseIdOf(db, 'installments', typed.installmentId),
+    await leaseIdOf(context, 'installments', typed.installmentId),
     async (lease, ledger) => {
       const party = partyOf(lease, user);
       const input = parse(confirmationBy({ party, today }), typed);

@@ -44,7 +44,8 @@ export const createProfile = action(async (context, { fullName, role, locale = '
 });
 
 export const changeProfile = action(async ({ db, user, now }, change) => {
-  const columns = { id: user.id, ...change };
+  // A patch may be empty, and SQL needs a column to set. Setting `id` would check every foreign key.
+  const columns = { createdAt: user.createdAt, ...change };
   if (change.fullName) columns.searchText = searchTextOf(change.fullName);
   if (change.activeRole)
     columns[`${change.activeRole}Since`] = user[`${change.activeRole}Since`] ?? now;

@@ -1,7 +1,8 @@
 import { leaseStatus } from '../../../rules/status.js';
 import { canStillReopen, movesFrom, REQUEST_MOVES } from '../../../rules/transitions.js';
 import { filtered, hasRow } from '../database/filters.js';
-import { newId, page } from '../database/paging.js';
+import { newId } from '../database/ids.js';
+import { page } from '../database/paging.js';
 import { conflict, forbidden, found } from '../refusal.js';
 import { action } from './context.js';
 import { attachFile } from './files.js';
@@ -9,15 +10,15 @@ import { showTenant } from './lease-links.js';
 import { leasesRunningOn } from './leases.js';
 import { notify } from './notifications.js';
 import {
-  findVisible,
-  heldAs,
+  addParties,
+  heldUnder,
   leaseIdOf,
   lockLease,
   partyOf,
-  presentParties,
   requireParty,
   selectLeases,
   selectWithParties,
+  visibleFinder,
 } from './parties.js';
 
 export const UNFINISHED = ['open', 'in_progress'];
@@ -27,8 +28,7 @@ const selectRequests = (db) =>
     .innerJoin('users as sender', 'sender.id', 'requests.tenantId')
     .select(['sender.fullName as senderName', 'sender.phone as senderPhone']);
 
-export const findRequest = ({ db, user }, id) =>
-  findVisible(selectRequests(db), user, 'requests', id);
+export const findRequest = visibleFinder('requests', selectRequests);
 
 /** The code of what forbids a move that the request's status allows. */
 function obstacleTo(status, request, now) {
@@ -49,17 +49,17 @@ async function presentRequests({ db, user, now }, rows) {
     )
     .orderBy('id')
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    ...presentParties(row, user),
-    tenantName: row.senderName,
-    tenantPhone: row.senderPhone,
-    photoPaths: photos.filter(({ requestId }) => requestId === row.id).map(({ path }) => path),
-    timeline: JSON.parse(row.timeline),
-    moves: movesFrom(REQUEST_MOVES, row.status, partyOf(row, user)).filter(
+  for (const row of rows) {
+    addParties(row, user);
+    row.tenantName = row.senderName;
+    row.tenantPhone = row.senderPhone;
+    row.photoPaths = photos.filter(({ requestId }) => requestId === row.id).map(({ path }) => path);
+    row.moves = movesFrom(REQUEST_MOVES, row.status, row.party).filter(
       (status) => !obstacleTo(status, row, now),
-    ),
-  }));
+    );
+    row.timeline = JSON.parse(row.timeline);
+  }
+  return rows;
 }
 
 export async function readRequest(context, id) {
@@ -72,8 +72,7 @@ export async function listRequests(
   { as = context.user.activeRole, unitId, status, updatedSince, ...paging },
 ) {
   const query = filtered(
-    selectRequests(context.db).where(heldAs(as, context.user, 'requests')),
-    ['requests.unitId', '=', unitId],
+    selectRequests(context.db).where(heldUnder(as, context.user, 'requests', ['unitId', unitId])),
     ['requests.status', 'in', status],
     ['requests.updatedAt', '>=', updatedSince],
   );
@@ -155,7 +154,7 @@ export function setRequestStatus({ db, now }, request, status) {
 }
 
 export const moveRequest = action(async (context, id, { status }) => {
-  const lease = await lockLease(context, leaseIdOf(context.db, 'requests', id));
+  const lease = await lockLease(context, await leaseIdOf(context, 'requests', id));
   const request = await findRequest(context, id);
   const { by, from } = REQUEST_MOVES[status];
   requireParty(request, context.user, by);

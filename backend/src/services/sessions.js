@@ -1,5 +1,6 @@
 import { DAY, earlierOf, MINUTE } from '../../../rules/dates.js';
-import { newId } from '../database/paging.js';
+import { compiledOnce } from '../database/compiled.js';
+import { newId } from '../database/ids.js';
 import { Refusal } from '../refusal.js';
 import { digest, randomToken } from '../secrets.js';
 import { action } from './context.js';
@@ -39,21 +40,25 @@ export async function startSession(context, phone) {
   return { ...(await issueTokens(context, session, null)), user: user ? presentUser(user) : null };
 }
 
-const sessionOfToken = (db, token, kind, now) =>
+const sessionOfToken = (db, hash, kind, now) =>
   db
     .selectFrom('tokens')
     .innerJoin('sessions', 'sessions.id', 'tokens.sessionId')
-    .where('tokens.id', '=', digest(token))
+    .where('tokens.id', '=', hash)
     .where('tokens.kind', '=', kind)
     .where('tokens.expiresAt', '>', now);
 
-/** `{session, user}` for a live access token. The user is null until the profile is set up. */
-export async function identify({ database, clock }, accessToken) {
-  const row = await sessionOfToken(database.db, accessToken, 'access', clock().toISOString())
+const readCaller = compiledOnce((db, { hash, now }) =>
+  sessionOfToken(db, hash, 'access', now)
     .leftJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
-    .select(['tokens.sessionId', 'sessions.userId', 'sessions.newPhone'])
-    .executeTakeFirst();
+    .select(['tokens.sessionId', 'sessions.userId', 'sessions.newPhone']),
+);
+
+/** `{session, user}` for a live access token. The user is null until the profile is set up. */
+export async function identify(parts, accessToken) {
+  const now = parts.clock().toISOString();
+  const [row] = await readCaller(parts, { hash: digest(accessToken), now });
   if (!row) return {};
   const { sessionId, userId, newPhone, ...user } = row;
   return { session: { id: sessionId, userId, newPhone }, user: user.id ? user : null };
@@ -63,7 +68,8 @@ const deleteSession = (db, id) => db.deleteFrom('sessions').where('id', '=', id)
 
 const rotateTokens = action(async (context, refreshToken) => {
   const { db, now } = context;
-  const presented = sessionOfToken(db, refreshToken, 'refresh', now);
+  const hash = digest(refreshToken);
+  const presented = sessionOfToken(db, hash, 'refresh', now);
   await context.lock(presented.select('sessions.id'));
   const session = await presented
     .selectAll('sessions')
@@ -72,7 +78,6 @@ const rotateTokens = action(async (context, refreshToken) => {
   if (!session) return null;
 
   // The last token used may come again, since its reply can be lost. Any older one was copied.
-  const hash = digest(refreshToken);
   if (session.lastRefreshHash !== hash && session.lastRefreshHash !== session.parentHash) {
     await deleteSession(db, session.id);
     return null;

@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '../../../rules/dates.js';
 import { limits } from '../../../rules/limits.js';
 import { inLanguage } from '../../../rules/text/labels.js';
-import { newId } from '../database/paging.js';
+import { newId } from '../database/ids.js';
 import { invalid, Refusal } from '../refusal.js';
 import { digest } from '../secrets.js';
 import { action } from './context.js';

@@ -1,7 +1,8 @@
 // An installment's history is read off its confirmations, so it can't disagree with them.
+import { compiledOnce } from '../database/compiled.js';
 import { visibleTo } from './parties.js';
 
-export const attemptsOn = ({ db, user }, installmentId) =>
+const readAttempts = compiledOnce((db, { installmentId, userId }) =>
   db
     .selectFrom('confirmations')
     .innerJoin('leases', 'leases.id', 'confirmations.leaseId')
@@ -9,9 +10,12 @@ export const attemptsOn = ({ db, user }, installmentId) =>
     .selectAll('confirmations')
     .select(['documents.id as documentId', 'documents.number as documentNumber'])
     .where('confirmations.installmentId', '=', installmentId)
-    .where(visibleTo(user, 'confirmations'))
-    .orderBy('confirmations.id')
-    .execute();
+    .where(visibleTo({ id: userId }, 'confirmations'))
+    .orderBy('confirmations.id'),
+);
+
+export const attemptsOn = (context, installmentId) =>
+  readAttempts(context, { installmentId, userId: context.user.id });
 
 export function openingEvent({ source, amount }) {
   if (source === 'tenant') return 'submitted';

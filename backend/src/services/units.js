@@ -1,5 +1,6 @@
 import { hasRow, searched, searchTextOf } from '../database/filters.js';
-import { newId, page } from '../database/paging.js';
+import { newId } from '../database/ids.js';
+import { page } from '../database/paging.js';
 import { conflict, forbidden, found } from '../refusal.js';
 import { action } from './context.js';
 import { leasesRunningOn } from './leases.js';
@@ -30,10 +31,10 @@ async function withActiveLeases({ db, today }, units) {
     )
     .where(leasesRunningOn(today))
     .execute();
-  const byUnit = new Map(
-    leases.map((lease) => [lease.unitId, { ...lease, tenantName: tenantNameForLandlord(lease) }]),
-  );
-  return units.map((unit) => ({ ...unit, activeLease: byUnit.get(unit.id) ?? null }));
+  for (const lease of leases) lease.tenantName = tenantNameForLandlord(lease);
+  const byUnit = new Map(leases.map((lease) => [lease.unitId, lease]));
+  for (const unit of units) unit.activeLease = byUnit.get(unit.id) ?? null;
+  return units;
 }
 
 export async function listUnits(context, { q, ...paging }) {
