@@ -16,7 +16,8 @@ export function openPostgres(url) {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
-    options: '-c DateStyle=ISO',
+    // Queries name their joins in the right order. Weighing other orders took longer than the query.
+    options: '-c DateStyle=ISO -c join_collapse_limit=1',
     types: { getTypeParser: (type, format) => PARSERS[type] ?? getTypeParser(type, format) },
   });
   // A dropped connection fails its own query and is replaced. Unheard, it would end the process.
