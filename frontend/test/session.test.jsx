@@ -92,8 +92,13 @@ test('the stored cache keeps two pages of a list, and the newest queries that fi
   const query = (name, dataUpdatedAt, data) => ({ name, state: { dataUpdatedAt, data } });
   const big = 'x'.repeat(500_000);
   const list = { pages: [1, 2, 3], pageParams: [null, 'a', 'b'] };
-  const queries = [query('old', 1, big), query('new', 2, big), query('list', 3, list)];
+  const queries = [
+    query('small', 0, 'x'),
+    query('old', 1, big),
+    query('new', 2, big),
+    query('list', 3, list),
+  ];
   const kept = JSON.parse(serializeCache({ clientState: { queries } })).clientState.queries;
-  expect(kept.map(({ name }) => name)).toEqual(['list', 'new']);
+  expect(kept.map(({ name }) => name)).toEqual(['list', 'new', 'small']);
   expect(kept[0].state.data).toEqual({ pages: [1, 2], pageParams: [null, 'a'] });
 });

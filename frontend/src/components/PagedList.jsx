@@ -40,6 +40,10 @@ export function PagedList({ list, renderItem, header, empty, filtered, flush }) 
   return (
     <FlatList
       tabIndex={0}
+      // The default keeps 21 screens of rows drawn, which slows every tap on a long list.
+      windowSize={5}
+      initialNumToRender={flush ? 10 : 7}
+      maxToRenderPerBatch={4}
       data={hasData(list) ? list.items : []}
       renderItem={({ item, index }) => renderItem(item, index)}
       contentContainerStyle={[styles.content, !flush && styles.spaced]}

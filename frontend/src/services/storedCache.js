@@ -28,10 +28,16 @@ function trimmed({ state, ...query }) {
 /** Keeps the most recently fetched queries that fit. */
 export function serializeCache({ clientState, ...cache }) {
   let room = MAX_CHARACTERS;
+  function takeRoom(query) {
+    const { length } = JSON.stringify(query);
+    if (length > room) return false;
+    room -= length;
+    return true;
+  }
   const queries = clientState.queries
     .map(trimmed)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => (room -= JSON.stringify(query).length) >= 0);
+    .filter(takeRoom);
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
 
