@@ -1,43 +1,80 @@
-// A call's work may follow the size of the caller's own data, but never that of the whole store.
+// Faults of scale that small test data would never show.
 import assert from 'node:assert/strict';
-import { after, before, mock, test } from 'node:test';
+import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { routes } from '../src/routes/index.js';
 import { clientFor } from './support/client.js';
 import { everyRoute } from './support/every-route.js';
 import { startServer } from './support/server.js';
 
-let server;
-before(async () => (server = await startServer({ standIn: true, now: '2025-05-15T09:00:00Z' })));
-after(() => server.close());
+async function serverInMemory(t) {
+  const server = await startServer({ standIn: true, now: '2025-05-15T09:00:00Z' });
+  t.after(server.close);
+  return server;
+}
 
-/** The steps that read a table from end to end, among them the checks of foreign keys. */
-function scansOf({ this: connection, arguments: [text] }) {
+function planOf({ this: connection, arguments: [text] }) {
   const blanks = Array(text.split('?').length - 1).fill(null);
-  return connection
-    .prepare(`explain query plan ${text}`)
-    .all(blanks)
-    .filter(({ detail }) => /^SCAN (?!CONSTANT|\d)/.test(detail))
-    .map(({ detail }) => `${detail} in: ${text}`);
+  const steps = connection.prepare(`explain query plan ${text}`).all(blanks);
+  return steps.map(({ detail }) => `${detail} in: ${text}`);
+}
+
+/** SQLite's steps for each statement that `work` is the first to run, with its foreign key checks. */
+async function stepsOf(t, work) {
+  const prepare = t.mock.method(Database.prototype, 'prepare');
+  await work();
+  const statements = prepare.mock.calls;
+  prepare.mock.restore();
+  assert.ok(statements.length > 0);
+  return statements.flatMap(planOf);
 }
 
 // It looks for the person's number and name in what was stored for everyone else.
 const isDeletion = ({ method, url }) => method === 'DELETE' && url === '/me';
 
-test('no route but the deletion of an account reads a whole table', async () => {
-  const prepare = mock.method(Database.prototype, 'prepare');
-  for (const { method, url } of routes.filter((route) => !isDeletion(route))) {
-    const { a, calls } = await everyRoute(server);
-    const { path = url, body, by = clientFor(server) } = calls[`${method} ${url}`];
-    await by.call(method, path, body);
-    if (method !== 'GET' || path !== url) continue;
-    for (const query of ['q=شقة', `unitId=${a.unit.id}`, `leaseId=${a.lease.id}`, 'payable=true']) {
-      for (const person of [a.landlord, a.tenant]) await person.get(`${url}?${query}`);
+test('no route but the deletion of an account reads a whole table', async (t) => {
+  const server = await serverInMemory(t);
+  const steps = await stepsOf(t, async () => {
+    for (const { method, url } of routes.filter((route) => !isDeletion(route))) {
+      const { a, calls } = await everyRoute(server);
+      const { path = url, body, by = clientFor(server) } = calls[`${method} ${url}`];
+      await by.call(method, path, body);
+      if (method !== 'GET' || url.includes(':')) continue;
+      for (const query of [
+        'q=شقة',
+        `unitId=${a.unit.id}`,
+        `leaseId=${a.lease.id}`,
+        'payable=true',
+      ]) {
+        for (const person of [a.landlord, a.tenant]) await person.get(`${url}?${query}`);
+      }
     }
-  }
-  const { calls: statements } = prepare.mock;
-  prepare.mock.restore();
+  });
+  assert.deepEqual(
+    steps.filter((step) => /^SCAN (?!CONSTANT|\d)/.test(step)),
+    [],
+  );
+});
 
-  assert.ok(statements.length > routes.length);
-  assert.deepEqual(statements.flatMap(scansOf), []);
+test("a page of a landlord's list is read in order, without sorting all of its rows", async (t) => {
+  const { a } = await everyRoute(await serverInMemory(t));
+  const lists = [
+    '/units',
+    '/leases',
+    '/installments',
+    '/installments?overdue=true',
+    '/installments?status=paid',
+    '/confirmations',
+    '/confirmations?status=under_review',
+    '/documents',
+    '/documents?type=invoice',
+    '/offers',
+    '/requests',
+    '/requests?status=closed',
+  ];
+  const steps = await stepsOf(t, () => Promise.all(lists.map((list) => a.landlord.get(list))));
+  assert.deepEqual(
+    steps.filter((step) => /^USE TEMP B-TREE.* limit /.test(step)),
+    [],
+  );
 });

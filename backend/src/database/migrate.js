@@ -1,9 +1,13 @@
 import { Migrator } from 'kysely';
 import { OperatorError } from '../config.js';
 import { createFirstTables } from './migrations/0001-first-tables.js';
+import { indexInstallmentsByDate } from './migrations/0002-installments-by-date.js';
 
 // A released migration never changes. A new one goes at the end.
-const MIGRATIONS = { '0001-first-tables': createFirstTables };
+const MIGRATIONS = {
+  '0001-first-tables': createFirstTables,
+  '0002-installments-by-date': indexInstallmentsByDate,
+};
 
 /** Brings a store up to date in one transaction, and leaves a newer version's store untouched. */
 export async function migrate({ db, columnTypes }) {

@@ -19,20 +19,32 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+function rowMaker(statement) {
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  return {
+    width: names.length,
+    toRow(values) {
+      const row = { ...blank };
+      for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
+      return row;
+    },
+  };
+}
+
 // The driver names each value of each row through V8's C++ API. Naming them here takes a third
 // less time, and gives objects of one shape, which are quicker to read afterwards.
 function prepare(connection, text) {
   const statement = connection.prepare(text);
   if (!statement.reader) return statement;
-  const names = statement.columns().map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
-  function toRow(values) {
-    const row = { ...blank };
-    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
-    return row;
+  let maker = rowMaker(statement.raw());
+  function all(parameters) {
+    const rows = statement.all(parameters);
+    // A migration changes what `select *` gives, also for a statement that is already prepared.
+    if (rows.length > 0 && rows[0].length !== maker.width) maker = rowMaker(statement);
+    return rows.map(maker.toRow);
   }
-  statement.raw();
-  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+  return { reader: true, all };
 }
 
 function connect(file) {
