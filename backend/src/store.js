@@ -17,11 +17,15 @@ async function migrated(database) {
   }
 }
 
-export async function openStore({ dataDir, databaseUrl }) {
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  const database = databaseUrl
+/** The database as it is, before any migration. */
+export const openDatabase = async ({ dataDir, databaseUrl }) =>
+  databaseUrl
     ? (await import('./database/postgres.js')).openPostgres(databaseUrl)
     : openSqlite(join(dataDir, DATABASE_FILE));
+
+export async function openStore({ dataDir, databaseUrl }) {
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const database = await openDatabase({ dataDir, databaseUrl });
   return { database: await migrated(database), files: await folderStore(join(dataDir, 'files')) };
 }
 

@@ -1,20 +1,15 @@
 import assert from 'node:assert/strict';
-import { join } from 'node:path';
 import { test } from 'node:test';
 import { Migrator } from 'kysely';
 import { copyRecords } from '../src/database/copy.js';
 import { createFirstTables } from '../src/database/migrations/0001-first-tables.js';
-import { openPostgres } from '../src/database/postgres.js';
-import { openSqlite } from '../src/database/sqlite.js';
-import { DATABASE_FILE } from '../src/store.js';
+import { openDatabase } from '../src/store.js';
 import { clientFor } from './support/client.js';
 import { everyRoute } from './support/every-route.js';
 import { emptyStore, everythingStored, startServer } from './support/server.js';
 
 async function writeFirstFormat({ DATA_DIR, DATABASE_URL }, source) {
-  const { db, columnTypes } = DATABASE_URL
-    ? openPostgres(DATABASE_URL)
-    : openSqlite(join(DATA_DIR, DATABASE_FILE));
+  const { db, columnTypes } = await openDatabase({ dataDir: DATA_DIR, databaseUrl: DATABASE_URL });
   const migrations = { '0001-first-tables': { up: (trx) => createFirstTables(trx, columnTypes) } };
   await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
   await copyRecords(source, db);

@@ -1,17 +1,16 @@
 import { ROLES } from '../../../rules/enums.js';
 import { compiledOnce } from '../database/compiled.js';
 import { countOf } from '../database/filters.js';
-import { presentInstallment, selectInstallments } from './installments.js';
+import { inOrder } from '../database/paging.js';
+import { OLDEST_FIRST, presentInstallment, selectInstallments } from './installments.js';
 import { unreadOf } from './notifications.js';
 import { heldAs } from './parties.js';
 import { UNFINISHED } from './requests.js';
 
 const readOldestUnpaid = compiledOnce((db, { userId }) =>
-  selectInstallments(db)
+  inOrder(selectInstallments(db), OLDEST_FIRST)
     .where(heldAs('tenant', { id: userId }, 'installments'))
     .where('installments.status', '=', 'unpaid')
-    .orderBy('installments.dueDate')
-    .orderBy('installments.id')
     .limit(1),
 );
 

@@ -35,7 +35,7 @@ export const visibleTo = (user, table) => (eb) =>
   eb.or([heldAs('landlord', user, table)(eb), heldAs('tenant', user, table)(eb)]);
 
 /** Adds the lease's unit and people to a query that has `leases` in it. */
-export function withParties(query, join = 'innerJoin') {
+function withParties(query, join = 'innerJoin') {
   const withUnit = query[join]('units', 'units.id', 'leases.unitId');
   return withUnit[join]('users as landlord', 'landlord.id', 'leases.landlordId')
     .leftJoin('users as shown', 'shown.id', 'leases.shownTenantId')
