@@ -1,4 +1,4 @@
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { t } from '../locales';
 import { useOnline } from '../services/connection';
 import { createStyles } from '../styles';
@@ -8,6 +8,7 @@ import { Stack } from './layout';
 import { EmptyState, hasData, QueryState } from './states';
 import { Text } from './Text';
 import { usePullToRefresh } from './usePullToRefresh';
+import { VirtualList } from './VirtualList';
 
 function MoreRows({ list }) {
   const online = useOnline();
@@ -38,7 +39,7 @@ export function PagedList({ list, renderItem, header, empty, filtered, flush }) 
   // Waiting for a refetch to end keeps a later page from cancelling it.
   const loadMore = () => list.hasNextPage && list.fetchNextPage({ cancelRefetch: false });
   return (
-    <FlatList
+    <VirtualList
       tabIndex={0}
       // The default keeps 21 screens of rows drawn, which slows every tap on a long list.
       windowSize={5}
