@@ -3,9 +3,79 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
-const forbidImports = (...group) => ({
-  'no-restricted-imports': ['error', { patterns: [{ group, message: 'Imports run one way.' }] }],
+// In each list, a folder may import only those before it. Folders that share a place import neither.
+const LAYERS = {
+  'backend/src': ['database', 'pdf', 'files', 'services', 'routes', ['http', 'demo']],
+  'backend/src/services': [
+    'common',
+    'notices',
+    'documents',
+    'payments',
+    'requests',
+    'offers',
+    'leases',
+    'accounts',
+    'home',
+    'jobs',
+  ],
+  'frontend/src': [
+    'config',
+    'utils',
+    'locales',
+    'styles',
+    'services',
+    'navigation',
+    'components',
+    'contexts',
+    'core',
+    ['tenant', 'landlord'],
+  ],
+  'frontend/src/services': ['device', 'session', 'api', 'files', 'push'],
+};
+
+const SIDES = {
+  rules: ['backend', 'frontend'],
+  'backend/src': ['frontend'],
+  'frontend/src': ['backend'],
+};
+
+function foldersAbove(folder) {
+  const side = Object.keys(SIDES).find((name) => folder.startsWith(name));
+  const later = Object.entries(LAYERS).flatMap(([parent, layers]) => {
+    const isOwn = (name) => `${folder}/`.startsWith(`${parent}/${name}/`);
+    const place = layers.findIndex((names) => [names].flat().some(isOwn));
+    return place < 0
+      ? []
+      : layers
+          .slice(place)
+          .flat()
+          .filter((name) => !isOwn(name));
+  });
+  return [...SIDES[side], ...later];
+}
+
+const layered = [
+  ...Object.keys(SIDES),
+  ...Object.entries(LAYERS).flatMap(([parent, layers]) =>
+    layers.flat().map((name) => `${parent}/${name}`),
+  ),
+].map((folder) => {
+  const regex = `^(\\.\\./)+(${foldersAbove(folder).join('|')})(/|$)`;
+  return {
+    files: [`${folder}/**`],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex, message: 'Imports run one way.' }] },
+      ],
+    },
+  };
 });
+
+const ADDRESS = '/^\\u002f[a-z]/';
+const namesNoAddress = [`Literal[value=${ADDRESS}]`, `TemplateElement[value.raw=${ADDRESS}]`].map(
+  (selector) => ({ selector, message: "The server's addresses belong in services/api." }),
+);
 
 export default [
   { ignores: ['web/', 'data/', 'test-results/', 'frontend/{.expo,android,ios,dist}/'] },
@@ -34,7 +104,10 @@ export default [
       'react-hooks/rules-of-hooks': 'error',
     },
   },
-  { files: ['rules/**'], rules: forbidImports('**/backend/**', '**/frontend/**') },
-  { files: ['frontend/src/tenant/**'], rules: forbidImports('**/landlord/**') },
-  { files: ['frontend/src/landlord/**'], rules: forbidImports('**/tenant/**') },
+  ...layered,
+  {
+    files: ['frontend/src/{components,core,tenant,landlord}/**'],
+    ignores: ['**/pdfjs.web.js'],
+    rules: { 'no-restricted-syntax': ['error', ...namesNoAddress] },
+  },
 ];

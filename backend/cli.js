@@ -3,7 +3,7 @@ import closeWithGrace from 'close-with-grace';
 import { backup, restore } from './src/backup.js';
 import { OperatorError, readConfig } from './src/config.js';
 import { isDatabaseUnreachable, isDiskFull } from './src/database/failures.js';
-import { serve, serveDemo, STAND_IN_CODE } from './src/server.js';
+import { serve, serveDemo, DEMO_CODE } from './src/server.js';
 
 const USAGE = `Usage: rental-lease COMMAND
 
@@ -35,7 +35,7 @@ async function run([command, folder], env) {
     );
   } else if (command === 'demo') {
     const server = await serveDemo(readConfig({ ...env, DATABASE_URL: '' }));
-    announce(server, `Nothing is stored. Any number signs in with the code ${STAND_IN_CODE}.`);
+    announce(server, `Nothing is stored. Any number signs in with the code ${DEMO_CODE}.`);
   } else if (command === 'backup' && folder) {
     report('Backed up', await backup(readConfig(env), folder));
   } else if (command === 'restore' && folder) {

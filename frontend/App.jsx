@@ -5,10 +5,10 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Appearance } from './src/contexts/Appearance';
-import { Root } from './src/navigation/Root';
-import { watchConnection } from './src/services/connection';
-import { restoreLanguage } from './src/services/language';
-import { restoreSession } from './src/services/session';
+import { Root } from './src/Root';
+import { watchConnection } from './src/services/api/connection';
+import { restoreLanguage } from './src/services/device/language';
+import { restoreSession } from './src/services/api/sessions';
 import { fontFiles } from './src/styles/fontFiles';
 
 SplashScreen.preventAutoHideAsync();

@@ -5,7 +5,7 @@ export const FREQUENCIES = ['monthly', 'quarterly', 'semiannual', 'annual'];
 export const LAST_PERIODS = ['full', 'prorated'];
 export const LEASE_STATUSES = ['pending', 'active', 'ended', 'terminated'];
 export const INSTALLMENT_STATUSES = ['unpaid', 'pending_review', 'paid', 'cancelled'];
-export const METHODS = ['bank_transfer', 'cash', 'other'];
+export const METHODS = ['bank_transfer', 'cash', 'cheque', 'ejar', 'other'];
 export const SHORTFALLS = ['keep', 'waive'];
 export const CONFIRMATION_STATUSES = [
   'under_review',

@@ -1,6 +1,6 @@
 /** Every stated limit. Each sits above what people really bring. */
 export const limits = {
-  bodyBytes: 64 * 1024,
+  bodyBytes: 256 * 1024,
   fileBytes: 10 * 1024 * 1024,
   imagePixels: 120_000_000,
   pdfPages: 1000,
@@ -11,6 +11,10 @@ export const limits = {
   firstYear: 1950,
   lastYear: 2150,
   nameLength: 80,
+  labelLength: 40,
+  referenceLength: 60,
+  termsLength: 4000,
+  tableRows: 1200,
   reasonLength: 500,
   descriptionLength: 1000,
   remindDaysBefore: 30,

@@ -14,7 +14,7 @@ import { routes } from './routes/index.js';
 
 /**
  * Builds the server from its parts, without listening:
- * `{config, database, files, workshop, clock, sendSms, standIn?, logStream?}`.
+ * `{config, database, files, workshop, clock, sendSms, demo?, logStream?}`.
  */
 export async function buildApp(parts) {
   const { config } = parts;

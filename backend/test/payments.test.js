@@ -168,7 +168,7 @@ test('the notice of a reversal names the installments that reopen', async () => 
   await a.reverse(await a.record(1, '31000'));
   const [notice] = (await a.tenant.get('/notifications', undefined, { 'accept-language': 'en' }))
     .items;
-  assert.match(notice.body, /Installments due again: 1, 2, 3\./);
+  assert.match(notice.body, /Due again: installments 1 to 3\./);
 });
 
 test('a landlord records cash before the tenant has joined, and they see it afterwards', async () => {

@@ -8,7 +8,7 @@ import { everyRoute } from './support/every-route.js';
 import { startServer } from './support/server.js';
 
 async function serverInMemory(t) {
-  const server = await startServer({ standIn: true, now: '2025-05-15T09:00:00Z' });
+  const server = await startServer({ demo: true, now: '2025-05-15T09:00:00Z' });
   t.after(server.close);
   return server;
 }

@@ -31,7 +31,7 @@ export const test = base.extend({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern for dependencies.
     async ({}, use) => {
-      const server = await startServer({ standIn: true });
+      const server = await startServer({ demo: true });
       await use(server);
       await server.close();
     },

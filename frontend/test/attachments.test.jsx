@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { limits } from 'rental-lease-management/rules/limits';
 import { markUploaded } from '../src/services/files/attachments';
 import { draftFolder } from '../src/services/files/disk';
-import { signOut } from '../src/services/session';
+import { signOut } from '../src/services/api/sessions';
 import { bytesAt, user } from './native/media';
 import { requireInNode } from './native/nodeModules';
 import {

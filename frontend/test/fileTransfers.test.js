@@ -1,5 +1,5 @@
 import { CanceledError } from 'axios';
-import { client } from '../src/services/client';
+import { client } from '../src/services/api/client';
 import { downloadFolder } from '../src/services/files/disk';
 import { CACHE_BYTES, fileCache } from '../src/services/files/fileCache';
 import { safeFileName } from '../src/services/files/sharing';

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as z from 'zod';
-import { client } from '../src/services/client';
-import { saveTokens } from '../src/services/tokens';
+import { client } from '../src/services/api/client';
+import { saveTokens } from '../src/services/session/tokens';
 import {
   CODE,
   goOffline,

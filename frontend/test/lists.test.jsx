@@ -6,7 +6,7 @@ import { goOffline, goOnline, openApp, press, seed, type } from './support/app';
 jest.mock('../src/landlord/screens/UnitsScreen', () => {
   const { useState } = require('react');
   const { ListCard, PagedList, Screen, SearchField } = require('../src/components');
-  const { usePagedList } = require('../src/services/queries');
+  const { usePagedList } = require('../src/services/api/queries');
   return function SampleList() {
     const [q, setQ] = useState('');
     const list = usePagedList('/units', { q, limit: 2 });

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { PushService } from '../src/services/push/PushService';
-import { session } from '../src/services/session';
+import { session } from '../src/services/session/session';
 import { phone, tap } from './native/notifications';
 import { openApp, press, requests, restartApp, seed, storedText } from './support/app';
 import { leaveAndReturn, setAppState } from './support/foreground';

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { addDays, todayInRiyadh } from 'rental-lease-management/rules/dates';
 import { termEnd } from 'rental-lease-management/rules/schedule';
-import { ARRIVAL_PAUSE_MS } from '../src/landlord/review/Decision';
+import { ARRIVAL_PAUSE_MS } from '../src/landlord/components/review/Decision';
 import {
   goOffline,
   goOnline,

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { onSignOut } from '../src/services/accountData';
-import { client } from '../src/services/client';
-import { serializeCache } from '../src/services/storedCache';
-import { saveTokens, tokens } from '../src/services/tokens';
+import { onSignOut } from '../src/services/session/accountData';
+import { client } from '../src/services/api/client';
+import { serializeCache } from '../src/services/api/storedCache';
+import { saveTokens, tokens } from '../src/services/session/tokens';
 import { secureItems } from './native/secureStore';
 import {
   goOffline,

@@ -7,8 +7,9 @@ import Pdf from 'react-native-pdf';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { fileUrl, prefetchFile } from '../src/services/files';
 import { openFile } from '../src/services/files/downloads';
-import { forgetSession, signOut } from '../src/services/session';
-import { saveTokens } from '../src/services/tokens';
+import { signOut } from '../src/services/api/sessions';
+import { forgetSession } from '../src/services/session/session';
+import { saveTokens } from '../src/services/session/tokens';
 import { bytesAt } from './native/media';
 import {
   goOffline,

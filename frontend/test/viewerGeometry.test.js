@@ -1,5 +1,12 @@
-import { offsetOf, pageAt, pageTops, placeAt } from '../src/core/viewer/pdfLayout';
-import { FITTED, fitScale, moveBy, toggleZoom, turnBy, zoomBy } from '../src/core/viewer/photoPose';
+import { offsetOf, pageAt, pageTops, placeAt } from '../src/components/viewer/pdfLayout';
+import {
+  FITTED,
+  fitScale,
+  moveBy,
+  toggleZoom,
+  turnBy,
+  zoomBy,
+} from '../src/components/viewer/photoPose';
 
 const frame = { width: 300, height: 400 };
 const receipt = { frame, photo: { width: 600, height: 800 } };

@@ -1,5 +1,5 @@
 // Field readers for forms and routes. Each takes a value as typed and gives its form on the wire,
-// which it also accepts. An issue's message is a code from text/field-errors.js.
+// which it also accepts. An issue's message is a code from text/subjects.
 import * as z from 'zod';
 import { isRealDate } from '../dates.js';
 import { limits } from '../limits.js';

@@ -51,8 +51,3 @@ export const termination = ({ startDate, today }) =>
       .refine((day) => day <= today, 'date_in_future')
       .refine((day) => day >= earlierOf(startDate, today), 'date_before_start'),
   });
-
-export const paidThrough = z.object({ date });
-
-export const paidThroughBy = (today) =>
-  z.object({ date: date.refine((day) => day <= today, 'date_in_future') });

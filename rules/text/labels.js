@@ -29,12 +29,14 @@ export const LABELS = {
     under_review: ['قيد المراجعة', 'Under review'],
     approved: ['معتمد', 'Approved'],
     rejected: ['مرفوض', 'Rejected'],
-    withdrawn: ['مسحوب', 'Withdrawn'],
+    withdrawn: ['سُحب التأكيد', 'Withdrawn'],
     reversed: ['أُلغي اعتماده', 'Reversed'],
   },
   method: {
     bank_transfer: ['حوالة بنكية', 'Bank transfer'],
     cash: ['نقدًا', 'Cash'],
+    cheque: ['شيك', 'Cheque'],
+    ejar: ['عبر إيجار أو سداد', 'Ejar or SADAD'],
     other: ['أخرى', 'Other'],
   },
   category: {

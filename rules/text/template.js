@@ -1,24 +1,26 @@
 import { formatDate, formatMoney, formatUnit, isolate } from '../format.js';
+import { installmentNumbers } from './installment-names.js';
 import { inLanguage, label } from './labels.js';
 
-// A placeholder's name says how its value is written.
+// The last word of a placeholder's name says how its value is written: `dueDate` is a date.
 const WRITERS = {
   amount: formatMoney,
   balance: formatMoney,
   waived: formatMoney,
   date: formatDate,
-  dueDate: formatDate,
-  startDate: formatDate,
-  endDate: formatDate,
   unit: formatUnit,
   reason: isolate,
-  seqs: (seqs, locale) => seqs.join(inLanguage(['، ', ', '], locale)),
+  text: isolate,
+  seqs: installmentNumbers,
   category: (category, locale) => label('category', category, locale),
-  requestStatus: (status, locale) => label('requestStatus', status, locale),
+  status: (status, locale) => label('requestStatus', status, locale),
 };
 
-/** Picks the language of an [Arabic, English] pair and fills its `{name}` placeholders. */
+const writerOf = (name) => WRITERS[name.replace(/.*(?=[A-Z])/, '').toLowerCase()] ?? String;
+
+/** Fills the `{name}` placeholders of an [Arabic, English] pair, or of a function of the values. */
 export const fillTemplate = (pair, locale, values) =>
-  inLanguage(pair, locale).replace(/\{(\w+)\}/g, (_, name) =>
-    (WRITERS[name] ?? String)(values[name], locale),
+  inLanguage(typeof pair === 'function' ? pair(values) : pair, locale).replace(
+    /\{(\w+)\}/g,
+    (_, name) => writerOf(name)(values[name], locale),
   );

@@ -2,11 +2,23 @@ import { Migrator } from 'kysely';
 import { OperatorError } from '../config.js';
 import { createFirstTables } from './migrations/0001-first-tables.js';
 import { indexInstallmentsByDate } from './migrations/0002-installments-by-date.js';
+import { freezeDocuments } from './migrations/0003-issued-documents.js';
+import { addPaymentTables } from './migrations/0004-payment-tables.js';
+import { splitPayments } from './migrations/0005-split-payments.js';
+import { addAccountDetails } from './migrations/0006-account-details.js';
+import { extendNotices } from './migrations/0007-notices.js';
+import { identifyStore } from './migrations/0008-store-identity.js';
 
 // A released migration never changes. A new one goes at the end.
 const MIGRATIONS = {
   '0001-first-tables': createFirstTables,
   '0002-installments-by-date': indexInstallmentsByDate,
+  '0003-issued-documents': freezeDocuments,
+  '0004-payment-tables': addPaymentTables,
+  '0005-split-payments': splitPayments,
+  '0006-account-details': addAccountDetails,
+  '0007-notices': extendNotices,
+  '0008-store-identity': identifyStore,
 };
 
 /** Brings a store up to date in one transaction, and leaves a newer version's store untouched. */

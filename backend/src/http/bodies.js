@@ -9,6 +9,10 @@ export async function addBodyParsers(app) {
   await app.register(multipart, {
     limits: { fileSize: limits.fileBytes, files: 1, fields: 10, fieldSize: 1024 },
   });
+  app.decorateRequest('readUpload', function () {
+    return readUpload(this);
+  });
+
   // Clients send this content type with no body too, as on sign-out.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
@@ -16,7 +20,7 @@ export async function addBodyParsers(app) {
   );
 }
 
-export async function readUpload(request) {
+async function readUpload(request) {
   if (Number(request.headers['content-length']) > MULTIPART_BYTES)
     throw new Refusal(413, 'file_too_large');
   try {

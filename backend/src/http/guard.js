@@ -1,7 +1,7 @@
 // Who is calling, how often, and whether that is enough for the route.
 import { HOUR, MINUTE } from '../../../rules/dates.js';
 import { forbidden, Refusal } from '../refusal.js';
-import { identify } from '../services/sessions.js';
+import { identify } from '../services/accounts/sessions.js';
 
 // Many phones share one address on a mobile network, so this is well above the limits per number.
 const CODES_PER_ADDRESS = { max: 100, timeWindow: HOUR };
@@ -33,7 +33,7 @@ export function createGuard(app, parts) {
         access === 'public' ? null : /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1];
       request.caller = token ? await identify(parts, token) : {};
       if (rateLimit > 0) await limitCaller(request);
-      if (rateLimit > 0 && sendsCode && !parts.standIn) await limitCodes(request);
+      if (rateLimit > 0 && sendsCode && !parts.demo) await limitCodes(request);
 
       if (access !== 'public' && !request.caller.session) throw new Refusal(401, 'no_session');
       if (access === 'account' && !request.caller.user) throw forbidden('profile_needed');

@@ -3,8 +3,8 @@ import * as z from 'zod';
 import { checkInput } from '../../../rules/schemas/check.js';
 import { found, parse } from '../refusal.js';
 import { errorReply, noContent } from '../routes/common.js';
-import { createContext } from '../services/context.js';
-import { oncePerKey, StoredReply } from '../services/idempotency.js';
+import { createContext } from '../services/common/context.js';
+import { oncePerKey, StoredReply } from '../services/common/idempotency.js';
 import { createGuard } from './guard.js';
 import { localeOf } from './language.js';
 

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { ROLES } from '../../../rules/enums.js';
 import { codeAnswer, codeRequest } from '../../../rules/schemas/account.js';
-import { refreshSession, signOut } from '../services/sessions.js';
-import { sendCode, verifyCode } from '../services/sign-in.js';
+import { refreshSession, signOut } from '../services/accounts/sessions.js';
+import { sendCode, verifyCode } from '../services/accounts/sign-in.js';
 import { count, text } from './common.js';
 import { userReply } from './me.js';
 
@@ -20,9 +20,9 @@ export default [
       ),
       sampleCode: text.nullable(),
     }),
-    handle: ({ standIn }) => ({
-      sampleAccounts: standIn?.accounts ?? [],
-      sampleCode: standIn?.code ?? null,
+    handle: ({ demo }) => ({
+      sampleAccounts: demo?.accounts ?? [],
+      sampleCode: demo?.code ?? null,
     }),
   },
   {

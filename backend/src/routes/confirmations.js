@@ -6,9 +6,9 @@ import {
   SHORTFALLS,
 } from '../../../rules/enums.js';
 import { decision, newConfirmation } from '../../../rules/schemas/confirmation.js';
-import { listConfirmations, readConfirmation } from '../services/confirmations.js';
-import { decideConfirmation } from '../services/decisions.js';
-import { createConfirmation } from '../services/payments.js';
+import { listConfirmations, readConfirmation } from '../services/payments/confirmations.js';
+import { decideConfirmation } from '../services/payments/decisions.js';
+import { createConfirmation } from '../services/payments/payments.js';
 import {
   as,
   byId,

@@ -6,7 +6,7 @@ import {
   listDocuments,
   readDocument,
   readDocumentPdf,
-} from '../services/documents.js';
+} from '../services/documents/documents.js';
 import {
   as,
   byId,

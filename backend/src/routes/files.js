@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { filePath } from '../../../rules/schemas/fields.js';
-import { readUpload } from '../http/bodies.js';
-import { readFile, uploadFile } from '../services/files.js';
+import { readFile, uploadFile } from '../services/common/files.js';
 import { fileBytes, text } from './common.js';
 
 export default [
@@ -12,7 +11,7 @@ export default [
     summary: 'Upload a photo or a PDF as the multipart field `file`',
     reply: z.object({ path: text, contentType: text }),
     status: 201,
-    handle: (context, request) => uploadFile(context, () => readUpload(request)),
+    handle: (context, request) => uploadFile(context, () => request.readUpload()),
   },
   {
     method: 'GET',

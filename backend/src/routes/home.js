@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { ROLES } from '../../../rules/enums.js';
-import { readHome } from '../services/home.js';
+import { readHome } from '../services/home/home.js';
 import { as, count, day, money } from './common.js';
 import { installmentReply } from './installments.js';
 

@@ -12,6 +12,9 @@ import offers from './offers.js';
 import requests from './requests.js';
 import server from './server.js';
 import units from './units.js';
+import arrears from './arrears.js';
+import ledger from './ledger.js';
+import reports from './reports.js';
 
 const resources = {
   server,
@@ -23,7 +26,10 @@ const resources = {
   installments,
   files,
   confirmations,
+  ledger,
+  arrears,
   documents,
+  reports,
   offers,
   requests,
   notifications,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { INSTALLMENT_STATUSES } from '../../../rules/enums.js';
-import { listInstallments, readInstallment } from '../services/installments.js';
+import { listInstallments, readInstallment } from '../services/payments/installments.js';
 import {
   as,
   byId,

@@ -1,9 +1,13 @@
 import * as z from 'zod';
 import { FREQUENCIES, LAST_PERIODS, LEASE_STATUSES } from '../../../rules/enums.js';
-import { leaseChange, newLease, paidThrough } from '../../../rules/schemas/lease.js';
-import { changeLease, createLease, declineLease, deleteLease } from '../services/lease-actions.js';
-import { listLeases, readLease } from '../services/leases.js';
-import { recordPaidThrough } from '../services/payments.js';
+import { leaseChange, newLease } from '../../../rules/schemas/lease.js';
+import {
+  changeLease,
+  createLease,
+  declineLease,
+  deleteLease,
+} from '../services/leases/lease-actions.js';
+import { listLeases, readLease } from '../services/common/lease-view.js';
 import {
   as,
   byId,
@@ -45,7 +49,7 @@ export const leaseSummary = z.object({
   createdAt: moment,
 });
 
-const leaseReply = leaseSummary.extend({
+export const leaseReply = leaseSummary.extend({
   canEditTerms: z.boolean(),
   canChangeTenant: z.boolean(),
   canDelete: z.boolean(),
@@ -93,15 +97,6 @@ export default [
     summary: 'Delete a lease that nothing refers to',
     params: byId,
     handle: (context, { params }) => deleteLease(context, params.id),
-  },
-  {
-    method: 'POST',
-    url: '/leases/:id/paid-through',
-    summary: 'Record every open balance due by a date as paid',
-    params: byId,
-    body: paidThrough,
-    reply: leaseReply,
-    handle: (context, { params, body }) => recordPaidThrough(context, params.id, body),
   },
   {
     method: 'POST',

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { LOCALES, ROLES } from '../../../rules/enums.js';
 import { newProfile, profileChange } from '../../../rules/schemas/account.js';
-import { deleteAccount } from '../services/account-deletion.js';
-import { changeProfile, createProfile, presentUser } from '../services/profile.js';
+import { deleteAccount } from '../services/accounts/account-deletion.js';
+import { changeProfile, createProfile, presentUser } from '../services/accounts/profile.js';
 import { count, moment, text, uuid } from './common.js';
 
 export const userReply = z.object({

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { NOTICE_KINDS, ROLES } from '../../../rules/enums.js';
-import { listNotifications, markAllRead, markRead } from '../services/notifications.js';
+import { listNotifications, markAllRead, markRead } from '../services/notices/notifications.js';
 import { byId, count, listOf, moment, pageQuery, text, updatedSince, uuid } from './common.js';
 
 const noticeReply = z.object({

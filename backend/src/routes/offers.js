@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { FREQUENCIES, OFFER_STATUSES } from '../../../rules/enums.js';
 import { newOffer, offerChange } from '../../../rules/schemas/offer.js';
-import { changeOffer, createOffer, deleteOffer } from '../services/offer-actions.js';
-import { listOffers, readOffer } from '../services/offers.js';
+import { changeOffer, createOffer, deleteOffer } from '../services/offers/offer-actions.js';
+import { listOffers, readOffer } from '../services/offers/offers.js';
 import {
   byId,
   count,

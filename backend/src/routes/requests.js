@@ -2,8 +2,13 @@ import * as z from 'zod';
 import { CATEGORIES, PRIORITIES, REQUEST_STATUSES, ROLES } from '../../../rules/enums.js';
 import { optional } from '../../../rules/schemas/fields.js';
 import { newComment, newRequest, requestMove } from '../../../rules/schemas/request.js';
-import { addComment, listComments } from '../services/comments.js';
-import { createRequest, listRequests, moveRequest, readRequest } from '../services/requests.js';
+import { addComment, listComments } from '../services/requests/comments.js';
+import {
+  createRequest,
+  listRequests,
+  moveRequest,
+  readRequest,
+} from '../services/requests/requests.js';
 import {
   as,
   byId,

@@ -1,6 +1,12 @@
 import * as z from 'zod';
 import { newUnit, unitChange } from '../../../rules/schemas/unit.js';
-import { changeUnit, createUnit, deleteUnit, listUnits, readUnit } from '../services/units.js';
+import {
+  changeUnit,
+  createUnit,
+  deleteUnit,
+  listUnits,
+  readUnit,
+} from '../services/leases/units.js';
 import { byId, day, listOf, moment, pageQuery, q, text, unitSummary, uuid } from './common.js';
 
 const unitReply = unitSummary.extend({

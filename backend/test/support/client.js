@@ -51,6 +51,7 @@ export function clientFor(server, accessToken, ownHeaders) {
     call,
     get: verb('GET'),
     post: verb('POST'),
+    put: verb('PUT'),
     patch: verb('PATCH'),
     delete: verb('DELETE'),
     list: async (path) => (await verb('GET')(path)).items,

@@ -6,9 +6,9 @@ import { buildApp } from '../../src/app.js';
 import { readConfig } from '../../src/config.js';
 import { TABLES } from '../../src/database/copy.js';
 import { createWorkshop } from '../../src/files/workshop.js';
-import { STAND_IN_CODE } from '../../src/server.js';
-import { createContext } from '../../src/services/context.js';
-import { runDailyJob } from '../../src/services/daily-job.js';
+import { DEMO_CODE } from '../../src/server.js';
+import { createContext } from '../../src/services/common/context.js';
+import { runDailyJob } from '../../src/services/jobs/daily-job.js';
 import { openMemoryStore, openStore } from '../../src/store.js';
 import { createTestDatabase } from './postgres.js';
 
@@ -31,18 +31,18 @@ function movableClock(start) {
   return clock;
 }
 
-/** With `standIn` it is in memory, and any number signs in with 123456. */
-export async function startServer({ standIn = false, now, env, ...ownParts } = {}) {
-  const store = standIn || env?.DATA_DIR ? null : await emptyStore();
+/** With `demo` it is in memory, and any number signs in with 123456. */
+export async function startServer({ demo = false, now, env, ...ownParts } = {}) {
+  const store = demo || env?.DATA_DIR ? null : await emptyStore();
   const config = readConfig({ RATE_LIMIT: '0', ...store?.env, ...env });
   const messages = [];
   const parts = {
-    ...(await (standIn ? openMemoryStore() : openStore(config))),
+    ...(await (demo ? openMemoryStore() : openStore(config))),
     config,
     clock: movableClock(now),
     sendSms: (message) => void messages.push(message),
     workshop: createWorkshop(),
-    standIn: standIn ? { code: STAND_IN_CODE } : undefined,
+    demo: demo ? { code: DEMO_CODE } : undefined,
     ...ownParts,
   };
   const app = await buildApp(parts);

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useOnline } from '../services/connection';
+import { useOnline } from '../services/api/connection';
 import { colorOf, createStyles, useTheme } from '../styles';
 import { Spinner } from './gluestack';
 import { Icon } from './Icon';

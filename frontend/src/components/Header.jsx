@@ -2,7 +2,7 @@ import { useNavigation, useRoute, useNavigationState } from '@react-navigation/n
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../locales';
-import { useCounts } from '../services/home';
+import { useCounts } from '../services/api/home';
 import { createStyles } from '../styles';
 import { IconButton } from './Button';
 import { Text } from './Text';

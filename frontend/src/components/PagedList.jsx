@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { t } from '../locales';
-import { useOnline } from '../services/connection';
+import { useOnline } from '../services/api/connection';
 import { createStyles } from '../styles';
 import { Button } from './Button';
 import { Spinner } from './gluestack';

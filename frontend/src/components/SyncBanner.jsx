@@ -1,8 +1,8 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { t } from '../locales';
-import { useOnline } from '../services/connection';
+import { useOnline } from '../services/api/connection';
 import { createStyles } from '../styles';
-import { useFormat } from '../utils/format';
+import { useFormat } from '../locales/format';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { hasData } from './states';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createStyles } from '../styles';
-import { useFormat } from '../utils/format';
+import { useFormat } from '../locales/format';
 import { IconTile } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';

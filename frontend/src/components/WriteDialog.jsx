@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { failureText } from '../services/client';
-import { useWrite } from '../services/queries';
+import { failureText } from '../services/api/client';
+import { useWrite } from '../services/api/queries';
 import { Notice } from './Notice';
 import { SettingsRow } from './settings';
 import { ConfirmDialog } from './Sheet';

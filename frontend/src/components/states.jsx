@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { t } from '../locales';
-import { failureText } from '../services/client';
-import { useOnline } from '../services/connection';
-import { isRefused } from '../services/storedCache';
+import { failureText } from '../services/api/client';
+import { useOnline } from '../services/api/connection';
+import { isRefused } from '../services/api/storedCache';
 import { createStyles } from '../styles';
 import { Button } from './Button';
 import { Card } from './Card';

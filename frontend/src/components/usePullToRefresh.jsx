@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { probeServer, useOnline } from '../services/connection';
+import { probeServer, useOnline } from '../services/api/connection';
 import { useTheme } from '../styles';
 
 /** A `refreshControl` that refetches all that is on screen. */

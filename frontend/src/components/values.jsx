@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createStyles, useTheme } from '../styles';
-import { useFormat } from '../utils/format';
+import { useFormat } from '../locales/format';
 import { Progress, ProgressFilledTrack } from './gluestack';
 import { Row } from './layout';
 import { Text } from './Text';

@@ -1,8 +1,8 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
-import { isUnreachable } from '../services/client';
-import { storedCacheOptions } from '../services/storedCache';
+import { isUnreachable } from '../services/api/client';
+import { storedCacheOptions } from '../services/api/storedCache';
 
 const defaultOptions = {
   // The retry waits until the server is back, because a failed request marks the app offline.

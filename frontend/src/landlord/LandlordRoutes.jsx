@@ -2,9 +2,9 @@ import ContractsScreen from '../core/screens/ContractsScreen';
 import ProfileScreen from '../core/screens/ProfileScreen';
 import { sharedScreens } from '../core/sharedScreens';
 import { t } from '../locales';
-import { RoleTabs } from '../navigation/RoleTabs';
+import { RoleTabs } from '../components/RoleTabs';
 import { ScreenStack } from '../navigation/ScreenStack';
-import { useCounts } from '../services/home';
+import { useCounts } from '../services/api/home';
 import ArrearsScreen from './screens/ArrearsScreen';
 import DocumentEditorScreen from './screens/DocumentEditorScreen';
 import DocumentsScreen from './screens/DocumentsScreen';
@@ -21,6 +21,10 @@ import TerminateLeaseScreen from './screens/TerminateLeaseScreen';
 import UnitScreen from './screens/UnitScreen';
 import UnitEditorScreen from './screens/UnitEditorScreen';
 import UnitsScreen from './screens/UnitsScreen';
+import TableEditorScreen from './screens/TableEditorScreen';
+import PayToScreen from './screens/PayToScreen';
+import CollectedScreen from './screens/CollectedScreen';
+import EndingLeasesScreen from './screens/EndingLeasesScreen';
 
 function LandlordTabs() {
   const { pendingReviews } = useCounts();
@@ -70,6 +74,10 @@ const screens = {
   Offers: OffersScreen,
   Offer: OfferScreen,
   OfferEditor: OfferEditorScreen,
+  TableEditor: TableEditorScreen,
+  PayTo: PayToScreen,
+  Collected: CollectedScreen,
+  EndingLeases: EndingLeasesScreen,
   ...sharedScreens,
 };
 

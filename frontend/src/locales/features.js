@@ -1,4 +1,6 @@
+import * as arrears from './arrears';
 import * as common from './common';
+import * as credit from './credit';
 import * as documents from './documents';
 import * as files from './files';
 import * as home from './home';
@@ -6,14 +8,19 @@ import * as inbox from './inbox';
 import * as leases from './leases';
 import * as offers from './offers';
 import * as payments from './payments';
+import * as payTo from './payTo';
 import * as profile from './profile';
 import * as requests from './requests';
 import * as review from './review';
 import * as signIn from './signIn';
+import * as statement from './statement';
+import * as tables from './tables';
 import * as units from './units';
 
 export const features = {
+  arrears,
   common,
+  credit,
   documents,
   files,
   home,
@@ -21,9 +28,12 @@ export const features = {
   leases,
   offers,
   payments,
+  payTo,
   profile,
   requests,
   review,
   signIn,
+  statement,
+  tables,
   units,
 };

@@ -2,13 +2,14 @@ import ContractsScreen from '../core/screens/ContractsScreen';
 import ProfileScreen from '../core/screens/ProfileScreen';
 import { sharedScreens } from '../core/sharedScreens';
 import { t } from '../locales';
-import { RoleTabs } from '../navigation/RoleTabs';
+import { RoleTabs } from '../components/RoleTabs';
 import { ScreenStack } from '../navigation/ScreenStack';
 import ConfirmPaymentScreen from './screens/ConfirmPaymentScreen';
 import MaintenanceScreen from './screens/MaintenanceScreen';
 import NewRequestScreen from './screens/NewRequestScreen';
 import PayScreen from './screens/PayScreen';
 import TenantHomeScreen from './screens/TenantHomeScreen';
+import OpenRequestsScreen from './screens/OpenRequestsScreen';
 
 function TenantTabs() {
   const tabs = [
@@ -35,6 +36,7 @@ const screens = {
   Tabs: TenantTabs,
   ConfirmPayment: ConfirmPaymentScreen,
   NewRequest: NewRequestScreen,
+  OpenRequests: OpenRequestsScreen,
   ...sharedScreens,
 };
 

@@ -1,6 +1,6 @@
 import { startServer } from '../../../backend/test/support/server.js';
 
-const server = await startServer({ standIn: true });
+const server = await startServer({ demo: true });
 // A cold jest cache can block a worker for longer than an idle connection is kept.
 server.app.server.keepAliveTimeout = 0;
 process.once('disconnect', () => server.close());

@@ -41,11 +41,11 @@ console.error = (message, ...rest) => {
 
 afterEach(async () => {
   await cleanupAsync();
-  await require('../../src/services/session').forgetSession();
+  await require('../../src/services/session/session').forgetSession();
   await require('@react-native-async-storage/async-storage').clear();
   secureItems.clear();
   resetMedia();
   resetNetwork();
   resetNotifications();
-  require('../../src/services/connection').online.set(true);
+  require('../../src/services/api/connection').online.set(true);
 });

@@ -1,3 +1,3 @@
 export { AttachmentField } from './AttachmentField';
 export { FileThumbnail } from './FileThumbnail';
-export { FileView } from '../../core/viewer/FileView';
+export { FileView } from '../viewer/FileView';

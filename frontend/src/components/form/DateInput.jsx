@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { todayInRiyadh } from 'rental-lease-management/rules/dates';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 import { Calendar } from './Calendar';
 import { PickerBox } from './PickerBox';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { t } from '../../locales';
 import { useTheme } from '../../styles';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useBoxStyles } from '../TextBox';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { t } from '../../locales';
-import { usePagedList, useRecord } from '../../services/queries';
+import { usePagedList, useRecord } from '../../services/api/queries';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { PagedList } from '../PagedList';

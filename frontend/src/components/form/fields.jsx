@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { CURRENCY } from 'rental-lease-management/rules/format';
 import { currentLocale, t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 import { ChoiceCards, Segmented } from '../choices';
 import { Icon } from '../Icon';
 import { Text } from '../Text';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { useSession } from '../../contexts/session';
-import { accountStorage } from '../../services/accountData';
+import { useSession } from '../../services/session/useSession';
+import { accountStorage } from '../../services/session/accountData';
 
 /**
  * Keeps a form's values under `name`, together with its idempotency key: after a restart, sending

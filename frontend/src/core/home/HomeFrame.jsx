@@ -1,9 +1,9 @@
 import { isolate } from 'rental-lease-management/rules/format';
 import { Screen, Stack, Text } from '../../components';
-import { useSession } from '../../contexts/session';
+import { useSession } from '../../services/session/useSession';
 import { t } from '../../locales';
-import { useHome } from '../../services/home';
-import { useFormat } from '../../utils/format';
+import { useHome } from '../../services/api/home';
+import { useFormat } from '../../locales/format';
 import { PermissionBanner } from '../inbox/PermissionBanner';
 
 /** What both Homes share. `children` is a function of the server's figures. */

@@ -2,10 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Badge, IconTile, Row, Spinner, Stack, Text, Touchable } from '../../components';
-import { useSession } from '../../contexts/session';
+import { useSession } from '../../services/session/useSession';
 import { t } from '../../locales';
 import { createStyles } from '../../styles';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 import { openNotice } from './openNotice';
 
 const KIND_LOOKS = {

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { PushService } from '../../services/push/PushService';
 import { useReminderAlarms } from '../../services/push/useReminderAlarms';
-import { noteRoles } from '../../services/session';
+import { noteRoles } from '../../services/session/session';
 import { openNotice } from './openNotice';
 
 /** Ties the signed-in account's notifications to its data and screens. It draws nothing. */

@@ -1,7 +1,8 @@
 import { destination } from '../../navigation/destination';
-import { failureText } from '../../services/client';
-import { awaitsReview, markRead } from '../../services/notifications';
-import { session, switchRole } from '../../services/session';
+import { failureText } from '../../services/api/client';
+import { awaitsReview, markRead } from '../../services/api/notifications';
+import { switchRole } from '../../services/api/sessions';
+import { session } from '../../services/session/session';
 import { showToast } from '../../utils/toast';
 
 const SCREENS = {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { RemovalRow, SettingsGroup, SettingsRow } from '../../components';
 import { t } from '../../locales';
-import { leaseDecline, leaseRemoval } from '../../services/leases';
+import { leaseDecline, leaseRemoval } from '../../services/api/leases';
 
 /** Closes every screen of a lease that is gone: its schedule may lie under this one. */
 function leave(navigation, id) {

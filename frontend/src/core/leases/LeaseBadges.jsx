@@ -1,6 +1,6 @@
 import { Badge, Row } from '../../components';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 
 export function StatusBadge({ lease }) {
   return <Badge status={lease.status} label={useFormat().label('leaseStatus', lease.status)} />;

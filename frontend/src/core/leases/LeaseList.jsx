@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListCard, PagedList } from '../../components';
-import { useSession } from '../../contexts/session';
+import { useSession } from '../../services/session/useSession';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 import { EndsSoonBadge, StatusBadge } from './LeaseBadges';
 import { tenantOf } from './tenantOf';
 

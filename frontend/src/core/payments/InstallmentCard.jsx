@@ -1,6 +1,6 @@
 import { ListCard } from '../../components';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 import { InstallmentBadge } from './badges';
 import { tenantOf } from '../leases/tenantOf';
 import { dueOn, installmentName, lateness } from './wording';

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { decision } from 'rental-lease-management/rules/schemas/confirmation';
 import { Button, ConfirmDialog, Notice, SubmitButton } from '../../components';
 import { t } from '../../locales';
-import { failureText } from '../../services/client';
-import { confirmationUrl, useDecision } from '../../services/confirmations';
-import { useFormat } from '../../utils/format';
+import { failureText } from '../../services/api/client';
+import { confirmationUrl, useDecision } from '../../services/api/confirmations';
+import { useFormat } from '../../locales/format';
 import { ReasonSheet } from './ReasonSheet';
 import { reversalLines } from './wording';
 

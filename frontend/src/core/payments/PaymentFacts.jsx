@@ -1,6 +1,6 @@
 import { Card, DetailRows } from '../../components';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 import { tenantOf } from '../leases/tenantOf';
 import { isPositive } from './wording';
 

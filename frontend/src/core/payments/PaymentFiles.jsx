@@ -5,7 +5,7 @@ import { Badge, Button, Card, IconTile, Row, Stack, Text } from '../../component
 import { FileThumbnail } from '../../components/attachments';
 import { t } from '../../locales';
 import { fileUrl, shareFile } from '../../services/files';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 
 export function VoucherCard({ payment: { documentId, documentNumber, status, updatedAt } }) {
   const navigation = useNavigation();

@@ -16,8 +16,8 @@ import {
 } from '../../components';
 import { AttachmentField } from '../../components/attachments';
 import { t } from '../../locales';
-import { useInstallmentToPay, useSchedule } from '../../services/installments';
-import { useFormat } from '../../utils/format';
+import { useInstallmentToPay, useSchedule } from '../../services/api/installments';
+import { useFormat } from '../../locales/format';
 import { InstallmentCard } from './InstallmentCard';
 import { DifferenceNotice } from './notices';
 import { ownAttempts } from './usePaymentForm';

@@ -1,6 +1,6 @@
 import { Card, Section, Timeline } from '../../components';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 import { isPositive } from './wording';
 
 const LOOKS = {

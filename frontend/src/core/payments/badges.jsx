@@ -1,6 +1,6 @@
 import { Badge } from '../../components';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 import { isPositive } from './wording';
 
 export function InstallmentBadge({ installment: { status, overdue, paid } }) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { toDecimal, toHalalas } from 'rental-lease-management/rules/money';
 import { Notice } from '../../components';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 import { effectLines } from './wording';
 
 /** Warns that `amount` isn't what is `due` and, given the `effect`, says what follows. */

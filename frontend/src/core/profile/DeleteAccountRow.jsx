@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ConfirmDialog, IconLine, Notice, SettingsRow } from '../../components';
 import { t } from '../../locales';
-import { useDeleteAccount } from '../../services/account';
-import { failureText } from '../../services/client';
+import { useDeleteAccount } from '../../services/api/account';
+import { failureText } from '../../services/api/client';
 
 function DeleteDialog({ user, onClose }) {
   const [refusal, setRefusal] = useState(null);

@@ -13,7 +13,7 @@ import {
   useServerForm,
 } from '../../components';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 
 function NameSheet({ fullName, onClose }) {
   const form = useServerForm({

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { ConfirmDialog, SettingsGroup, SettingsRow } from '../../components';
 import { t } from '../../locales';
-import { failureText } from '../../services/client';
-import { toggleLanguage, switchRole } from '../../services/session';
-import { useFormat } from '../../utils/format';
+import { failureText } from '../../services/api/client';
+import { toggleLanguage, switchRole } from '../../services/api/sessions';
+import { useFormat } from '../../locales/format';
 import { showToast } from '../../utils/toast';
 
 function RoleRow({ user }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ConfirmDialog, SettingsGroup, SettingsRow } from '../../components';
 import { t } from '../../locales';
-import { signOut } from '../../services/session';
+import { signOut } from '../../services/api/sessions';
 import { DeleteAccountRow } from './DeleteAccountRow';
 
 function SignOutRow() {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Badge, FilterChips, ListCard, PagedList } from '../../components';
-import { useSession } from '../../contexts/session';
+import { useSession } from '../../services/session/useSession';
 import { t } from '../../locales';
-import { useRequests } from '../../services/requests';
-import { useFormat } from '../../utils/format';
-import { Prose } from './Prose';
+import { useRequests } from '../../services/api/requests';
+import { useFormat } from '../../locales/format';
+import { Prose } from '../../components/Prose';
 
 /** The requests that Home counts. */
 export const UNFINISHED = 'open,in_progress';

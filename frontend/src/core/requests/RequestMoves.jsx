@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ConfirmDialog, Row, SubmitButton } from '../../components';
 import { t } from '../../locales';
-import { failureText } from '../../services/client';
-import { useMoveRequest } from '../../services/requests';
+import { failureText } from '../../services/api/client';
+import { useMoveRequest } from '../../services/api/requests';
 import { showToast } from '../../utils/toast';
 
 const VARIANTS = { cancelled: 'dangerTinted', open: 'outline' };

@@ -14,8 +14,8 @@ import {
 import { FileThumbnail } from '../../components/attachments';
 import { t } from '../../locales';
 import { fileUrl } from '../../services/files';
-import { useFormat } from '../../utils/format';
-import { Prose } from './Prose';
+import { useFormat } from '../../locales/format';
+import { Prose } from '../../components/Prose';
 
 const ICONS = {
   open: 'flag-outline',

@@ -13,8 +13,8 @@ import {
   useServerForm,
 } from '../../components';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
-import { Prose } from './Prose';
+import { useFormat } from '../../locales/format';
+import { Prose } from '../../components/Prose';
 
 export function Comment({ comment, party }) {
   const format = useFormat();

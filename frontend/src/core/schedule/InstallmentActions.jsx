@@ -4,8 +4,8 @@ import { todayInRiyadh } from 'rental-lease-management/rules/dates';
 import { confirmationBy } from 'rental-lease-management/rules/schemas/confirmation';
 import { Button, Notice, Row, SubmitButton } from '../../components';
 import { t } from '../../locales';
-import { failureText } from '../../services/client';
-import { useFormat } from '../../utils/format';
+import { failureText } from '../../services/api/client';
+import { useFormat } from '../../locales/format';
 import { showToast } from '../../utils/toast';
 import { ReasonSheet } from '../payments/ReasonSheet';
 

@@ -2,10 +2,10 @@ import { useWatch } from 'react-hook-form';
 import { todayInRiyadh } from 'rental-lease-management/rules/dates';
 import { ledgerOfSchedule, openBalancesThrough } from 'rental-lease-management/rules/effects';
 import { sumOf, toDecimal } from 'rental-lease-management/rules/money';
-import { paidThroughBy } from 'rental-lease-management/rules/schemas/lease';
+import { paidThroughBy } from 'rental-lease-management/rules/schemas/ledger';
 import { DateField, FormSubmit, Notice, Sheet, Text, useServerForm } from '../../components';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 import { installmentNames } from '../payments/wording';
 
 /** For a lease that began before the landlord joined: records its past rent in one step. */

@@ -1,6 +1,6 @@
 import { Amount, Card, DateText, IconTile, Row, Stack, Text } from '../../components';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 import { InstallmentBadge } from '../payments/badges';
 import { usePaymentStyles } from '../payments/payments.styles';
 import { installmentName, isPositive, lateness } from '../payments/wording';

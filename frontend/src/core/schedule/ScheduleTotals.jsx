@@ -1,8 +1,8 @@
 import { sumOf, toHalalas } from 'rental-lease-management/rules/money';
 import { Card, ProgressBar, Stack, Text } from '../../components';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
-import { Figures } from '../payments/Figures';
+import { useFormat } from '../../locales/format';
+import { Figures } from '../../components/Figures';
 import { tenantOf } from '../leases/tenantOf';
 import { isPositive } from '../payments/wording';
 

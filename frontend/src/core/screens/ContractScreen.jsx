@@ -1,8 +1,8 @@
 import { toHalalas } from 'rental-lease-management/rules/money';
 import { Button, Card, DetailRows, ListCard, Notice, Screen } from '../../components';
 import { t } from '../../locales';
-import { useContract } from '../../services/leases';
-import { useFormat } from '../../utils/format';
+import { useContract } from '../../services/api/leases';
+import { useFormat } from '../../locales/format';
 import { LandlordActions, TenantActions } from '../leases/LeaseActions';
 import { EndsSoonBadge, StatusBadge } from '../leases/LeaseBadges';
 

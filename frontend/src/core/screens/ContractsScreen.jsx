@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Screen, SearchField } from '../../components';
-import { useSession } from '../../contexts/session';
+import { useSession } from '../../services/session/useSession';
 import { t } from '../../locales';
-import { useLeases } from '../../services/leases';
+import { useLeases } from '../../services/api/leases';
 import { LeaseList } from '../leases/LeaseList';
 
 export default function ContractsScreen({ navigation }) {

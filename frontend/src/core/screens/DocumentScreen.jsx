@@ -11,9 +11,9 @@ import {
   SettingsRow,
 } from '../../components';
 import { t } from '../../locales';
-import { useDocument } from '../../services/documents';
+import { useDocument } from '../../services/api/documents';
 import { shareFile } from '../../services/files';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 
 function Details({ document, navigation }) {
   const format = useFormat();

@@ -1,8 +1,8 @@
 import { PagedList, Screen } from '../../components';
 import { t } from '../../locales';
-import { useOnline } from '../../services/connection';
-import { useCounts } from '../../services/home';
-import { useMarkAllRead, useNotifications } from '../../services/notifications';
+import { useOnline } from '../../services/api/connection';
+import { useCounts } from '../../services/api/home';
+import { useMarkAllRead, useNotifications } from '../../services/api/notifications';
 import { NoticeRow } from '../inbox/NoticeRow';
 
 export default function InboxScreen() {

@@ -1,7 +1,7 @@
 import { Screen, Section } from '../../components';
 import { t } from '../../locales';
-import { useInstallment } from '../../services/installments';
-import { Figures } from '../payments/Figures';
+import { useInstallment } from '../../services/api/installments';
+import { Figures } from '../../components/Figures';
 import { InstallmentCard } from '../payments/InstallmentCard';
 import { PaymentCard } from '../payments/PaymentCard';
 import { PaymentTimeline } from '../payments/PaymentTimeline';

@@ -1,7 +1,7 @@
 import { Amount, Card, IconTile, Screen, Stack, Text, toneOf } from '../../components';
 import { t } from '../../locales';
-import { useConfirmation } from '../../services/confirmations';
-import { useFormat } from '../../utils/format';
+import { useConfirmation } from '../../services/api/confirmations';
+import { useFormat } from '../../locales/format';
 import { PaymentBadge } from '../payments/badges';
 import { DifferenceNotice, ReasonNotice, ReusedNotice } from '../payments/notices';
 import { usePaymentFooter } from '../payments/PaymentActions';

@@ -2,7 +2,7 @@ import { localPhone, readPhone } from 'rental-lease-management/rules/phone';
 import { codeRequest } from 'rental-lease-management/rules/schemas/account';
 import { errorText } from 'rental-lease-management/rules/text/errors';
 import { FormSubmit, Notice, PhoneField, useServerForm } from '../../components';
-import { useSession } from '../../contexts/session';
+import { useSession } from '../../services/session/useSession';
 import { currentLocale, t } from '../../locales';
 import { SampleAccounts } from '../signIn/SampleAccounts';
 import { SignInFrame } from '../signIn/SignInFrame';

@@ -1,6 +1,6 @@
 import { Screen } from '../../components';
 import { t } from '../../locales';
-import { useFreshUser } from '../../services/account';
+import { useFreshUser } from '../../services/api/account';
 import { NotificationSettings } from '../profile/NotificationSettings';
 import { PersonCard } from '../profile/PersonCard';
 import { Preferences } from '../profile/Preferences';

@@ -1,8 +1,8 @@
 import { newProfile } from 'rental-lease-management/rules/schemas/account';
 import { ChoiceField, FormSubmit, TextField, useServerForm } from '../../components';
 import { currentLocale, t } from '../../locales';
-import { enter, signOut } from '../../services/session';
-import { useFormat } from '../../utils/format';
+import { enter, signOut } from '../../services/api/sessions';
+import { useFormat } from '../../locales/format';
 import { SignInFrame } from '../signIn/SignInFrame';
 
 export default function ProfileSetupScreen() {

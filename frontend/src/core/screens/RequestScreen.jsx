@@ -1,6 +1,6 @@
 import { PagedList, Screen } from '../../components';
 import { t } from '../../locales';
-import { useComments, useMaintenanceRequest } from '../../services/requests';
+import { useComments, useMaintenanceRequest } from '../../services/api/requests';
 import { Comment, CommentsHeading } from '../requests/comments';
 import { RequestMoves } from '../requests/RequestMoves';
 import { RequestSummary } from '../requests/RequestSummary';

@@ -3,7 +3,7 @@ import { leftToRight } from 'rental-lease-management/rules/format';
 import { limits } from 'rental-lease-management/rules/limits';
 import { SubmitButton } from '../../components';
 import { t } from '../../locales';
-import { useWrite } from '../../services/queries';
+import { useWrite } from '../../services/api/queries';
 
 const WAIT_MS = limits.resendSeconds * 1000;
 

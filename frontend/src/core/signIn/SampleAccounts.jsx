@@ -1,7 +1,7 @@
 import { SettingsGroup, SettingsRow } from '../../components';
 import { t } from '../../locales';
-import { useSignInOptions } from '../../services/signIn';
-import { useFormat } from '../../utils/format';
+import { useSignInOptions } from '../../services/api/signIn';
+import { useFormat } from '../../locales/format';
 
 /** The demo server's made-up people. Any other server lists none. */
 export function SampleAccounts({ onPick }) {

@@ -5,7 +5,7 @@ import mark from '../../../assets/mark.json';
 import { Card, Icon, IconButton, Row, Stack, Text, Touchable } from '../../components';
 import { SyncBanner } from '../../components/SyncBanner';
 import { t } from '../../locales';
-import { toggleLanguage } from '../../services/session';
+import { toggleLanguage } from '../../services/api/sessions';
 import { useTheme } from '../../styles';
 import { useStyles } from './signIn.styles';
 

@@ -11,13 +11,13 @@ import {
   Screen,
   SearchField,
 } from '../../components';
-import { Figures } from '../../core/payments/Figures';
+import { Figures } from '../../components/Figures';
 import { tenantOf } from '../../core/leases/tenantOf';
 import { dueOn, installmentName, lateness } from '../../core/payments/wording';
 import { t } from '../../locales';
-import { useHome } from '../../services/home';
-import { useArrears } from '../../services/installments';
-import { useFormat } from '../../utils/format';
+import { useHome } from '../../services/api/home';
+import { useArrears } from '../../services/api/installments';
+import { useFormat } from '../../locales/format';
 import { showToast } from '../../utils/toast';
 
 function ArrearsCard({ installment, onOpen }) {

@@ -13,7 +13,7 @@ import {
 import { AttachmentField } from '../../components/attachments';
 import { tenantOf } from '../../core/leases/tenantOf';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 
 function describeLease(lease, format) {
   const { unit, startDate, endDate } = lease;

@@ -3,8 +3,8 @@ import { DOCUMENT_TYPES } from 'rental-lease-management/rules/enums';
 import { isolate } from 'rental-lease-management/rules/format';
 import { Badge, Button, FilterChips, ListCard, PagedList, Screen } from '../../components';
 import { t } from '../../locales';
-import { useDocuments } from '../../services/documents';
-import { useFormat } from '../../utils/format';
+import { useDocuments } from '../../services/api/documents';
+import { useFormat } from '../../locales/format';
 
 const TONES = { invoice: 'blue', receipt_voucher: 'green', payment_voucher: 'purple' };
 

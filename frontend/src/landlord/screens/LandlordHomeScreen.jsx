@@ -1,7 +1,7 @@
 import { QuickAction, Section, StatTile, TileGrid } from '../../components';
 import { HomeFrame } from '../../core/home/HomeFrame';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 
 const ACTIONS = [
   { screen: 'UnitEditor', icon: 'home-plus-outline', tone: 'green', text: 'home.addUnit' },

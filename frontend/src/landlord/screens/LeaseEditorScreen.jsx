@@ -1,11 +1,11 @@
 import { leaseChange, newLease } from 'rental-lease-management/rules/schemas/lease';
 import { AmountField, FormScreen, IconLine, Notice, useServerForm } from '../../components';
 import { t } from '../../locales';
-import { leaseSaving, useLease } from '../../services/leases';
-import { useOffer } from '../../services/offers';
-import { useFormat } from '../../utils/format';
-import { EditorGate } from '../EditorGate';
-import { TenantFields, TermFields } from '../leases/LeaseFields';
+import { leaseSaving, useLease } from '../../services/api/leases';
+import { useOffer } from '../../services/api/offers';
+import { useFormat } from '../../locales/format';
+import { EditorGate } from '../../components/form/EditorGate';
+import { TenantFields, TermFields } from '../components/leases/LeaseFields';
 import {
   blankValues,
   canMove,
@@ -13,10 +13,10 @@ import {
   USUAL_MONTHS,
   valuesOfLease,
   valuesOfOffer,
-} from '../leases/leaseValues';
-import { SchedulePreview } from '../leases/SchedulePreview';
-import { useFollowingEnd } from '../leases/useFollowingEnd';
-import { UnitField } from '../units/UnitField';
+} from '../components/leases/leaseValues';
+import { SchedulePreview } from '../components/leases/SchedulePreview';
+import { useFollowingEnd } from '../components/leases/useFollowingEnd';
+import { UnitField } from '../components/units/UnitField';
 
 function optionsFor({ lease, offer, unitId }) {
   const draft = `lease:${lease?.id ?? offer?.id ?? unitId ?? 'new'}`;

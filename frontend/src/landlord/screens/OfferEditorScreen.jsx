@@ -4,12 +4,12 @@ import { newOffer, offerChange } from 'rental-lease-management/rules/schemas/off
 import { DateField, FormScreen, Notice, TextField, useServerForm } from '../../components';
 import { AttachmentField } from '../../components/attachments';
 import { t } from '../../locales';
-import { offerSaving, useOffer } from '../../services/offers';
-import { EditorGate } from '../EditorGate';
-import { OfferPayments } from '../offers/OfferPayments';
-import { blankOffer, copiedOffer, editedOffer } from '../offers/offerValues';
-import { RentFields } from '../RentFields';
-import { UnitField } from '../units/UnitField';
+import { offerSaving, useOffer } from '../../services/api/offers';
+import { EditorGate } from '../../components/form/EditorGate';
+import { OfferPayments } from '../components/offers/OfferPayments';
+import { blankOffer, copiedOffer, editedOffer } from '../components/offers/offerValues';
+import { RentFields } from '../components/RentFields';
+import { UnitField } from '../components/units/UnitField';
 
 function OfferForm({ title, id, draft, defaults, onDone }) {
   const form = useServerForm({

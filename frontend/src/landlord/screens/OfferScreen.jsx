@@ -11,14 +11,14 @@ import {
 } from '../../components';
 import { t } from '../../locales';
 import { shareFile } from '../../services/files';
-import { offerRemoval, useOffer } from '../../services/offers';
-import { isRefused } from '../../services/storedCache';
-import { useUnit } from '../../services/units';
-import { MoveDialog } from '../offers/MoveDialog';
-import { NextStep } from '../offers/NextStep';
-import { OfferCard } from '../offers/OfferCard';
-import { OfferDocument, offerFile } from '../offers/OfferDocument';
-import { OfferPayments } from '../offers/OfferPayments';
+import { offerRemoval, useOffer } from '../../services/api/offers';
+import { isRefused } from '../../services/api/storedCache';
+import { useUnit } from '../../services/api/units';
+import { MoveDialog } from '../components/offers/MoveDialog';
+import { NextStep } from '../components/offers/NextStep';
+import { OfferCard } from '../components/offers/OfferCard';
+import { OfferDocument, offerFile } from '../components/offers/OfferDocument';
+import { OfferPayments } from '../components/offers/OfferPayments';
 
 function Dates({ offer }) {
   const rows = [

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Button, Screen } from '../../components';
 import { t } from '../../locales';
-import { useOffers } from '../../services/offers';
-import { OfferList } from '../offers/OfferList';
+import { useOffers } from '../../services/api/offers';
+import { OfferList } from '../components/offers/OfferList';
 
 export default function OffersScreen({ navigation }) {
   const [status, onStatus] = useState(null);

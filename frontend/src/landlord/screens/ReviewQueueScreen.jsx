@@ -3,8 +3,8 @@ import { CONFIRMATION_STATUSES } from 'rental-lease-management/rules/enums';
 import { FilterChips, PagedList, Screen, SearchField } from '../../components';
 import { PaymentCard } from '../../core/payments/PaymentCard';
 import { t } from '../../locales';
-import { useConfirmations } from '../../services/confirmations';
-import { useFormat } from '../../utils/format';
+import { useConfirmations } from '../../services/api/confirmations';
+import { useFormat } from '../../locales/format';
 
 const WAITING = 'under_review';
 

@@ -3,14 +3,14 @@ import { AccessibilityInfo } from 'react-native';
 import { Button, Notice, Screen } from '../../components';
 import { tenantOf } from '../../core/leases/tenantOf';
 import { t } from '../../locales';
-import { failureText } from '../../services/client';
-import { useConfirmation } from '../../services/confirmations';
-import { useCounts } from '../../services/home';
-import { useFormat } from '../../utils/format';
+import { failureText } from '../../services/api/client';
+import { useConfirmation } from '../../services/api/confirmations';
+import { useCounts } from '../../services/api/home';
+import { useFormat } from '../../locales/format';
 import { showToast } from '../../utils/toast';
-import { Claim } from '../review/Claim';
-import { Decision } from '../review/Decision';
-import { useNextInQueue } from '../review/useNextInQueue';
+import { Claim } from '../components/review/Claim';
+import { Decision } from '../components/review/Decision';
+import { useNextInQueue } from '../components/review/useNextInQueue';
 
 /** One receipt. `news` says what became of the one before, when this one took its place. */
 function ReceiptReview({ id, news, hasNext, onDecided, onNext }) {

@@ -4,11 +4,11 @@ import { termination } from 'rental-lease-management/rules/schemas/lease';
 import { DateField, FormScreen, IconLine, Notice, Stack, useServerForm } from '../../components';
 import { tenantOf } from '../../core/leases/tenantOf';
 import { t } from '../../locales';
-import { useSchedule } from '../../services/installments';
-import { leaseSaving } from '../../services/leases';
-import { useFormat } from '../../utils/format';
-import { EditorGate } from '../EditorGate';
-import { TerminationPreview } from '../leases/TerminationPreview';
+import { useSchedule } from '../../services/api/installments';
+import { leaseSaving } from '../../services/api/leases';
+import { useFormat } from '../../locales/format';
+import { EditorGate } from '../../components/form/EditorGate';
+import { TerminationPreview } from '../components/leases/TerminationPreview';
 
 function TerminationForm({ schedule, onDone }) {
   const { lease } = schedule;

@@ -2,9 +2,9 @@ import { UNIT_TYPES } from 'rental-lease-management/rules/enums';
 import { newUnit } from 'rental-lease-management/rules/schemas/unit';
 import { ChoiceField, FormScreen, TextField, useServerForm } from '../../components';
 import { t } from '../../locales';
-import { unitSaving, useUnit } from '../../services/units';
-import { useFormat } from '../../utils/format';
-import { EditorGate } from '../EditorGate';
+import { unitSaving, useUnit } from '../../services/api/units';
+import { useFormat } from '../../locales/format';
+import { EditorGate } from '../../components/form/EditorGate';
 
 function UnitForm({ title, unit = {}, onDone }) {
   const { id, name = '', buildingName = '', city = '', type = 'apartment' } = unit;

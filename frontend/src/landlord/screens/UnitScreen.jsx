@@ -3,11 +3,11 @@ import { Button, Screen, Tabs, WriteDialog } from '../../components';
 import { LeaseList } from '../../core/leases/LeaseList';
 import { RequestList } from '../../core/requests/RequestList';
 import { t } from '../../locales';
-import { useLeases } from '../../services/leases';
-import { useOffers } from '../../services/offers';
-import { unitRemoval, useUnit } from '../../services/units';
-import { OfferList } from '../offers/OfferList';
-import { UnitCard } from '../units/UnitCard';
+import { useLeases } from '../../services/api/leases';
+import { useOffers } from '../../services/api/offers';
+import { unitRemoval, useUnit } from '../../services/api/units';
+import { OfferList } from '../components/offers/OfferList';
+import { UnitCard } from '../components/units/UnitCard';
 
 function UnitLeases({ unitId, header }) {
   return <LeaseList ofUnit list={useLeases({ unitId })} header={header} />;

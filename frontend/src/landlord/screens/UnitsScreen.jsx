@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Button, PagedList, Row, Screen, SearchField } from '../../components';
 import { t } from '../../locales';
-import { useUnits } from '../../services/units';
-import { UnitCard } from '../units/UnitCard';
+import { useUnits } from '../../services/api/units';
+import { UnitCard } from '../components/units/UnitCard';
 
 export default function UnitsScreen({ navigation }) {
   const [q, setQ] = useState('');

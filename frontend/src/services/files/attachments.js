@@ -1,8 +1,8 @@
 import { limits } from 'rental-lease-management/rules/limits';
 import { errorText } from 'rental-lease-management/rules/text/errors';
 import { currentLocale } from '../../locales';
-import { accountStorage, onSignOut } from '../accountData';
-import { session } from '../session';
+import { accountStorage, onSignOut } from '../session/accountData';
+import { session } from '../session/session';
 import { discard, draftFolder, examine } from './disk';
 import { extensionOf, isPdf, sniffType } from './formats';
 import { isLocalPath, newLocalPath } from './paths';

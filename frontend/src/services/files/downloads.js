@@ -1,6 +1,6 @@
 import { t } from '../../locales';
-import { onSignOut } from '../accountData';
-import { online } from '../connection';
+import { onSignOut } from '../session/accountData';
+import { online } from '../api/connection';
 import { findAttachment } from './attachments';
 import { fileCache } from './fileCache';
 import { fileUrl, isLocalPath, pathIn } from './paths';

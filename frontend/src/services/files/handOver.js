@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { onSignOut } from '../accountData';
+import { onSignOut } from '../session/accountData';
 
 const outbox = () => new Directory(Paths.cache, 'outbox');
 

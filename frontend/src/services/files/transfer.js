@@ -1,4 +1,4 @@
-import { client } from '../client';
+import { client } from '../api/client';
 
 const STALL_MS = 20_000;
 // "All sent" means handed to the system, whose buffer may take long to drain on a weak signal.

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { online } from '../connection';
+import { online } from '../api/connection';
 import { forgetFile, openFile } from './downloads';
 
 /** `{file, progress, error, retry}` for a URL. Give the component a `key` if the URL can change. */

@@ -1,7 +1,7 @@
 // The local version: no vendor and no token. It polls the inbox while the app is open.
 import { focusManager } from '@tanstack/react-query';
-import { online } from '../connection';
-import { session } from '../session';
+import { online } from '../api/connection';
+import { session } from '../session/session';
 import { showOnce } from './alarms';
 import { watchTaps } from './device';
 import { fetchNewNotices } from './newNotices';

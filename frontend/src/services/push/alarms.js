@@ -1,7 +1,7 @@
 // A reminder can come from the phone's alarm or from the poll. A log gives each to one of them.
 import { DAY } from 'rental-lease-management/rules/dates';
-import { accountStorage, onSignOut } from '../accountData';
-import { session } from '../session';
+import { accountStorage, onSignOut } from '../session/accountData';
+import { session } from '../session/session';
 import * as device from './device';
 
 const LOG_KEY = 'reminderLog';

@@ -1,6 +1,6 @@
 import { MINUTE } from 'rental-lease-management/rules/dates';
-import { accountStorage } from '../accountData';
-import { client } from '../client';
+import { accountStorage } from '../session/accountData';
+import { client } from '../api/client';
 
 const MARK_KEY = 'noticeMark';
 // A notice is stamped before it commits, so it can appear after a later one.

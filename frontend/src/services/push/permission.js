@@ -1,5 +1,5 @@
 import { createStore, useStore } from '../../utils/store';
-import { storage } from '../storage';
+import { storage } from '../device/storage';
 import { askPermission, createChannel, readPermission } from './device';
 
 const ASKED_KEY = 'askedForNotifications';

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { limits } from 'rental-lease-management/rules/limits';
 import { locale } from '../../locales';
 import { useStore } from '../../utils/store';
-import { client } from '../client';
+import { client } from '../api/client';
 import { setAlarms } from './alarms';
 import { usePermission } from './permission';
 import { POLL_EVERY_MS } from './PushService';

@@ -10,8 +10,8 @@ import {
 } from '../../components';
 import { AttachmentField } from '../../components/attachments';
 import { t } from '../../locales';
-import { useRequestLeases } from '../../services/requests';
-import { useFormat } from '../../utils/format';
+import { useRequestLeases } from '../../services/api/requests';
+import { useFormat } from '../../locales/format';
 
 /** The unit is chosen for the tenant only where there is no doubt. */
 function obviousUnit(leases) {

@@ -1,10 +1,10 @@
 import { Notice, PagedList, QueryState, Screen } from '../../components';
 import { InstallmentCard } from '../../core/payments/InstallmentCard';
-import { ListHeading } from '../../core/payments/ListHeading';
+import { ListHeading } from '../../components/ListHeading';
 import { PaymentCard } from '../../core/payments/PaymentCard';
 import { t } from '../../locales';
-import { useConfirmations } from '../../services/confirmations';
-import { usePayable } from '../../services/installments';
+import { useConfirmations } from '../../services/api/confirmations';
+import { usePayable } from '../../services/api/installments';
 
 /** One list: all that can be paid now and, after its last page, the past confirmations. */
 function rowsOf(payable, past) {

@@ -8,11 +8,11 @@ import {
   Text,
   TileGrid,
 } from '../../components';
-import { useSession } from '../../contexts/session';
+import { useSession } from '../../services/session/useSession';
 import { HomeFrame } from '../../core/home/HomeFrame';
 import { dueOn, installmentName, lateness } from '../../core/payments/wording';
 import { t } from '../../locales';
-import { useFormat } from '../../utils/format';
+import { useFormat } from '../../locales/format';
 
 function NoLease() {
   const { user } = useSession();

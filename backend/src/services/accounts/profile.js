@@ -1,0 +1,61 @@
+import { ROLES } from '../../../../rules/enums.js';
+import { searchTextOf } from '../../database/filters.js';
+import { conflict, found } from '../../refusal.js';
+import { action } from '../common/context.js';
+import { linkLeases } from '../leases/lease-links.js';
+import { lockPhones } from '../common/locks.js';
+
+const DEFAULT_REMIND_DAYS = 3;
+
+export const presentUser = (user) => ({
+  ...user,
+  roles: ROLES.filter((role) => user[`${role}Since`]),
+});
+
+export const createProfile = action(async (context, { fullName, role, locale = 'ar' }) => {
+  const { db, session, now } = context;
+  const { userId: id, newPhone: phone } = session;
+  await lockPhones(context, phone);
+  // Every device that signed in with this number joins the one account.
+  const joined = await db
+    .updateTable('sessions')
+    .set({ userId: id, newPhone: null })
+    .where('newPhone', '=', phone)
+    .executeTakeFirst();
+  if (!joined.numUpdatedRows) throw conflict('profile_exists');
+
+  await db
+    .insertInto('users')
+    .values({
+      id,
+      phone,
+      fullName,
+      searchText: searchTextOf(fullName),
+      [`${role}Since`]: now,
+      activeRole: role,
+      locale,
+      remindDaysBefore: DEFAULT_REMIND_DAYS,
+      createdAt: now,
+    })
+    .execute();
+  await linkLeases(context, phone);
+  return presentUser(
+    await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst(),
+  );
+});
+
+export const changeProfile = action(async ({ db, user, now }, change) => {
+  // A patch may be empty, and SQL needs a column to set. Setting `id` would check every foreign key.
+  const columns = { createdAt: user.createdAt, ...change };
+  if (change.fullName) columns.searchText = searchTextOf(change.fullName);
+  if (change.activeRole)
+    columns[`${change.activeRole}Since`] = user[`${change.activeRole}Since`] ?? now;
+  const changed = await db
+    .updateTable('users')
+    .set(columns)
+    .where('id', '=', user.id)
+    .where('deletedAt', 'is', null)
+    .returningAll()
+    .executeTakeFirst();
+  return presentUser(found(changed));
+});

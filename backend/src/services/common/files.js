@@ -1,0 +1,116 @@
+// A file is its uploader's while it is loose. Once attached, the records that name it say who may read it.
+import { randomBytes } from 'node:crypto';
+import { DAY } from '../../../../rules/dates.js';
+import { limits } from '../../../../rules/limits.js';
+import { countOf, hasRow } from '../../database/filters.js';
+import { found, invalid, Refusal } from '../../refusal.js';
+import { digest } from '../../secrets.js';
+import { visibleTo } from './access.js';
+
+export const PDF = 'application/pdf';
+
+/** The bytes are safe on disk before the record exists, so no record is ever without its file. */
+export async function storeFile({ db, files, user, now }, { bytes, contentType }, source) {
+  const id = randomBytes(20).toString('hex');
+  await files.save(id, bytes);
+  await db
+    .insertInto('files')
+    .values({
+      id,
+      uploaderId: user.id,
+      source,
+      contentType,
+      hash: digest(bytes),
+      looseSince: now,
+      createdAt: now,
+    })
+    .execute();
+  return id;
+}
+
+async function refuseOverDailyLimit({ db, user, fromNow }) {
+  const uploads = db
+    .selectFrom('files')
+    .where('uploaderId', '=', user.id)
+    .where('createdAt', '>', fromNow(-DAY))
+    .where('source', '=', 'uploaded');
+  const { count } = await countOf(uploads).executeTakeFirst();
+  if (count >= limits.uploadsPerDay) throw new Refusal(429, 'too_many_uploads');
+}
+
+/** Takes a function for the bytes, so that a refusal needn't wait for them. */
+export async function uploadFile(context, readBytes) {
+  if (context.config.rateLimit > 0) await refuseOverDailyLimit(context);
+  context.workshop.warm();
+  const inspected = await context.workshop.inspect(await readBytes());
+  if (inspected.refusal) throw invalid('file', inspected.refusal);
+  return {
+    path: await storeFile(context, inspected, 'uploaded'),
+    contentType: inspected.contentType,
+  };
+}
+
+/** Only its uploader can attach a file. `kind` is 'pdf' or 'photo', or left out for either. */
+export async function attachFile({ db, user }, path, { field, kind }) {
+  const file = await db
+    .updateTable('files')
+    .set({ looseSince: null })
+    .where('id', '=', path)
+    .where('uploaderId', '=', user.id)
+    .returningAll()
+    .executeTakeFirst();
+  if (!file) throw invalid(field, 'file_missing');
+  if (kind && (kind === 'pdf') !== (file.contentType === PDF))
+    throw invalid(field, `file_not_${kind}`);
+  return file;
+}
+
+/** The sweep removes it later, unless another record still names it. */
+export const releaseFile = ({ db, now }, path) =>
+  db.updateTable('files').set({ looseSince: now }).where('id', '=', path).execute();
+
+async function mayRead({ db, user }, file) {
+  if (file.looseSince && file.uploaderId === user.id) return true;
+  const visible = (table) =>
+    db
+      .selectFrom(table)
+      .leftJoin('leases', 'leases.id', `${table}.leaseId`)
+      .where(visibleTo(user, table));
+  return (
+    (await hasRow(visible('confirmations').where('receiptPath', '=', file.id))) ||
+    (await hasRow(
+      visible('requests')
+        .innerJoin('requestPhotos', 'requestId', 'requests.id')
+        .where('path', '=', file.id),
+    )) ||
+    (await hasRow(visible('documents').where('pdfPath', '=', file.id))) ||
+    hasRow(db.selectFrom('offers').where('pdfPath', '=', file.id).where('landlordId', '=', user.id))
+  );
+}
+
+export async function readFile(context, path) {
+  const file = found(
+    await context.db.selectFrom('files').selectAll().where('id', '=', path).executeTakeFirst(),
+  );
+  found(await mayRead(context, file));
+  return { bytes: await context.files.read(path), contentType: file.contentType };
+}
+
+const REFERENCES = [
+  ['confirmations', 'receiptPath'],
+  ['requestPhotos', 'path'],
+  ['documents', 'pdfPath'],
+  ['offers', 'pdfPath'],
+];
+
+/** Deletes the records of matching files that nothing names, and returns their paths. */
+export async function forgetUnusedFiles({ db }, ...condition) {
+  const unused = REFERENCES.reduce(
+    (query, [table, column]) =>
+      query.where(({ not, exists }) =>
+        not(exists(db.selectFrom(table).select(column).whereRef(column, '=', 'files.id'))),
+      ),
+    db.deleteFrom('files').where(...condition),
+  );
+  return (await unused.returning('id').execute()).map(({ id }) => id);
+}

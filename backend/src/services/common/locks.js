@@ -1,0 +1,38 @@
+// Every lock that a transaction can hold. Take them in this order, so that no two wait on each other:
+//
+//   1. a request's idempotency key
+//   2. phone numbers: their codes, their account and the leases that wait for them
+//   3. landlords: all of their units, leases, money, offers and document numbers
+//   4. a session: its tokens
+//
+// Several of one kind are taken in one call, which sorts them.
+import { findLease, findUnit } from './access.js';
+
+async function lockAll({ lock }, names) {
+  for (const name of [...new Set(names)].sort()) await lock(name);
+}
+
+export const lockRequestKey = ({ lock }, id) => lock(id);
+
+export const lockPhones = (context, ...phones) => lockAll(context, phones);
+
+export const lockLandlords = (context, ...ids) => lockAll(context, ids);
+
+/** Locks the landlord of a unit or a lease, whoever the caller is. */
+export const lockLandlordOf = ({ db, lock }, table, id) =>
+  lock(db.selectFrom(table).select('landlordId').where('id', '=', id));
+
+/** `id` may be a query that gives it. */
+export const lockSession = ({ lock }, id) => lock(id);
+
+/** Reads a lease under its landlord's lock. */
+export async function lockLease(context, id) {
+  await lockLandlordOf(context, 'leases', id);
+  return findLease(context, id);
+}
+
+/** Reads one of the caller's units under their lock. */
+export async function lockUnit(context, id) {
+  await lockLandlords(context, context.user.id);
+  return findUnit(context, id);
+}

@@ -1,0 +1,37 @@
+import { newPhone } from '../client.js';
+import { LEASE_A, UNIT } from '../tenancy.js';
+
+export default ({
+  shared,
+  landlordsMove,
+  tenantsMove,
+  unit,
+  lease,
+  spare,
+  emptyUnit,
+  own,
+  landlordsRecord,
+}) => ({
+  'GET /units': own(),
+  'POST /units': own(UNIT),
+  'GET /units/:id': landlordsRecord(`/units/${unit.id}`),
+  'PATCH /units/:id': landlordsRecord(`/units/${unit.id}`, UNIT),
+  'DELETE /units/:id': landlordsRecord(`/units/${emptyUnit.id}`),
+  'GET /leases': own(),
+  'POST /leases': landlordsRecord('/leases', {
+    ...LEASE_A,
+    unitId: emptyUnit.id,
+    tenantPhone: newPhone(),
+    tenantName: 'ريم',
+    deposit: 1,
+  }),
+  'GET /leases/:id': shared(`/leases/${lease.id}`),
+  'PATCH /leases/:id': landlordsMove(`/leases/${spare.lease.id}`, {
+    ...LEASE_A,
+    deposit: 1,
+    status: 'terminated',
+    terminatedOn: '2025-02-01',
+  }),
+  'DELETE /leases/:id': landlordsMove(`/leases/${spare.lease.id}`),
+  'POST /leases/:id/decline': tenantsMove(`/leases/${spare.lease.id}/decline`),
+});

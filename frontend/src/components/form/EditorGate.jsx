@@ -1,0 +1,13 @@
+import { Screen } from '..';
+import { hasData } from '../states';
+
+/** A form reads its defaults once, so it waits for the record that it starts from, if any. */
+export function EditorGate({ title, query, children }) {
+  if (!query) return children();
+  if (hasData(query)) return children(query.data);
+  return (
+    <Screen title={title} query={query}>
+      {() => null}
+    </Screen>
+  );
+}

@@ -1,7 +1,0 @@
-import { isolate } from 'rental-lease-management/rules/format';
-import { Text } from '../../components';
-
-/** What someone typed. Each line keeps its own direction, whatever the app's language. */
-export function Prose({ text, ...props }) {
-  return <Text {...props}>{text.split('\n').map(isolate).join('\n')}</Text>;
-}

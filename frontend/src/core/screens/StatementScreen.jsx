@@ -1,0 +1,3 @@
+export default function StatementScreen() {
+  return null;
+}

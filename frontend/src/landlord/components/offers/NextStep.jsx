@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button, Row, SubmitButton } from '../../../components';
+import { t } from '../../../locales';
+
+/** The buttons for what an offer's status allows next. */
+export function NextStep({ offer, unitGone, sharing, onShare, onMove }) {
+  const navigation = useNavigation();
+  const { id, status, leaseId } = offer;
+  const move = (to, variant) => (
+    <SubmitButton
+      grow
+      variant={variant}
+      title={t(`offers.moves.${to}.button`)}
+      onPress={() => onMove(to)}
+    />
+  );
+  const link = (icon, title, route, params) => (
+    <Button {...{ icon, title }} onPress={() => navigation.navigate(route, params)} />
+  );
+
+  if (status === 'draft') {
+    return (
+      <Row align="stretch">
+        <Button
+          grow
+          icon="share-variant-outline"
+          title={t('offers.share')}
+          busy={sharing}
+          onPress={onShare}
+        />
+        {move('sent', 'outline')}
+      </Row>
+    );
+  }
+  if (status === 'sent') {
+    return (
+      <Row align="stretch">
+        {move('accepted', 'primary')}
+        {move('declined', 'dangerTinted')}
+      </Row>
+    );
+  }
+  if (leaseId) return link('file-sign', t('offers.openLease'), 'Contract', { id: leaseId });
+  if (status === 'accepted' && !unitGone) {
+    return link('file-sign', t('offers.makeLease'), 'LeaseEditor', { offerId: id });
+  }
+  return link('content-copy', t('offers.copy'), 'OfferEditor', { copyOf: id, unitGone });
+}

@@ -1,0 +1,69 @@
+import axios from 'axios';
+import { serverUrl } from '../../config/server';
+import { currentLocale, t } from '../../locales';
+import { online } from './connection';
+import { clearTokens, saveTokens, tokens } from '../session/tokens';
+
+/** The app's one HTTP client. Pass `anonymous: true` to send a request without the session. */
+export const client = axios.create({ baseURL: serverUrl, timeout: 15_000 });
+
+/** No reply came, or only a proxy's word that the server behind it is down. */
+export function isUnreachable(error) {
+  if (!axios.isAxiosError(error) || axios.isCancel(error)) return false;
+  const { response } = error;
+  return !response || ([502, 503, 504].includes(response.status) && !response.data?.code);
+}
+
+/** What to tell the user: the server's own message when it sent one. */
+export function failureText(error) {
+  if (isUnreachable(error)) return t('common.unreachable');
+  return error.userMessage ?? error.response?.data?.message ?? t('common.failed');
+}
+
+const bearer = () => `Bearer ${tokens.get().accessToken}`;
+
+async function renewTokens() {
+  const held = tokens.get();
+  // The user may sign out while this is in flight; its outcome then belongs to no one.
+  const stillHeld = () => tokens.get() === held;
+  try {
+    const body = { refreshToken: held.refreshToken };
+    const { data } = await client.post('/auth/refresh', body, { anonymous: true });
+    if (stillHeld()) await saveTokens(data);
+  } catch (error) {
+    if (error.response?.status === 401 && stillHeld()) await clearTokens();
+    throw error;
+  }
+}
+
+let renewal = null;
+
+function renewOnce() {
+  renewal ??= renewTokens().finally(() => (renewal = null));
+  return renewal;
+}
+
+client.interceptors.request.use((request) => {
+  request.headers.set('Accept-Language', currentLocale());
+  if (tokens.get() && !request.anonymous) request.headers.set('Authorization', bearer());
+  return request;
+});
+
+client.interceptors.response.use(
+  (response) => {
+    online.set(true);
+    return response;
+  },
+  async (error) => {
+    if (isUnreachable(error)) online.set(false);
+    else if (error.response) online.set(true);
+
+    const request = error.config;
+    if (error.response?.status !== 401 || request.anonymous || request.repeated || !tokens.get()) {
+      throw error;
+    }
+    // A 401 that arrives after another request's refresh needs only the new token.
+    if (request.headers.get('Authorization') === bearer()) await renewOnce();
+    return client.request({ ...request, repeated: true });
+  },
+);
