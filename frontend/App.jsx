@@ -9,6 +9,7 @@ import { Root } from './src/Root';
 import { watchConnection } from './src/services/api/connection';
 import { restoreLanguage } from './src/services/device/language';
 import { restoreSession } from './src/services/api/sessions';
+import './src/services/atStart';
 import { fontFiles } from './src/styles/fontFiles';
 
 SplashScreen.preventAutoHideAsync();

@@ -1,3 +1,6 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+const { serverUrlFor } = require('./server-url');
+
 const GREEN = '#15803D';
 const APP_ID = process.env.APP_ID ?? 'com.rentallease.app';
 
@@ -16,6 +19,13 @@ const english = {
 const localized = (ios) => ({ ios, android: { app_name: ios.CFBundleDisplayName } });
 const camera = { cameraPermission: arabic.NSCameraUsageDescription, microphonePermission: false };
 
+// expo-notifications asks for push, which the app doesn't use and a free Apple ID can't sign.
+const withoutPush = (config) =>
+  withEntitlementsPlist(config, (plist) => {
+    delete plist.modResults['aps-environment'];
+    return plist;
+  });
+
 module.exports = {
   name: english.CFBundleDisplayName,
   slug: 'rental-lease',
@@ -29,7 +39,11 @@ module.exports = {
   android: {
     package: APP_ID,
     allowBackup: false,
-    blockedPermissions: ['android.permission.RECORD_AUDIO'],
+    blockedPermissions: [
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'DOWNLOAD_WITHOUT_NOTIFICATION',
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -43,8 +57,13 @@ module.exports = {
     themeColor: GREEN,
     favicon: './assets/icon.png',
   },
-  extra: { serverUrl: process.env.SERVER_URL ?? 'http://localhost:3000' },
+  extra: { serverUrl: serverUrlFor(process.env) },
   plugins: [
+    // The first plugin's changes to a file are made last.
+    withoutPush,
+    // Built with Xcode 27, an app without scenes ends at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    'expo-background-task',
     'expo-font',
     // No `supportsRTL` or `forcesRTL`: either would undo the user's language at each start.
     ['expo-localization', { supportedLocales: ['ar', 'en'] }],

@@ -22,6 +22,9 @@ jest.mock('expo-document-picker', () => require('../native/media').documentPicke
 jest.mock('expo-image-picker', () => require('../native/media').imagePicker);
 jest.mock('expo-image-manipulator', () => require('../native/media').imageManipulator);
 jest.mock('expo-notifications', () => require('../native/notifications').notifications);
+jest.mock('expo-background-task', () => require('../native/background').backgroundTask);
+jest.mock('expo-task-manager', () => require('../native/background').taskManager);
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-pdf', () => require('../native/Pdf'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

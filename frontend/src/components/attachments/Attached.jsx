@@ -18,7 +18,7 @@ function sizeText(bytes) {
 }
 
 /** One file as a row. A file that was already on the server has no name or size to show. */
-export function AttachedFile({ path, pdf, progress, disabled, onRemove }) {
+export function AttachedFile({ path, progress, disabled, onRemove }) {
   const styles = useAttachmentStyles();
   const [record, setRecord] = useState(null);
   useEffect(() => void findAttachment(path).then(setRecord), [path]);
@@ -31,7 +31,6 @@ export function AttachedFile({ path, pdf, progress, disabled, onRemove }) {
         label={t('files.attached')}
         fileName={record?.name}
         size={60}
-        pdf={pdf}
       />
       <Stack gap={4} grow>
         <Text variant="strong" numberOfLines={1}>
@@ -40,7 +39,9 @@ export function AttachedFile({ path, pdf, progress, disabled, onRemove }) {
         {progress != null && <ProgressBar value={progress} label={t('files.uploading')} />}
         {progress == null && record && (
           <Text variant="caption" color="muted">
-            {t(isPdf(record.type) ? 'files.pdf' : 'files.photo')} · {sizeText(record.size)}
+            {[t(isPdf(record.type) ? 'files.pdf' : 'files.photo'), sizeText(record.size)]
+              .map(isolate)
+              .join(' · ')}
           </Text>
         )}
       </Stack>

@@ -91,8 +91,7 @@ export function AttachmentField({ form, name, kind, label, hint, optional }) {
 
   return (
     <Field {...{ label, optional, error }} hint={hint ?? ownHint}>
-      {single &&
-        paths.map((path) => <AttachedFile key={path} pdf={only === 'pdf'} {...attached(path)} />)}
+      {single && paths.map((path) => <AttachedFile key={path} {...attached(path)} />)}
       {!single && paths.length > 0 && (
         <Row wrap>
           {paths.map((path, index) => (

@@ -1,3 +1,4 @@
 export { AttachmentField } from './AttachmentField';
+export { FilePreview } from './FilePreview';
 export { FileThumbnail } from './FileThumbnail';
 export { FileView } from '../viewer/FileView';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { todayInRiyadh } from 'rental-lease-management/rules/dates';
+import { fromLocalDate, todayInRiyadh, toLocalDate } from 'rental-lease-management/rules/dates';
 import { useFormat } from '../../locales/format';
 import { Calendar } from './Calendar';
 import { PickerBox } from './PickerBox';
 
-// The picker works in instants. Pinning it to UTC keeps the day the same in any device time zone.
-const instantOf = (date) => new Date(`${date}T12:00:00Z`);
-const dateOf = (instant) => instant.toISOString().slice(0, 10);
+const atTime = (date, ...time) =>
+  date ? new Date(toLocalDate(date).setHours(...time)) : undefined;
 
+/** The picker gets the phone's own time zone: Android's calendar reads its limits in no other. */
 export function DateInput({ label, value, onChange, min, max, invalid }) {
   const [open, setOpen] = useState(false);
   const format = useFormat();
@@ -23,14 +23,13 @@ export function DateInput({ label, value, onChange, min, max, invalid }) {
       {open && (
         <Calendar
           title={label}
-          timeZoneName="UTC"
-          value={instantOf(value || min || todayInRiyadh())}
-          minimumDate={min ? new Date(`${min}T00:00:00Z`) : undefined}
-          maximumDate={max ? new Date(`${max}T23:59:59Z`) : undefined}
+          value={toLocalDate(value || min || todayInRiyadh())}
+          minimumDate={atTime(min, 0)}
+          maximumDate={atTime(max, 23, 59)}
           onClose={close}
           onPick={(instant) => {
             close();
-            onChange(dateOf(instant));
+            onChange(fromLocalDate(instant));
           }}
         />
       )}

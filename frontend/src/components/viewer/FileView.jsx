@@ -1,44 +1,13 @@
 import { useCallback, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { EmptyState, ProgressBar, Spinner, Text } from '..';
+import { View } from 'react-native';
 import { t } from '../../locales';
 import { fileFailureText } from '../../services/files/downloads';
 import { isPdf } from '../../services/files/formats';
 import { useFile } from '../../services/files/useFile';
-import { useTheme } from '../../styles';
+import { Failure, Loading } from './fileStates';
 import { PdfView } from './PdfView';
 import { PhotoView } from './PhotoView';
 import { useViewerStyles } from './viewer.styles';
-
-function Loading({ progress }) {
-  const styles = useViewerStyles();
-  const { colors } = useTheme();
-  return (
-    <View style={styles.loading}>
-      <Spinner aria-hidden size="large" color={colors.accent} />
-      <Text variant="label" color="secondary">
-        {t('files.downloading')}
-      </Text>
-      <View style={styles.progress}>
-        <ProgressBar value={progress} label={t('files.downloading')} />
-      </View>
-    </View>
-  );
-}
-
-function Failure({ text, onRetry }) {
-  return (
-    <ScrollView contentContainerStyle={useViewerStyles().failure}>
-      <EmptyState
-        icon="file-alert-outline"
-        tone="red"
-        title={t('files.openFailed')}
-        text={text}
-        action={{ title: t('common.retry'), icon: 'refresh', onPress: onRetry }}
-      />
-    </ScrollView>
-  );
-}
 
 function Rendered({ file, onRetry, ...props }) {
   const [failed, setFailed] = useState(false);
@@ -55,7 +24,7 @@ function Fetched({ url, version, ...props }) {
   return <Rendered file={file} onRetry={retry} {...props} />;
 }
 
-/** A photo or a PDF that fills its parent. `onExpand` adds a full-screen button. */
+/** A photo or a PDF that fills its parent. Only the viewer's screen mounts it: Android can't scroll a PDF inside another scroll. */
 export function FileView(props) {
   return (
     <View style={useViewerStyles().frame}>

@@ -1,29 +1,19 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import Pdf from 'react-native-pdf';
 import { MAX_ZOOM, PAGE_GAP } from './pdfLayout';
-import { clamp } from './photoPose';
 import { useViewerStyles } from './viewer.styles';
 
 const FIT_WIDTH = 0;
 
-/** All pages of a PDF on the phone's disk, in one scroll. `ref` has `goTo(page)` and `zoomBy`. */
+// A changed prop reloads the document on Android, and returns to the `page` prop's page on iOS.
+// So none ever changes, and zooming is left to the pinch and the double tap.
+export const ZOOMS_BY_BUTTON = false;
+
+/** All pages of a PDF on the phone's disk, in one scroll. `ref` has `goTo(page)`. */
 export function PdfPages({ ref, uri, label, onLoad, onPage, onError }) {
   const styles = useViewerStyles();
   const pdf = useRef(null);
-  // Android reloads the document whenever a prop changes, so a pinch must not set `scale`.
-  const pinchedTo = useRef(1);
-  const [scale, setScale] = useState(1);
-
-  useImperativeHandle(ref, () => ({
-    goTo: (page) => pdf.current.setPage(page),
-    zoomBy(factor) {
-      const next = clamp(pinchedTo.current * factor, 1, MAX_ZOOM);
-      if (next === pinchedTo.current) return;
-      pinchedTo.current = next;
-      // After a pinch the prop may hold this value already, and only a change reaches the view.
-      setScale(next === scale ? next + 0.001 : next);
-    },
-  }));
+  useImperativeHandle(ref, () => ({ goTo: (page) => pdf.current.setPage(page) }));
 
   return (
     <Pdf
@@ -31,12 +21,11 @@ export function PdfPages({ ref, uri, label, onLoad, onPage, onError }) {
       accessibilityLabel={label}
       source={{ uri }}
       trustAllCerts={false}
+      enableDoubleTapZoom
       fitPolicy={FIT_WIDTH}
       spacing={PAGE_GAP}
-      scale={scale}
       maxScale={MAX_ZOOM}
       renderActivityIndicator={() => null}
-      onScaleChanged={(zoom) => (pinchedTo.current = zoom)}
       onLoadComplete={(pages) => onLoad(pages)}
       onPageChanged={(page) => onPage(page)}
       onError={onError}

@@ -13,6 +13,8 @@ import { PdfPage } from './PdfPage';
 import { clamp } from './photoPose';
 import { useZoomGestures } from './useZoomGestures';
 
+export const ZOOMS_BY_BUTTON = true;
+
 const SCROLLER = {
   position: 'absolute',
   inset: 0,

@@ -4,11 +4,11 @@ import { Icon, Spinner, Text, Touchable } from '..';
 import { t } from '../../locales';
 import { useTheme } from '../../styles';
 import { PageJump } from './PageJump';
-import { PdfPages } from './PdfPages';
+import { PdfPages, ZOOMS_BY_BUTTON } from './PdfPages';
 import { Toolbar } from './Toolbar';
 import { useViewerStyles } from './viewer.styles';
 
-export function PdfView({ uri, label, onExpand, onError }) {
+export function PdfView({ uri, label, onError }) {
   const styles = useViewerStyles();
   const { colors } = useTheme();
   const viewer = useRef(null);
@@ -38,7 +38,7 @@ export function PdfView({ uri, label, onExpand, onError }) {
           </View>
         )}
       </View>
-      <Toolbar onZoomBy={(factor) => viewer.current.zoomBy(factor)} onExpand={onExpand}>
+      <Toolbar onZoomBy={ZOOMS_BY_BUTTON && ((factor) => viewer.current.zoomBy(factor))}>
         <View style={styles.fill} />
         {pages > 0 && (
           <Touchable

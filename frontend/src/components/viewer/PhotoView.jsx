@@ -7,7 +7,7 @@ import { Toolbar } from './Toolbar';
 import { usePhotoPose } from './usePhotoPose';
 import { useViewerStyles } from './viewer.styles';
 
-function PosedPhoto({ uri, label, photo, frame, onExpand, onError }) {
+function PosedPhoto({ uri, label, photo, frame, onError }) {
   const styles = useViewerStyles();
   const pose = usePhotoPose(useMemo(() => ({ photo, frame }), [photo, frame]));
   return (
@@ -31,7 +31,7 @@ function PosedPhoto({ uri, label, photo, frame, onExpand, onError }) {
           </Animated.View>
         </View>
       </GestureDetector>
-      <Toolbar onZoomBy={pose.zoomBy} onExpand={onExpand}>
+      <Toolbar onZoomBy={pose.zoomBy}>
         <View style={styles.fill} />
         <IconButton icon="rotate-right" label={t('files.rotate')} onPress={() => pose.turnBy(1)} />
       </Toolbar>

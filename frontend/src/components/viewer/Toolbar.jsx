@@ -5,21 +5,24 @@ import { useViewerStyles } from './viewer.styles';
 
 const ZOOM_STEP = 1.5;
 
-export function Toolbar({ onZoomBy, onExpand, children }) {
+export function Toolbar({ onZoomBy, children }) {
   return (
     <View style={useViewerStyles().toolbar}>
-      <IconButton
-        icon="magnify-plus-outline"
-        label={t('files.zoomIn')}
-        onPress={() => onZoomBy(ZOOM_STEP)}
-      />
-      <IconButton
-        icon="magnify-minus-outline"
-        label={t('files.zoomOut')}
-        onPress={() => onZoomBy(1 / ZOOM_STEP)}
-      />
+      {onZoomBy && (
+        <>
+          <IconButton
+            icon="magnify-plus-outline"
+            label={t('files.zoomIn')}
+            onPress={() => onZoomBy(ZOOM_STEP)}
+          />
+          <IconButton
+            icon="magnify-minus-outline"
+            label={t('files.zoomOut')}
+            onPress={() => onZoomBy(1 / ZOOM_STEP)}
+          />
+        </>
+      )}
       {children}
-      {onExpand && <IconButton icon="fullscreen" label={t('files.expand')} onPress={onExpand} />}
     </View>
   );
 }

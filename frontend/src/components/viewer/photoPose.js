@@ -34,6 +34,10 @@ export function settle(scene, pose) {
   };
 }
 
+/** As wide as the frame, from its top, so that a long screenshot opens readable. */
+export const openingPose = (scene) =>
+  settle(scene, { ...FITTED, zoom: widthZoom(scene, 0), y: Infinity });
+
 export const moveBy = (scene, pose, { x, y }) =>
   settle(scene, { ...pose, x: pose.x + x, y: pose.y + y });
 

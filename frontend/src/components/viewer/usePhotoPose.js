@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Animated } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { FITTED, fitScale, moveBy, settle, toggleZoom, turnBy, zoomBy } from './photoPose';
+import { fitScale, moveBy, openingPose, settle, toggleZoom, turnBy, zoomBy } from './photoPose';
 
 const QUARTER = Math.PI / 2;
 
 function createDriver(scene, onZoomed) {
-  let pose = FITTED;
+  let pose = openingPose(scene());
   const targets = ({ x, y, zoom, turns }) => ({
     x,
     y,
@@ -64,7 +64,7 @@ export function usePhotoPose(scene) {
     () =>
       Gesture.Simultaneous(
         Gesture.Pinch().withTestId('photo-pinch').runOnJS(true).onChange(driver.pinch),
-        // While the whole photo shows, a drag belongs to the page around it.
+        // While the whole photo shows, a drag is the system's swipe back.
         Gesture.Pan().runOnJS(true).enabled(zoomed).averageTouches(true).onChange(driver.drag),
         Gesture.Tap().runOnJS(true).numberOfTaps(2).maxDistance(24).onStart(driver.doubleTap),
         Gesture.Rotation()

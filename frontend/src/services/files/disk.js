@@ -14,6 +14,11 @@ function privateFolder(parent, folderName) {
       await new File(uri).move(file(name), { overwrite: true });
     },
 
+    async copyIn(name, uri) {
+      folder().create({ idempotent: true });
+      await new File(uri).copy(file(name), { overwrite: true });
+    },
+
     /** Written aside first, so that a crash can't leave half a file under the name. */
     async write(name, bytes) {
       folder().create({ idempotent: true });

@@ -18,6 +18,9 @@ function memoryFolder() {
       files.set(name, { name, uri, size: blob.size, writtenAt: Date.now() });
       return uri;
     },
+    async copyIn(name, uri) {
+      await this.write(name, await readBlob(uri));
+    },
     list: () => [...files.values()],
     remove,
     wipe: () => [...files.keys()].forEach(remove),

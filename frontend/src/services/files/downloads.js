@@ -3,6 +3,7 @@ import { onSignOut } from '../session/accountData';
 import { online } from '../api/connection';
 import { findAttachment } from './attachments';
 import { fileCache } from './fileCache';
+import { isPdf } from './formats';
 import { fileUrl, isLocalPath, pathIn } from './paths';
 import { isInterrupted, transfer } from './transfer';
 
@@ -14,13 +15,13 @@ onSignOut(() => {
   fileCache.wipe();
 });
 
-const cacheKey = ({ url, version }) => (version ? `${url}-${version}` : url);
+const cacheKey = ({ url, version, size }) => [url, version, size].filter(Boolean).join('-');
 
-function startDownload(url, key) {
+function startDownload({ url, size }, key) {
   const download = { listeners: new Set() };
   const report = (fraction) => download.listeners.forEach((listener) => listener(fraction));
   const isWanted = () => running.get(key) === download;
-  download.file = transfer({ url, responseType: 'arraybuffer' }, report)
+  download.file = transfer({ url, params: { size }, responseType: 'arraybuffer' }, report)
     .then(({ data, headers }) => {
       if (!isWanted()) throw new Error('The account signed out during the download.');
       return fileCache.write(key, new Uint8Array(data), headers['content-type']?.split(';')[0]);
@@ -30,24 +31,35 @@ function startDownload(url, key) {
   return download;
 }
 
-async function openAttachment(path, onProgress) {
+async function openAttachment(path, { size }, onProgress) {
   const attachment = await findAttachment(path);
   if (attachment?.uri) return attachment;
-  if (attachment?.uploadedAs) return openFile({ url: fileUrl(attachment.uploadedAs) }, onProgress);
+  if (attachment?.uploadedAs)
+    return openFile({ url: fileUrl(attachment.uploadedAs), size }, onProgress);
   throw Object.assign(new Error('The attachment is gone.'), { userMessage: t('files.lost') });
 }
 
-/** The `{uri, type}` of a copy on the phone of `{url, version}`, fetched if need be. */
+/** A larger picture that is already here serves for a smaller one. */
+async function cachedCopy(source) {
+  const exact = await fileCache.read(cacheKey(source));
+  if (exact || source.size !== 'thumb') return exact;
+  return fileCache.read(cacheKey({ ...source, size: 'page' }));
+}
+
+/**
+ * The `{uri, type}` of a copy on the phone of `{url, version, size}`, fetched if need be. With a
+ * `size` of `thumb` or `page` it is a picture of an uploaded photo, or of a PDF's first page.
+ */
 export async function openFile(source, onProgress = () => {}) {
   const path = pathIn(source.url);
-  if (isLocalPath(path)) return openAttachment(path, onProgress);
+  if (isLocalPath(path)) return openAttachment(path, source, onProgress);
 
   const key = cacheKey(source);
-  const cached = await fileCache.read(key);
+  const cached = await cachedCopy(source);
   // An upload never changes. A drawn document may, so its copy serves only when there is no other.
   if (cached && (path || !online.get())) return cached;
 
-  const download = running.get(key) ?? startDownload(source.url, key);
+  const download = running.get(key) ?? startDownload(source, key);
   download.listeners.add(onProgress);
   try {
     return await download.file;
@@ -60,9 +72,18 @@ export async function openFile(source, onProgress = () => {}) {
 /** Drops a copy that won't show, so that the next try fetches it again. */
 export const forgetFile = (source) => fileCache.remove(cacheKey(source));
 
-export function prefetchFile(url) {
-  // A failure is shown when the file is opened, which tries again.
-  openFile({ url }).catch(() => {});
+/**
+ * Keeps what was just uploaded, so that it isn't downloaded again. A photo serves only as its own
+ * picture: the server's copy, which is the one to share, has lost its location.
+ */
+export function keepUploaded(path, { uri, type }) {
+  const size = isPdf(type) ? undefined : 'page';
+  return fileCache.copyIn(cacheKey({ url: fileUrl(path), size }), uri, type);
+}
+
+/** Resolves once nothing is being downloaded. */
+export async function downloadsEnded() {
+  while (running.size > 0) await Promise.allSettled([...running.values()].map(({ file }) => file));
 }
 
 /** Why a file didn't open. The server's own words can't be used, since they arrive as bytes. */

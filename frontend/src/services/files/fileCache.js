@@ -41,6 +41,13 @@ export const fileCache = {
     return { uri: await downloadFolder.write(fileName(key, type), bytes, type), type };
   },
 
+  /** Only a type that every phone shows is kept. */
+  async copyIn(key, uri, type) {
+    if (!TYPES.includes(type)) return;
+    await downloadFolder.copyIn(fileName(key, type), uri);
+    evictFor(0);
+  },
+
   remove: (key) => TYPES.forEach((type) => downloadFolder.remove(fileName(key, type))),
 
   wipe() {

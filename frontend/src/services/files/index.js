@@ -1,3 +1,3 @@
-export { prefetchFile } from './downloads';
 export { fileUrl } from './paths';
+export { prefetchPreview, prefetchPreview as prefetchFile } from './prefetch';
 export { shareFile } from './sharing';

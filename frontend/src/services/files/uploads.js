@@ -1,6 +1,7 @@
 import { t } from '../../locales';
 import { findAttachment, markUploaded } from './attachments';
 import { formPart } from './disk';
+import { keepUploaded } from './downloads';
 import { isLocalPath } from './paths';
 import { isInterrupted, transfer } from './transfer';
 
@@ -36,6 +37,8 @@ async function upload(field, path, onProgress) {
       throw error;
     });
     await markUploaded(path, uploadedAs);
+    // Without the copy, it is only downloaded when it is shown.
+    await keepUploaded(uploadedAs, attachment).catch(() => {});
     onProgress(path, 1);
     return uploadedAs;
   } catch (error) {

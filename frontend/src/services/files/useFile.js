@@ -3,7 +3,7 @@ import { online } from '../api/connection';
 import { forgetFile, openFile } from './downloads';
 
 /** `{file, progress, error, retry}` for a URL. Give the component a `key` if the URL can change. */
-export function useFile({ url, version }) {
+export function useFile({ url, version, size }) {
   const [state, setState] = useState({});
   const [attempt, setAttempt] = useState(0);
 
@@ -13,19 +13,19 @@ export function useFile({ url, version }) {
     const update = (next) => current && setState(next);
     update({});
     const advance = (progress) => update({ progress });
-    openFile({ url, version }, advance).then(
+    openFile({ url, version, size }, advance).then(
       (file) => update({ file }),
       (error) => update({ error }),
     );
     return () => void (current = false);
-  }, [url, version, attempt]);
+  }, [url, version, size, attempt]);
 
   useEffect(() => {
     if (state.error) return online.subscribe((back) => back && setAttempt((count) => count + 1));
   }, [state.error]);
 
   function retry() {
-    if (state.file) forgetFile({ url, version });
+    if (state.file) forgetFile({ url, version, size });
     setState({});
     setAttempt((count) => count + 1);
   }

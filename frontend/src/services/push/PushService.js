@@ -1,29 +1,22 @@
-// The local version: no vendor and no token. It polls the inbox while the app is open.
+// The local version: no vendor and no token. It polls the inbox while the app is open, and
+// whenever the system lets it run in the background.
 import { focusManager } from '@tanstack/react-query';
 import { online } from '../api/connection';
-import { session } from '../session/session';
-import { showOnce } from './alarms';
+import { announceNewNotices } from './announce';
+import { pollInBackground } from './background';
 import { watchTaps } from './device';
-import { fetchNewNotices } from './newNotices';
 import { refreshPermission, requestPermission } from './permission';
 
 export const POLL_EVERY_MS = 20_000;
-const MAX_SHOWN = 5;
 
 function startPolling(userId, listener) {
   let stopped = false;
-  let busy = false;
 
   async function poll(atOpening = false) {
-    if (busy || !online.get() || !focusManager.isFocused()) return;
-    busy = true;
+    if (!online.get() || !focusManager.isFocused()) return;
     // A failure is the offline banner's to report, and the next poll tries again.
-    const notices = await fetchNewNotices(userId).catch(() => []);
-    busy = false;
-    if (stopped || !session.get().user || notices.length === 0) return;
-    listener(notices, { atOpening });
-    const unread = notices.filter((notice) => !notice.read);
-    unread.slice(0, MAX_SHOWN).reverse().forEach(showOnce);
+    const notices = await announceNewNotices(userId).catch(() => []);
+    if (!stopped && notices.length > 0) listener(notices, { atOpening });
   }
 
   poll(true);
@@ -44,9 +37,9 @@ function startPolling(userId, listener) {
 
 /** One account's notifications. `onReceive` and `onOpen` return a function that stops them. */
 export const PushService = (userId) => ({
-  /** Asks for permission, and resolves to the device's push token. */
+  /** Asks for permission, starts the background task, and resolves to the device's push token. */
   async register() {
-    await requestPermission();
+    await Promise.all([requestPermission(), pollInBackground()]);
     return null;
   },
 

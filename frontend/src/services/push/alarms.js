@@ -33,17 +33,26 @@ const withLog = (userId, work) =>
     }
   });
 
-/** Shows a polled notice, unless it is a reminder that an alarm has taken. */
+/**
+ * Shows a polled notice, unless it is a reminder whose alarm has rung. One that is still waiting
+ * is late, or was lost to a force-stop, so the notice takes its place.
+ */
 export const showOnce = (notice) =>
   withLog(notice.userId, async (log) => {
     const key = notice.reminderKey;
-    if (log.has(key)) return;
+    if (log.has(key)) {
+      if (!(await device.waitingAlarms()).has(key)) return;
+      await device.cancelAlarm(key);
+    }
     await device.showNow(notice);
     if (key) log.set(key, { by: 'poll', at: Date.now() });
   });
 
-/** Makes the phone's alarms match a `planReminders` plan, touching only those that differ. */
-export const setAlarms = (userId, plan) =>
+/**
+ * Makes the phone's alarms match a `planReminders` plan, touching only those that differ unless
+ * `afresh`. Android's list is the library's own record, and outlives alarms that a force-stop ended.
+ */
+export const setAlarms = (userId, plan, { afresh } = {}) =>
   withLog(userId, async (log) => {
     const waiting = await device.waitingAlarms();
     // Android may ring late, so one whose time has passed stays while it is still waiting.
@@ -57,7 +66,7 @@ export const setAlarms = (userId, plan) =>
       log.delete(key);
     }
     for (const { key, at, notice } of wanted) {
-      if (at > Date.now() && waiting.get(key) !== notice().body)
+      if (at > Date.now() && (afresh || waiting.get(key) !== notice().body))
         await device.setAlarm(notice(), at);
       log.set(key, { by: 'alarm', at: at.getTime() });
     }

@@ -5,9 +5,23 @@ import {
   remindersBetween,
 } from 'rental-lease-management/rules/reminders';
 import { noticeText } from 'rental-lease-management/rules/text/notices';
+import { limits } from 'rental-lease-management/rules/limits';
+import { client } from '../api/client';
 
 // Far enough to reach an annual lease's next installment.
 const DAYS_AHEAD = 366;
+
+export async function fetchUnpaid({ signal } = {}) {
+  const params = { as: 'tenant', status: 'unpaid', limit: limits.pageSize };
+  const installments = [];
+  let cursor;
+  do {
+    const { data } = await client.get('/installments', { params: { ...params, cursor }, signal });
+    installments.push(...data.items);
+    cursor = data.nextCursor;
+  } while (cursor);
+  return installments;
+}
 
 /** The tenant's reminders from today on, soonest first, as `{at, key, notice()}`. */
 export function planReminders(installments, user, locale) {

@@ -1,25 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { limits } from 'rental-lease-management/rules/limits';
+import { useEffect, useRef, useState } from 'react';
 import { locale } from '../../locales';
 import { useStore } from '../../utils/store';
-import { client } from '../api/client';
 import { setAlarms } from './alarms';
 import { usePermission } from './permission';
 import { POLL_EVERY_MS } from './PushService';
-import { planReminders } from './reminderPlan';
-
-async function fetchUnpaid({ signal }) {
-  const params = { as: 'tenant', status: 'unpaid', limit: limits.pageSize };
-  const installments = [];
-  let cursor;
-  do {
-    const { data } = await client.get('/installments', { params: { ...params, cursor }, signal });
-    installments.push(...data.items);
-    cursor = data.nextCursor;
-  } while (cursor);
-  return installments;
-}
+import { fetchUnpaid, planReminders } from './reminderPlan';
 
 /**
  * Keeps a tenant's coming reminders set as alarms, so that they reach a closed app. Like any query
@@ -35,6 +21,7 @@ export function useReminderAlarms(user) {
     return () => clearTimeout(timer);
   }, []);
 
+  const justLaunched = useRef(true);
   const { data, dataUpdatedAt } = useQuery({
     queryKey: ['reminders'],
     queryFn: fetchUnpaid,
@@ -42,6 +29,8 @@ export function useReminderAlarms(user) {
   });
 
   useEffect(() => {
-    if (data && granted) setAlarms(user.id, planReminders(data, user, language));
+    if (!data || !granted) return;
+    setAlarms(user.id, planReminders(data, user, language), { afresh: justLaunched.current });
+    justLaunched.current = false;
   }, [data, dataUpdatedAt, granted, user, language]);
 }
