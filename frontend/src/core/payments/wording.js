@@ -1,30 +1,45 @@
 import { toHalalas } from 'rental-lease-management/rules/money';
-import { t } from '../../locales';
+import {
+  installmentNumbers,
+  installmentPurpose,
+} from 'rental-lease-management/rules/text/installment-names';
+import { currentLocale, t } from '../../locales';
 
 export const isPositive = (decimal) => toHalalas(decimal) > 0;
 
+/** "Installment 4". */
 export const installmentName = ({ seq }) => t('payments.installment', { seq });
+
+/** What it is for: its period, or a charge's label. */
+export const purposeOf = (installment) => installmentPurpose(installment, currentLocale());
+
+/** "Installment 4 · 1 Oct to 31 Dec 2025". */
+export const installmentTitle = (installment) =>
+  `${installmentName(installment)} · ${purposeOf(installment)}`;
+
+/** "installments 2 and 3", for the middle of a sentence. */
+export const installmentNames = (rows) =>
+  installmentNumbers(
+    rows.map(({ seq }) => seq),
+    currentLocale(),
+  );
+
+/** The installments that a payment names, oldest first. */
+export const linesOf = (payment) => payment.lines ?? [payment.installment];
+
+/** What a payment is for: one installment with its period, or several by number or count. */
+export function paymentName(payment) {
+  const lines = linesOf(payment);
+  if (lines.length === 1) return installmentTitle(lines[0]);
+  if (lines.some(({ leaseId }) => leaseId !== lines[0].leaseId)) {
+    return t('payments.installmentCount', { count: lines.length });
+  }
+  return installmentNames(lines).replace(/^./, (letter) => letter.toUpperCase());
+}
 
 export const lateness = ({ daysLate }) => t('payments.late', { count: daysLate });
 
 export const dueOn = ({ dueDate }, format) => t('payments.dueOn', { date: format.date(dueDate) });
-
-/** Installment numbers, with runs shortened: "2–5, 9". */
-function numbersOf(rows) {
-  const runs = [];
-  for (const { seq } of rows) {
-    if (runs.at(-1)?.at(-1) === seq - 1) runs.at(-1).push(seq);
-    else runs.push([seq]);
-  }
-  return runs
-    .flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run))
-    .join(t('payments.comma'));
-}
-
-export const installmentNames = (rows) =>
-  rows.length === 1
-    ? t('payments.oneInstallment', { seq: rows[0].seq })
-    : t('payments.severalInstallments', { numbers: numbersOf(rows) });
 
 const amountLine = (key, decimal, format) =>
   isPositive(decimal) && t(key, { amount: format.money(decimal) });
