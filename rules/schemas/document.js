@@ -1,8 +1,19 @@
 import * as z from 'zod';
 import { looksAutomatic } from '../document-numbers.js';
 import { DOCUMENT_TYPES } from '../enums.js';
+import { limits } from '../limits.js';
 import { latinDigits } from '../typing.js';
-import { amount, date, filePath, id, line, optional } from './fields.js';
+import {
+  amount,
+  date,
+  filePath,
+  id,
+  line,
+  optional,
+  paragraphs,
+  personName,
+  reason,
+} from './fields.js';
 
 const typedNumber = line(1, 40)
   .transform(latinDigits)
@@ -14,5 +25,9 @@ export const newDocument = z.object({
   issueDate: date,
   number: optional(typedNumber),
   leaseId: optional(id),
+  partyName: optional(personName).describe("The other party, if not the lease's tenant"),
+  description: optional(paragraphs(1, limits.descriptionLength)).describe('What it is for'),
   pdfPath: optional(filePath),
 });
+
+export const documentVoiding = z.object({ voidReason: reason });

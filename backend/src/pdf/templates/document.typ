@@ -17,8 +17,22 @@
     fill: rgb("#FEE2E2"),
     radius: 8pt,
     inset: (x: 18pt, y: 10pt),
-    captioned(voided.notice, weight: "bold", fill: red, caption-fill: red),
+    {
+      captioned(voided.notice, weight: "bold", fill: red, caption-fill: red)
+      set text(size: 10pt, fill: red)
+      paragraphs(voided.reason)
+    },
   )
 }
 #amount-panel(content.amount)
 #facts(content.facts)
+
+#if content.description.paragraphs.len() > 0 {
+  section(content.description.title)
+  paragraphs(content.description.paragraphs)
+}
+#if content.lines != none {
+  let units = if content.lines.columns.len() > 4 { (0.6fr,) }
+  ledger(content.lines, columns: (auto, 1fr, ..units, auto, auto))
+}
+#if content.waiver != none { block(inset: (x: 8pt), captioned(content.waiver, size: 10pt)) }

@@ -1,4 +1,4 @@
-// The look that offers and vouchers share. All wording arrives in `content`.
+// The look that offers, vouchers and statements share. All wording arrives in `content`.
 #let content = json(bytes(sys.inputs.content))
 
 #let green = rgb("#15803D")
@@ -43,6 +43,38 @@
   align: start + horizon,
   ..rows.map(row => (captioned(row.label, fill: muted), captioned(row.value, weight: "bold"))).flatten(),
 )
+
+#let section(title) = block(sticky: true, above: 14pt, below: 6pt, captioned(title, size: 12pt, weight: "bold", fill: green))
+
+// Users' paragraphs, each in its own direction.
+#let paragraphs(lines) = for line in lines {
+  block(width: 100%, spacing: 4pt, text(lang: line.language, par(line.text)))
+}
+
+// Rows under headings that repeat on every page. The last `figures` columns are amounts, and each
+// total is a label and an amount.
+#let ledger(data, columns: (), figures: 1, inset: 4pt) = {
+  let width = data.columns.len()
+  let totals = data.at("totals", default: ())
+  let cells(row, ..style) = row.map(entry => captioned(entry, ..style))
+  let kept(body) = table.cell(breakable: false, body)
+  set text(size: 10pt)
+  table(
+    columns: columns,
+    stroke: (_, _) => (bottom: hairline),
+    inset: (x: 8pt, y: inset),
+    align: (column, _) => horizon + if column >= width - figures { end } else { start },
+    fill: (_, row) => if row == 0 or row > data.rows.len() { tint } else if calc.even(row) { shade },
+    table.header(..cells(data.columns, weight: "bold")),
+    ..data.rows.map(cells).flatten().map(kept),
+    ..if totals.len() > 0 {
+      (table.footer(repeat: false, ..totals.map(((name, amount)) => (
+        table.cell(colspan: width - 1, captioned(name, weight: "bold")),
+        captioned(amount, weight: "bold"),
+      )).flatten()),)
+    },
+  )
+}
 
 #let paper(stamp: none, body) = {
   set document(title: content.title.text)
