@@ -1,4 +1,4 @@
-import { addDays, addMonths, daysBetween } from './dates.js';
+import { addDays, addMonths, daysBetween, earlierOf, laterOf } from './dates.js';
 import { limits } from './limits.js';
 import { shareOf } from './money.js';
 
@@ -14,6 +14,10 @@ export function termMonths(startDate, endDate) {
 
 /** The last day of a term of whole months. */
 export const termEnd = (startDate, months) => addDays(addMonths(startDate, months), -1);
+
+/** A lease that ends on its start's anniversary hands over on that day. */
+export const lastDayLet = ({ startDate, endDate }) =>
+  earlierOf(endDate, termEnd(startDate, termMonths(startDate, endDate)));
 
 /** The code of what is wrong with a lease's dates, if anything is. */
 export function termProblem({ startDate, endDate }) {
@@ -61,6 +65,33 @@ export function leaseSchedule({ startDate, endDate, rentAmount, frequency, lastP
     dueDate: addMonths(startDate, month - 1),
     amount,
   }));
+}
+
+/** The order in which installments are shown and filled. */
+export const byDueDate = (first, second) =>
+  first.dueDate === second.dueDate
+    ? first.seq - second.seq
+    : daysBetween(second.dueDate, first.dueDate);
+
+/**
+ * A table's rows by due date, each with the part of the term that it pays for. A charge has none.
+ * Rent rows that would have no day of their own, such as two due together, share one period.
+ */
+export function withPeriods(rows, { startDate, endDate }) {
+  const sorted = [...rows].sort(byDueDate);
+  const [, ...laterRent] = sorted.filter(({ label }) => !label);
+  const starts = [
+    startDate,
+    ...laterRent.map(({ dueDate }) => dueDate).filter((day) => day > startDate && day <= endDate),
+  ];
+  return sorted.map((row) => {
+    if (row.label) return { ...row, periodStart: null, periodEnd: null };
+    const day = laterRent.includes(row) ? laterOf(row.dueDate, startDate) : startDate;
+    const next = starts.findIndex((start) => start > day);
+    return next < 0
+      ? { ...row, periodStart: starts.at(-1), periodEnd: endDate }
+      : { ...row, periodStart: starts[next - 1], periodEnd: addDays(starts[next], -1) };
+  });
 }
 
 /** An offer has no start date, so its payments are `{seq, month, amount}` by month of the term. */

@@ -1,23 +1,30 @@
 // States that follow from today's date at the time of reading.
-import { daysBetween, earlierOf } from './dates.js';
+import { addDays, daysBetween, earlierOf, laterOf } from './dates.js';
+import { lastDayLet } from './schedule.js';
 
-const ENDING_SOON_DAYS = 60;
+export const ENDING_SOON_DAYS = 60;
 
+/** A termination dated later is notice: the lease runs until then. */
 export function leaseStatus({ startDate, endDate, terminatedOn }, today) {
-  if (terminatedOn) return 'terminated';
+  if (terminatedOn && terminatedOn <= today) return 'terminated';
   if (today < startDate) return 'pending';
   return today > endDate ? 'ended' : 'active';
 }
 
 export const daysUntil = (date, today) => Math.max(0, daysBetween(today, date));
 
+export const lastDayOf = ({ endDate, terminatedOn }) => earlierOf(endDate, terminatedOn ?? endDate);
+
 export function leaseStanding(lease, today) {
   const status = leaseStatus(lease, today);
-  const daysLeft = status === 'terminated' ? 0 : daysUntil(lease.endDate, today);
+  const daysLeft = daysUntil(lastDayOf(lease), laterOf(today, lease.startDate));
   return { status, daysLeft, endsSoon: status === 'active' && daysLeft <= ENDING_SOON_DAYS };
 }
 
-const lastDayHeld = ({ endDate, terminatedOn }) => earlierOf(endDate, terminatedOn ?? endDate);
+const lastDayHeld = (lease) => earlierOf(lastDayOf(lease), lastDayLet(lease));
+
+/** The first day on which the unit's next lease can start. */
+export const freeFrom = (lease) => addDays(lastDayHeld(lease), 1);
 
 /** Whether two leases would hold a unit on the same day. One terminated before it began holds none. */
 export function leasesOverlap(first, second) {

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
-import { foldForSearch } from '../../../rules/typing.js';
+import { searchPatterns } from '../../../rules/search.js';
+
+export { searchTextOf } from '../../../rules/search.js';
 
 /** Adds each `[column, operator, value]` condition whose value was given. */
 export const filtered = (query, ...conditions) =>
@@ -12,18 +14,23 @@ export const filtered = (query, ...conditions) =>
 /** A condition that is checked on each row, so that the planner uses another condition's index. */
 export const unindexed = (condition) => sql`(${condition}) is true`;
 
-export const searchTextOf = (...parts) => foldForSearch(parts.filter(Boolean).join(' '));
+/**
+ * Keeps the rows for which `holds(has, eb)` is true of every typed word. `has(column)` is the
+ * condition that a `searchText` column has the word, so it can be used in a subquery.
+ */
+export const searchedBy = (query, typed, holds) =>
+  searchPatterns(typed).reduce(
+    (narrowed, patterns) =>
+      narrowed.where((eb) => {
+        const has = (column) => eb.or(patterns.map((pattern) => eb(column, 'like', pattern)));
+        return holds(has, eb);
+      }),
+    query,
+  );
 
 /** Keeps the rows in which every typed word is in one of the `searchText` columns. */
-export function searched(query, typed, columns) {
-  const words = typed ? foldForSearch(typed).split(' ') : [];
-  return words.reduce((narrowed, word) => {
-    const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
-    return narrowed.where(({ or }) =>
-      or(columns.map((column) => sql`${sql.ref(column)} like ${pattern} escape '!'`)),
-    );
-  }, query);
-}
+export const searched = (query, typed, columns) =>
+  searchedBy(query, typed, (has, { or }) => or(columns.map(has)));
 
 export const countOf = (query) => query.select(({ fn }) => fn.countAll().as('count'));
 

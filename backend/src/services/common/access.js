@@ -10,7 +10,7 @@ export function requireParty(record, user, party) {
 }
 
 // A tenant doesn't see what an earlier holder of the lease sent.
-const PERSONAL_TABLES = new Set(['confirmations', 'documents', 'requests']);
+export const PERSONAL_TABLES = new Set(['confirmations', 'documents', 'requests']);
 
 /** A condition for a query that has `leases` joined: rows of `table` that are the user's in a role. */
 export const visibleAs = (role, user, table) => (eb) => {
@@ -68,8 +68,26 @@ export const unitOf = (row) => ({
   type: row.unitType,
 });
 
-/** The landlord sees the name that they typed until the tenant has sent them something. */
-export const tenantNameForLandlord = (row) => row.shownName ?? row.typedTenantName;
+/** The name that the landlord typed, else the account's once the tenant has sent them something. */
+export const tenantNameForLandlord = (row) => row.typedTenantName ?? row.shownName;
+
+/** The account's name, where the landlord may see it and typed another. */
+export const differingAccountName = (row) =>
+  row.shownName === tenantNameForLandlord(row) ? null : row.shownName;
+
+/** What `user` is shown of a lease's unit and people, from any row that has its parties. */
+export function partiesOf(lease, user) {
+  const party = partyOf(lease, user);
+  const isTenant = party === 'tenant';
+  return {
+    party,
+    unit: lease.unitId && unitOf(lease),
+    landlordName: lease.landlordName,
+    tenantName: isTenant ? user.fullName : tenantNameForLandlord(lease),
+    tenantAccountName: isTenant ? null : differingAccountName(lease),
+    tenantPhone: lease.tenantPhone,
+  };
+}
 
 /**
  * Fills in the row itself, from any row that has its lease's parties. Presenters of long lists

@@ -1,16 +1,37 @@
 // Reading leases.
-import { leaseStanding } from '../../../../rules/status.js';
+import { addDays } from '../../../../rules/dates.js';
+import { ENDING_SOON_DAYS, leaseStanding } from '../../../../rules/status.js';
 import { mapPage, page } from '../../database/paging.js';
 import { visibleMatching } from './lease-search.js';
 import { addParties, findLease, selectLeases } from './access.js';
 
+/** A condition: leases that are pending or active on a day. */
+export const leasesLiveOn =
+  (day, table = 'leases') =>
+  (eb) =>
+    eb.and([
+      eb.or([eb(`${table}.terminatedOn`, 'is', null), eb(`${table}.terminatedOn`, '>', day)]),
+      eb(`${table}.endDate`, '>=', day),
+    ]);
+
 /** A condition: leases that are active on a day. */
 export const leasesRunningOn = (day) => (eb) =>
-  eb.and([
-    eb('leases.terminatedOn', 'is', null),
-    eb('leases.startDate', '<=', day),
-    eb('leases.endDate', '>=', day),
+  eb.and([leasesLiveOn(day)(eb), eb('leases.startDate', '<=', day)]);
+
+/** A condition: active leases whose last day is near, and that no renewal follows. */
+export const leasesEndingSoon = (day) => (eb) => {
+  const horizon = addDays(day, ENDING_SOON_DAYS);
+  const renewal = eb
+    .selectFrom('leases as renewal')
+    .select('renewal.id')
+    .whereRef('renewal.renewsLeaseId', '=', 'leases.id')
+    .where(leasesLiveOn(day, 'renewal'));
+  return eb.and([
+    leasesRunningOn(day)(eb),
+    eb.or([eb('leases.endDate', '<=', horizon), eb('leases.terminatedOn', '<=', horizon)]),
+    eb.not(eb.exists(renewal)),
   ]);
+};
 
 export function presentLease(row, { user, today }) {
   const { paid, waived, remaining, credit } = row;

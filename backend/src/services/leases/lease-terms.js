@@ -1,6 +1,6 @@
 // Writing a lease's dates and rent, and the installments that follow from them.
 import { toHalalas } from '../../../../rules/money.js';
-import { isEvenTerm, leaseSchedule } from '../../../../rules/schedule.js';
+import { isEvenTerm, leaseSchedule, withPeriods } from '../../../../rules/schedule.js';
 import { leasesOverlap } from '../../../../rules/status.js';
 import { newId } from '../../database/ids.js';
 import { conflict } from '../../refusal.js';
@@ -31,7 +31,7 @@ export async function refuseOverlap({ db }, lease) {
 /** Installments keep their ids by position, and spare ones are retired, so past attempts keep theirs. */
 export async function writeSchedule({ db, now }, lease) {
   const { id: leaseId, landlordId } = lease;
-  const rows = leaseSchedule(lease).map((installment) => ({
+  const rows = withPeriods(leaseSchedule(lease), lease).map((installment) => ({
     ...installment,
     id: newId(),
     leaseId,
@@ -46,6 +46,9 @@ export async function writeSchedule({ db, now }, lease) {
       clash.columns(['leaseId', 'seq']).doUpdateSet(({ ref }) => ({
         dueDate: ref('excluded.dueDate'),
         amount: ref('excluded.amount'),
+        label: null,
+        periodStart: ref('excluded.periodStart'),
+        periodEnd: ref('excluded.periodEnd'),
         retiredAt: null,
       })),
     )

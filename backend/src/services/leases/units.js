@@ -1,3 +1,4 @@
+import { unitSortKey } from '../../../../rules/unit-order.js';
 import { hasRow, searched, searchTextOf } from '../../database/filters.js';
 import { newId } from '../../database/ids.js';
 import { page } from '../../database/paging.js';
@@ -40,6 +41,7 @@ const unitColumns = ({ name, buildingName, city, type }) => ({
   city,
   type,
   searchText: searchTextOf(name, buildingName, city),
+  sortKey: unitSortKey({ name, buildingName, city }),
 });
 
 export const createUnit = action(async ({ db, user, now }, input) => {
