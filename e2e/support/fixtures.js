@@ -6,11 +6,11 @@ import { createSeed } from './seed.js';
 export { expect };
 
 /** Puts a session where the web build keeps it. Only once: a reload must find the app's own. */
-export function storeSession(entries) {
-  if (sessionStorage.getItem('seeded')) return;
-  for (const [key, value] of Object.entries({ ...entries, seeded: 'yes' })) {
-    sessionStorage.setItem(key, value);
-  }
+export function storeSession({ lasting, ...entries }) {
+  const area = lasting ? localStorage : sessionStorage;
+  if (area.getItem('seeded')) return;
+  for (const [key, value] of Object.entries({ ...entries, seeded: 'yes' }))
+    area.setItem(key, value);
 }
 
 function watchForFaults(page, origin, faults) {
@@ -40,11 +40,14 @@ export const test = base.extend({
 
   seed: ({ server }, use) => use(createSeed(server.url)),
 
-  /** `openApp(person?, {language, ...contextOptions})` gives a page in a context of its own. */
+  /**
+   * `openApp(person?, {language, lasting, ...contextOptions})` gives a page in a context of its own.
+   * A session that isn't `lasting` is kept to its tab, as on a shared device.
+   */
   async openApp({ browser, server }, use) {
     const faults = [];
     const contexts = [];
-    await use(async (person, { language = 'ar', ...options } = {}) => {
+    await use(async (person, { language = 'ar', lasting = !person, ...options } = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
       const page = await context.newPage();
@@ -53,7 +56,7 @@ export const test = base.extend({
         tokens: JSON.stringify(person.tokens),
         user: JSON.stringify(person.user),
       };
-      await page.addInitScript(storeSession, { locale: language, ...session });
+      await page.addInitScript(storeSession, { lasting, locale: language, ...session });
       await page.goto(server.url);
       return page;
     });

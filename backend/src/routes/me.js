@@ -3,7 +3,23 @@ import { LOCALES, ROLES } from '../../../rules/enums.js';
 import { newProfile, profileChange } from '../../../rules/schemas/account.js';
 import { deleteAccount } from '../services/accounts/account-deletion.js';
 import { changeProfile, createProfile, presentUser } from '../services/accounts/profile.js';
-import { count, moment, text, uuid } from './common.js';
+import { count, day, moment, text, uuid } from './common.js';
+
+const payTo = z.object({
+  iban: text.nullable().describe('In capitals, with no spaces'),
+  accountName: text.nullable(),
+  contactPhone: text.nullable(),
+  note: text.nullable(),
+});
+
+export const payToReply = payTo
+  .extend({
+    ibanChangedOn: day.nullable().describe('Given for 30 days after the IBAN was changed'),
+    unconfirmed: z
+      .boolean()
+      .describe('No payment that the tenant sent has been approved on this lease'),
+  })
+  .describe("The landlord's details. Each is null unless they gave it");
 
 export const userReply = z.object({
   id: uuid,
@@ -14,6 +30,7 @@ export const userReply = z.object({
   locale: z.enum(LOCALES),
   pushToken: text.nullable(),
   remindDaysBefore: count,
+  payTo,
   createdAt: moment,
 });
 

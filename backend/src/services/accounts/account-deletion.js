@@ -11,6 +11,7 @@ import { withdrawWaiting } from '../leases/lease-withdrawal.js';
 import { leasesRunningOn } from '../common/lease-view.js';
 import { changeLedger } from '../payments/ledger.js';
 import { lockLandlords, lockPhones } from '../common/locks.js';
+import { NO_PAY_TO } from './pay-to-change.js';
 
 async function leaveAsLandlord(context) {
   const { db, user, today } = context;
@@ -69,7 +70,14 @@ const deleteRecords = action(async (context) => {
   }
   await db
     .updateTable('users')
-    .set({ phone: null, fullName: null, searchText: null, pushToken: null, deletedAt: now })
+    .set({
+      ...NO_PAY_TO,
+      phone: null,
+      fullName: null,
+      searchText: null,
+      pushToken: null,
+      deletedAt: now,
+    })
     .where('id', '=', user.id)
     .execute();
   return forgetUnusedFiles(context, 'uploaderId', '=', user.id);

@@ -3,13 +3,20 @@ import { searchTextOf } from '../../database/filters.js';
 import { conflict, found } from '../../refusal.js';
 import { action } from '../common/context.js';
 import { linkLeases } from '../leases/lease-links.js';
-import { lockPhones } from '../common/locks.js';
+import { lockLandlords, lockPhones } from '../common/locks.js';
+import { changePayTo } from './pay-to-change.js';
 
 const DEFAULT_REMIND_DAYS = 3;
 
 export const presentUser = (user) => ({
   ...user,
   roles: ROLES.filter((role) => user[`${role}Since`]),
+  payTo: {
+    iban: user.iban,
+    accountName: user.accountName,
+    contactPhone: user.contactPhone,
+    note: user.payToNote,
+  },
 });
 
 export const createProfile = action(async (context, { fullName, role, locale = 'ar' }) => {
@@ -36,6 +43,7 @@ export const createProfile = action(async (context, { fullName, role, locale = '
       locale,
       remindDaysBefore: DEFAULT_REMIND_DAYS,
       createdAt: now,
+      lastUsedAt: now,
     })
     .execute();
   await linkLeases(context, phone);
@@ -44,9 +52,15 @@ export const createProfile = action(async (context, { fullName, role, locale = '
   );
 });
 
-export const changeProfile = action(async ({ db, user, now }, change) => {
-  // A patch may be empty, and SQL needs a column to set. Setting `id` would check every foreign key.
-  const columns = { createdAt: user.createdAt, ...change };
+export const changeProfile = action(async (context, { payTo, ...change }) => {
+  const { db, user, now } = context;
+  const columns = { lastUsedAt: now, ...change };
+  if (payTo !== undefined) {
+    await lockLandlords(context, user.id);
+    Object.assign(columns, await changePayTo(context, payTo));
+  }
+  if ((change.remindDaysBefore ?? user.remindDaysBefore) !== user.remindDaysBefore)
+    columns.warningChangedAt = now;
   if (change.fullName) columns.searchText = searchTextOf(change.fullName);
   if (change.activeRole)
     columns[`${change.activeRole}Since`] = user[`${change.activeRole}Since`] ?? now;

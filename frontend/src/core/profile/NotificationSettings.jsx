@@ -10,17 +10,15 @@ import {
   useServerForm,
 } from '../../components';
 import { t } from '../../locales';
+import { profileWrite } from '../../services/api/account';
 import { openSettings } from '../../services/push/device';
 import { usePermission } from '../../services/push/permission';
 
 function DaysSheet({ days, onClose }) {
   const form = useServerForm({
+    ...profileWrite(onClose),
     schema: profileChange,
     defaults: { remindDaysBefore: String(days) },
-    method: 'patch',
-    url: '/me',
-    doneText: t('common.saved'),
-    onDone: onClose,
   });
   const save = <FormSubmit form={form} title={t('common.save')} />;
   return (

@@ -14,15 +14,13 @@ import {
 } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
+import { profileWrite } from '../../services/api/account';
 
 function NameSheet({ fullName, onClose }) {
   const form = useServerForm({
+    ...profileWrite(onClose),
     schema: profileChange,
     defaults: { fullName },
-    method: 'patch',
-    url: '/me',
-    doneText: t('common.saved'),
-    onDone: onClose,
   });
   const save = <FormSubmit form={form} title={t('common.save')} />;
   return (
