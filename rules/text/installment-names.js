@@ -1,5 +1,5 @@
 // What installments are called, in the app, notices and PDFs alike.
-import { formatDate, isolate } from '../format.js';
+import { formatDate, formatUnit, isolate } from '../format.js';
 import { inLanguage } from './labels.js';
 
 const WORDS = {
@@ -31,6 +31,14 @@ export function installmentNumbers(seqs, locale) {
   const noun = inLanguage(WORDS.noun[Math.min(seqs.length, 3) - 1], locale);
   return `${noun} ${list.join(inLanguage(WORDS.and, locale))}`;
 }
+
+/** `{seqs, unit}` for each lease. The unit is left out where only one lease is meant. */
+export const installmentGroups = (groups, locale) =>
+  groups
+    .map(
+      ({ seqs, unit }) => installmentNumbers(seqs, locale) + (unit ? ` (${formatUnit(unit)})` : ''),
+    )
+    .join(inLanguage(WORDS.and, locale));
 
 /** What an installment is for: a charge's label, or the time that its rent pays for. */
 export function installmentPurpose({ label, periodStart, periodEnd }, locale) {

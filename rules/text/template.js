@@ -1,5 +1,5 @@
-import { formatDate, formatMoney, formatUnit, isolate } from '../format.js';
-import { installmentNumbers } from './installment-names.js';
+import { formatDate, formatMoney, formatUnit, isolate, leftToRight } from '../format.js';
+import { installmentGroups, installmentNumbers } from './installment-names.js';
 import { inLanguage, label } from './labels.js';
 
 // The last word of a placeholder's name says how its value is written: `dueDate` is a date.
@@ -11,7 +11,9 @@ const WRITERS = {
   unit: formatUnit,
   reason: isolate,
   text: isolate,
+  number: leftToRight,
   seqs: installmentNumbers,
+  installments: installmentGroups,
   category: (category, locale) => label('category', category, locale),
   status: (status, locale) => label('requestStatus', status, locale),
 };
