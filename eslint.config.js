@@ -78,7 +78,7 @@ const namesNoAddress = [`Literal[value=${ADDRESS}]`, `TemplateElement[value.raw=
 );
 
 export default [
-  { ignores: ['web/', 'data/', 'test-results/', 'frontend/{.expo,android,ios,dist}/'] },
+  { ignores: ['web/', 'data*/', 'test-results/', 'frontend/{.expo,android,ios,dist}/'] },
   js.configs.recommended,
   {
     languageOptions: { globals: globals.node },

@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Appearance } from './src/contexts/Appearance';
 import { Root } from './src/Root';
@@ -33,13 +32,11 @@ export default function App() {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <Appearance>
-          <StatusBar style="light" />
-          <Root />
-        </Appearance>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <Appearance>
+        <StatusBar style="light" />
+        <Root />
+      </Appearance>
+    </SafeAreaProvider>
   );
 }

@@ -50,13 +50,7 @@ module.exports = {
       backgroundColor: GREEN,
     },
   },
-  web: {
-    name: arabic.CFBundleDisplayName,
-    lang: 'ar',
-    output: 'single',
-    themeColor: GREEN,
-    favicon: './assets/icon.png',
-  },
+  web: { output: 'single', themeColor: GREEN },
   extra: { serverUrl: serverUrlFor(process.env) },
   plugins: [
     // The first plugin's changes to a file are made last.

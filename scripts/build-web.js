@@ -5,8 +5,8 @@ import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { copyPdfjs } from './copy-pdfjs.js';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const frontend = path.join(root, 'frontend');
@@ -34,21 +34,23 @@ function hashInputs() {
   return hash.digest('hex');
 }
 
-function exportApp(folder) {
+async function exportApp(folder) {
+  const { preparePublicFolder } = await import('./web/public-folder.js');
   const expo = createRequire(path.join(frontend, 'package.json')).resolve('expo/bin/cli');
   execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
     cwd: frontend,
     // To standard error, because `npm pack --json` owns standard output.
     stdio: ['ignore', 2, 2],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...(await preparePublicFolder('public')) },
   });
 }
 
-function precompress(folder) {
-  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 };
-  for (const file of filesIn(folder).filter((name) => /\.(m?js|ttf|wasm)$/.test(name))) {
-    fs.writeFileSync(`${file}.br`, zlib.brotliCompressSync(fs.readFileSync(file), { params }));
-  }
+async function precompress(file) {
+  // The best Brotli is slow to make, so it is kept for the scripts that every start waits for.
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: file.includes('_expo') ? 11 : 9 };
+  const bytes = fs.readFileSync(file);
+  fs.writeFileSync(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, { params }));
+  fs.writeFileSync(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
 }
 
 async function build(inputs) {
@@ -56,9 +58,12 @@ async function build(inputs) {
   // Built aside, so that a failed build leaves the last good one in place.
   const draft = path.join(frontend, '.expo', `web-${process.pid}`);
   try {
-    exportApp(draft);
-    copyPdfjs(draft);
-    precompress(draft);
+    await exportApp(draft);
+    await Promise.all(
+      filesIn(draft)
+        .filter((name) => /\.(m?js|ttf|wasm)$/.test(name))
+        .map(precompress),
+    );
     fs.writeFileSync(path.join(draft, STAMP), inputs);
     fs.rmSync(web, { recursive: true, force: true });
     fs.renameSync(draft, web);

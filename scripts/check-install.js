@@ -1,5 +1,5 @@
-// Installs the package in empty folders, from its tarball and from a git URL (so, the last commit),
-// and runs the core job on each.
+// Runs the core job after each way of getting the last commit: its tarball and a clone, both with
+// no install script, and a git URL, whose `prepare` builds the web app.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
@@ -31,11 +31,11 @@ async function runCoreJob(server) {
   return a;
 }
 
-async function checkInstall(name, source) {
+async function checkInstall(name, ...source) {
   const folder = join(scratch, name);
   mkdirSync(folder);
   writeFileSync(join(folder, 'package.json'), '{}');
-  npm(folder, 'install', source);
+  npm(folder, 'install', ...source);
   assert.ok(!existsSync(join(folder, 'node_modules/expo')), 'The install brought Expo with it.');
 
   async function running(command, work) {
@@ -54,13 +54,24 @@ async function checkInstall(name, source) {
   console.log(`${name}: demo and serve ran the core job, and it was there after a restart`);
 }
 
+async function checkClone() {
+  const folder = join(scratch, 'clone');
+  execFileSync('git', ['clone', '--quiet', fileURLToPath(root), folder]);
+  const env = { ...process.env, DATA_DIR: join(folder, 'data'), npm_config_ignore_scripts: 'true' };
+  const server = await spawnServer(env, ['npm', '--prefix', folder, 'start']);
+  await runCoreJob(server).finally(() => server.stop('SIGTERM'));
+  await assert.rejects(fetch(`${server.url}/health`), 'The server outlived npm.');
+  console.log('clone: npm start ran the core job, and SIGTERM to npm stopped it');
+}
+
 try {
   const tarball = npm(fileURLToPath(root), 'pack', '--silent', '--pack-destination', scratch)
     .trim()
     .split('\n')
     .at(-1);
-  await checkInstall('tarball', join(scratch, tarball));
+  await checkInstall('tarball', join(scratch, tarball), '--ignore-scripts');
   await checkInstall('git', `git+${root.href.replace(/\/$/, '')}`);
+  await checkClone();
 } finally {
   rmSync(scratch, { recursive: true });
 }

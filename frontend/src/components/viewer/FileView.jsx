@@ -6,14 +6,14 @@ import { isPdf } from '../../services/files/formats';
 import { useFile } from '../../services/files/useFile';
 import { Failure, Loading } from './fileStates';
 import { PdfView } from './PdfView';
-import { PhotoView } from './PhotoView';
+import { PhotoViewer } from './PhotoViewer';
 import { useViewerStyles } from './viewer.styles';
 
 function Rendered({ file, onRetry, ...props }) {
   const [failed, setFailed] = useState(false);
   const onError = useCallback(() => setFailed(true), []);
   if (failed) return <Failure text={t('files.renderFailed')} onRetry={onRetry} />;
-  const Viewer = isPdf(file.type) ? PdfView : PhotoView;
+  const Viewer = isPdf(file.type) ? PdfView : PhotoViewer;
   return <Viewer uri={file.uri} onError={onError} {...props} />;
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Animated, Image, PixelRatio, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IconButton } from '..';
 import { t } from '../../locales';
 import { Toolbar } from './Toolbar';
@@ -60,9 +60,9 @@ export function PhotoView({ uri, onError, ...props }) {
     layout.width > 0 && layout.height > 0 && setFrame(layout);
 
   return (
-    <View style={styles.fill}>
+    <GestureHandlerRootView style={styles.fill}>
       <View testID="photo-frame" onLayout={measure} style={styles.aboveToolbar} />
       {photo && frame && <PosedPhoto {...{ uri, photo, frame, onError }} {...props} />}
-    </View>
+    </GestureHandlerRootView>
   );
 }

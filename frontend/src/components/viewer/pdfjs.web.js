@@ -1,4 +1,4 @@
-// scripts/copy-pdfjs.js fills this folder.
+// scripts/web/pdfjs.js fills this folder.
 const HOME = '/pdfjs/';
 
 let worker;

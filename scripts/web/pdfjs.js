@@ -2,7 +2,7 @@ import { cpSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
-const { resolve } = createRequire(new URL('../frontend/package.json', import.meta.url));
+const { resolve } = createRequire(new URL('../../frontend/package.json', import.meta.url));
 
 // Without `wasm`, JPEG 2000 and JBIG2 scans paint blank and report no error.
 const FOLDERS = ['wasm', 'cmaps', 'standard_fonts', 'iccs'];

@@ -1,0 +1,1 @@
+export { PhotoView as PhotoViewer } from './PhotoView';
