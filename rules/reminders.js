@@ -1,7 +1,12 @@
 // When reminders fall. The server's daily job and the phone's own alarms both follow this.
-import { addDays, daysBetween } from './dates.js';
+import { addDays, daysBetween, HOUR, todayInRiyadh } from './dates.js';
+import { toDecimal, toHalalas } from './money.js';
 
 export const REMINDER_HOUR = 9;
+
+/** The latest day whose reminders are due at a moment. */
+export const reminderDayAt = (moment) =>
+  todayInRiyadh(new Date(moment).getTime() - REMINDER_HOUR * HOUR);
 
 /** The latest reminder on or before a day, as `{kind, date}`, or null when none has come yet. */
 export function latestReminder(dueDate, remindDaysBefore, day) {
@@ -25,3 +30,81 @@ export function remindersBetween(dueDate, remindDaysBefore, firstDay, lastDay) {
 
 /** Names one reminder, so that it is neither sent nor shown twice. */
 export const reminderKey = (installmentId, date) => `${installmentId}:${date}`;
+
+const sumOf = (installments) => installments.reduce((sum, { balance }) => sum + balance, 0);
+
+export const dueSoonNotice = ({ id, dueDate, balance }, date) => ({
+  event: 'due_soon',
+  target: ['installment', id],
+  values: { amount: toDecimal(balance), dueDate },
+  reminderKey: reminderKey(id, date),
+});
+
+/**
+ * A lease's one overdue notice of a day. `falling` are the installments whose reminder it is, oldest
+ * first, and `unpaid` all of the lease's. Balances are in halalas.
+ */
+export function overdueNotice(falling, unpaid, date) {
+  const [{ id, leaseId, dueDate }] = falling;
+  const amount = sumOf(falling);
+  const arrears = sumOf(unpaid.filter((installment) => installment.dueDate < date));
+  const several = falling.length > 1;
+  return {
+    event: several ? 'overdue_several' : 'overdue',
+    target: several ? ['lease', leaseId] : ['installment', id],
+    values: {
+      amount: toDecimal(amount),
+      dueDate,
+      count: falling.length,
+      arrearsAmount: arrears > amount ? toDecimal(arrears) : undefined,
+    },
+    reminderKey: reminderKey(id, date),
+  };
+}
+
+/** Rows in lists by a key. Hermes has no Map.groupBy, nor has Node 20. */
+export function groupedBy(rows, keyOf) {
+  const groups = new Map();
+  for (const row of rows) {
+    const key = keyOf(row);
+    if (groups.has(key)) groups.get(key).push(row);
+    else groups.set(key, [row]);
+  }
+  return groups;
+}
+
+function planLease(unpaid, remindDaysBefore, firstDay, lastDay) {
+  const reminders = unpaid.flatMap((installment) =>
+    remindersBetween(installment.dueDate, remindDaysBefore, firstDay, lastDay).map(
+      ({ kind, date }) => ({ kind, date, installment }),
+    ),
+  );
+  const ofKind = (wanted) => reminders.filter(({ kind }) => kind === wanted);
+  return [
+    ...ofKind('due_soon').map(({ date, installment }) => ({
+      date,
+      ...dueSoonNotice(installment, date),
+    })),
+    ...[...groupedBy(ofKind('overdue'), ({ date }) => date)].map(([date, falling]) => ({
+      date,
+      ...overdueNotice(
+        falling.map(({ installment }) => installment),
+        unpaid,
+        date,
+      ),
+    })),
+  ].map((notice) => ({ ...notice, values: { ...notice.values, unit: unpaid[0].unit } }));
+}
+
+/**
+ * What the daily job will send from the first day through the last if nothing is paid, soonest
+ * first, as `{date, event, target, values, reminderKey}`. `installments` are the API's unpaid ones.
+ */
+export function plannedNotices(installments, remindDaysBefore, firstDay, lastDay) {
+  const unpaid = installments
+    .filter(({ payable }) => payable)
+    .map((installment) => ({ ...installment, balance: toHalalas(installment.balance) }));
+  return [...groupedBy(unpaid, ({ leaseId }) => leaseId).values()]
+    .flatMap((ofLease) => planLease(ofLease, remindDaysBefore, firstDay, lastDay))
+    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
+}

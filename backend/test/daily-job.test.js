@@ -3,9 +3,11 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { addDays, riyadhMoment } from '../../rules/dates.js';
+import { plannedNotices } from '../../rules/reminders.js';
+import { noticeText } from '../../rules/text/notices.js';
 import { newPhone, signUp } from './support/client.js';
 import { startServer } from './support/server.js';
-import { newTenancy } from './support/tenancy.js';
+import { LEASE_A, newTenancy } from './support/tenancy.js';
 
 /** A lease whose first installment is due on 2025-04-01, made on a given day. */
 async function setUp(t, day = '2025-03-20', terms) {
@@ -89,6 +91,77 @@ test("a deleted landlord's leases send none", async (t) => {
   await runOn('2026-04-20');
   assert.deepEqual(await days(), []);
 });
+
+test('installments whose reminders fall on one day share one notice, with their count and sum', async (t) => {
+  const { a, runOn, reminders } = await setUp(t, '2025-04-01', LEASE_A);
+  await a.tenant.patch('/me', { locale: 'en' });
+  // 2 April is day 91 of January's installment and day 1 of April's.
+  await runOn('2025-04-02');
+  await runOn('2025-04-04');
+  const [shared, single] = await reminders();
+  assert.match(shared.body, /^2 installments .* SAR\s30,000\.00 in all, since 1 Jan 2025\.$/);
+  assert.deepEqual(
+    [shared.kind, shared.targetType, shared.targetId],
+    ['overdue', 'lease', a.lease.id],
+  );
+  assert.match(single.body, /^SAR\s15,000\.00 .*\nTotal overdue on this lease: SAR\s30,000\.00/);
+});
+
+test('a long past lease sends one notice a day, and the phone plans the same ones', async (t) => {
+  const terms = { startDate: '2020-01-01', endDate: '2025-12-31', frequency: 'monthly' };
+  const { a, runOn, reminders } = await setUp(t, '2025-03-26', terms);
+  const unpaid = await a.tenant.list('/installments?status=unpaid&limit=200');
+  await runOn('2025-03-26', 13);
+  for (let day = '2025-03-27'; day <= '2025-04-04'; day = addDays(day, 1)) await runOn(day);
+
+  const sent = (await reminders()).filter(({ createdAt }) => createdAt > '2025-03-27');
+  assert.equal(sent.filter(({ kind }) => kind === 'overdue').length, 9);
+  assert.deepEqual(
+    sent.map(({ reminderKey, targetId, body }) => [reminderKey, targetId, body]),
+    plannedNotices(unpaid, 3, '2025-03-27', '2025-04-04').map((notice) => [
+      notice.reminderKey,
+      notice.target[1],
+      noticeText(notice.event, notice.values, 'ar').body,
+    ]),
+  );
+});
+
+test('catching up before 09:00 and the run at 09:00 give a lease one overdue notice that day', async (t) => {
+  const { runOn, days } = await setUp(t);
+  await runOn('2025-03-30');
+  await runOn('2025-04-04', 3);
+  await runOn('2025-04-04');
+  assert.deepEqual(await days(), ['due_soon 03-29', 'overdue 04-02']);
+});
+
+test('raising the days of warning past a near due date warns at the next run, and only once', async (t) => {
+  const { a, runOn, days } = await setUp(t, '2025-03-27');
+  await runOn('2025-03-27', 12);
+  await a.tenant.patch('/me', { remindDaysBefore: 7 });
+  await runOn('2025-03-28');
+  assert.deepEqual(await days(), ['due_soon 03-25']);
+
+  await a.tenant.patch('/me', { remindDaysBefore: 2 });
+  for (const day of ['03-29', '03-30', '03-31', '04-01']) await runOn(`2025-${day}`);
+  assert.deepEqual(await days(), ['due_soon 03-25']);
+});
+
+for (const [which, wrongDay] of [
+  ['ahead', '2026-03-21'],
+  ['behind', '2024-03-21'],
+]) {
+  test(`reminders resume after a start with the clock a year ${which}`, async (t) => {
+    const { runOn, reminders } = await setUp(t);
+    await runOn('2025-03-21');
+    await runOn(wrongDay);
+    for (const day of ['03-30', '04-02', '04-03']) await runOn(`2025-${day}`);
+    const sent = (await reminders()).filter(({ createdAt }) => createdAt < '2026');
+    assert.deepEqual(
+      sent.map(({ kind, reminderKey }) => `${kind} ${reminderKey.slice(-5)}`),
+      ['due_soon 03-29', 'overdue 04-02'],
+    );
+  });
+}
 
 test('the sweep removes spent codes, tokens, keys and unattached files, and nothing in use', async (t) => {
   const { server, a } = await setUp(t);

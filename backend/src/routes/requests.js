@@ -3,12 +3,8 @@ import { CATEGORIES, PRIORITIES, REQUEST_STATUSES, ROLES } from '../../../rules/
 import { optional } from '../../../rules/schemas/fields.js';
 import { newComment, newRequest, requestMove } from '../../../rules/schemas/request.js';
 import { addComment, listComments } from '../services/requests/comments.js';
-import {
-  createRequest,
-  listRequests,
-  moveRequest,
-  readRequest,
-} from '../services/requests/requests.js';
+import { listRequests, readRequest } from '../services/requests/request-view.js';
+import { createRequest, moveRequest } from '../services/requests/requests.js';
 import {
   as,
   byId,
@@ -43,6 +39,10 @@ const requestReply = z.object({
   photoPaths: z.array(text),
   status,
   moves: z.array(status).describe('Where the caller can move it now'),
+  otherPartyGone: z
+    .enum(['deleted', 'off_lease'])
+    .nullable()
+    .describe('Why the other party hears of no move or comment'),
   timeline: z.array(z.object({ status, at: moment })),
   createdAt: moment,
   updatedAt: moment,

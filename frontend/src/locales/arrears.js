@@ -1,3 +1,70 @@
-export const ar = {};
+export const ar = {
+  title: 'المتأخرات',
+  total: 'إجمالي المتأخرات',
+  totalFound: 'إجمالي المتأخرات في نتائج البحث',
+  search: 'ابحث باسم المستأجر أو الوحدة',
+  empty: 'لا توجد متأخرات',
+  emptyHint: 'يظهر هنا كل عقد يفوت موعد إحدى دفعاته دون سداد.',
+  installments: {
+    zero: 'لا دفعات',
+    one: 'دفعة واحدة',
+    two: 'دفعتان',
+    few: '%{count} دفعات',
+    many: '%{count} دفعة',
+    other: '%{count} دفعة',
+  },
+  ages: {
+    overQuarter: 'متأخرة أكثر من 90 يومًا',
+    overMonth: 'متأخرة من 31 إلى 90 يومًا',
+    withinMonth: 'متأخرة 30 يومًا أو أقل',
+  },
+  since: 'منذ %{date}',
+  call: 'اتصال',
+  callName: 'اتصال: %{name}',
+  cannotCall: 'تعذّر بدء المكالمة. الرقم: %{phone}',
+  remind: 'تذكير',
+  invite: 'دعوة المستأجر',
+  inviteHint: 'لم يرسل المستأجر شيئًا عبر التطبيق بعد.',
+  messages: {
+    greeting: 'السلام عليكم،',
+    greetingByName: 'السلام عليكم %{name}،',
+    remind: 'نذكّركم بأن المتأخر عن %{unit} هو %{amount} (%{installments})، وهو مستحق منذ %{date}.',
+    confirm: 'بعد السداد يمكنكم إرسال الإيصال عبر التطبيق:',
+    invite:
+      'أضفنا عقد إيجار %{unit} إلى تطبيق «%{app}»، وفيه تجدون جدول الدفعات وترسلون إيصالات السداد وطلبات الصيانة.',
+    signIn: 'سجّلوا الدخول برقم الجوال %{phone} من هنا:',
+    thanks: 'شكرًا لكم، %{name}',
+  },
+};
 
-export const en = {};
+export const en = {
+  title: 'Arrears',
+  total: 'Total overdue',
+  totalFound: 'Total overdue in these results',
+  search: 'Search by tenant or unit',
+  empty: 'No arrears',
+  emptyHint: 'A lease appears here when an installment passes its due date unpaid.',
+  installments: { one: '1 installment', other: '%{count} installments' },
+  ages: {
+    overQuarter: 'Over 90 days late',
+    overMonth: '31 to 90 days late',
+    withinMonth: 'Up to 30 days late',
+  },
+  since: 'Since %{date}',
+  call: 'Call',
+  callName: 'Call %{name}',
+  cannotCall: 'Couldn’t start the call. The number is %{phone}',
+  remind: 'Remind',
+  invite: 'Invite tenant',
+  inviteHint: 'The tenant hasn’t sent anything through the app yet.',
+  messages: {
+    greeting: 'Hello,',
+    greetingByName: 'Hello %{name},',
+    remind: 'A reminder that %{amount} (%{installments}) for %{unit} has been due since %{date}.',
+    confirm: 'Once you have paid, you can send the receipt in the app:',
+    invite:
+      'Your lease of %{unit} is now in the %{app} app, where you can see the schedule, and send receipts and maintenance requests.',
+    signIn: 'Sign in with your number, %{phone}, here:',
+    thanks: 'Thank you, %{name}',
+  },
+};

@@ -3,7 +3,7 @@ export const errors = {
     'يمكن إرفاق {requestPhotos} صور على الأكثر.',
     'You can attach at most {requestPhotos} photos.',
   ],
-  unit_relet: ['هذه الوحدة مؤجرة الآن لمستأجر آخر.', 'This unit is now let to someone else.'],
+  unit_relet: ['هذه الوحدة مؤجرة الآن لمستأجر آخر.', 'This unit is now rented to someone else.'],
   request_moved: [
     'حالة الطلب الحالية لا تسمح بهذا الإجراء.',
     "The request's current status doesn't allow this.",
@@ -14,18 +14,45 @@ export const errors = {
   ],
 };
 
+const isUrgent = ({ priority }) => priority === 'urgent';
+const isReopened = ({ requestStatus }) => requestStatus === 'open';
+
+function movedTitle(values) {
+  if (!isReopened(values)) return ['تحديث حالة طلب الصيانة', 'Request status changed'];
+  return isUrgent(values)
+    ? ['أُعيد فتح طلب صيانة عاجل', 'An urgent request was reopened']
+    : ['أُعيد فتح طلب صيانة', 'A request was reopened'];
+}
+
 export const notices = {
   request_opened: {
     kind: 'request_update',
-    title: ['طلب صيانة جديد', 'New maintenance request'],
+    title: (values) =>
+      isUrgent(values)
+        ? ['طلب صيانة عاجل', 'Urgent maintenance request']
+        : ['طلب صيانة جديد', 'New maintenance request'],
     body: ['طلب صيانة ({category}) في {unit}.', 'A request ({category}) was opened for {unit}.'],
   },
   request_moved: {
     kind: 'request_update',
-    title: ['تحديث على طلب صيانة', 'Request updated'],
+    title: movedTitle,
+    body: (values) =>
+      isReopened(values)
+        ? [
+            'أفاد المستأجر بأن العطل ({category}) في {unit} ما زال قائمًا.',
+            'The tenant says that the fault ({category}) in {unit} remains.',
+          ]
+        : [
+            'حالة طلب الصيانة ({category}) في {unit}: {requestStatus}.',
+            'The request ({category}) for {unit} is now: {requestStatus}.',
+          ],
+  },
+  request_dropped: {
+    kind: 'request_update',
+    title: ['أُلغي طلب صيانة', 'A request was cancelled'],
     body: [
-      'حالة طلب الصيانة ({category}) في {unit}: {requestStatus}.',
-      'The request ({category}) for {unit} is now: {requestStatus}.',
+      'أُلغي طلب الصيانة ({category}) في {unit} لأن الطرف الآخر لم يعد مرتبطًا بالعقد.',
+      'The request ({category}) for {unit} was cancelled, since the other party is no longer on the lease.',
     ],
   },
   request_commented: {

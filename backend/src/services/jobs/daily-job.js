@@ -1,23 +1,29 @@
-import { HOUR, todayInRiyadh } from '../../../../rules/dates.js';
-import { REMINDER_HOUR } from '../../../../rules/reminders.js';
+import { addDays } from '../../../../rules/dates.js';
+import { reminderDayAt } from '../../../../rules/reminders.js';
 import { sendReminders } from './reminders.js';
 import { sweep } from './sweep.js';
 
-const JOB = 'daily';
-
-/** Does nothing unless a 09:00 in Riyadh has passed since its last run. Any process may run it. */
+/**
+ * Does nothing unless a 09:00 in Riyadh has passed since its last run. Any process may run it.
+ * Each day that ran has a row, so that a run under a clock that was ahead holds up no other.
+ */
 export async function runDailyJob(context) {
-  const { db, fromNow } = context;
-  const day = todayInRiyadh(fromNow(-REMINDER_HOUR * HOUR));
-  const { lastDay = '' } =
-    (await db.selectFrom('jobRuns').selectAll().where('id', '=', JOB).executeTakeFirst()) ?? {};
-  if (lastDay >= day) return;
+  const { db, now } = context;
+  const day = reminderDayAt(now);
+  const { lastDay } = await db
+    .selectFrom('jobRuns')
+    .select(({ fn }) => fn.max('lastDay').as('lastDay'))
+    .where('lastDay', '<=', day)
+    .executeTakeFirst();
+  if (lastDay === day) return;
 
-  await sendReminders(context, { day, lastDay });
+  await sendReminders(context, { day, lastDay: lastDay ?? '' });
   await sweep(context);
+  // Tomorrow's row may be that of a process whose clock is a little ahead.
+  await db.deleteFrom('jobRuns').where('lastDay', '>', addDays(day, 1)).execute();
   await db
     .insertInto('jobRuns')
-    .values({ id: JOB, lastDay: day })
-    .onConflict((clash) => clash.column('id').doUpdateSet({ lastDay: day }))
+    .values({ id: `daily:${day}`, lastDay: day })
+    .onConflict((clash) => clash.doNothing())
     .execute();
 }

@@ -1,51 +1,112 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
-import { addDays } from '../../../../rules/dates.js';
+import { addDays, DAY, laterOf, riyadhMoment } from '../../../../rules/dates.js';
 import { limits } from '../../../../rules/limits.js';
-import { toDecimal } from '../../../../rules/money.js';
-import { latestReminder, reminderKey } from '../../../../rules/reminders.js';
-import { page } from '../../database/paging.js';
+import {
+  dueSoonNotice,
+  groupedBy,
+  latestReminder,
+  overdueNotice,
+  reminderDayAt,
+} from '../../../../rules/reminders.js';
+import { unindexed } from '../../database/filters.js';
+import { inOrder, page } from '../../database/paging.js';
 import { action } from '../common/context.js';
-import { OLDEST_FIRST } from '../payments/installments.js';
-import { noticeRow } from '../notices/notifications.js';
-import { selectWithParties } from '../common/access.js';
 import { lockLandlords } from '../common/locks.js';
+import { noticeRow } from '../notices/notifications.js';
+import { OLDEST_FIRST } from '../payments/installments.js';
 
-function remindersFor(context, installment, { day, lastDay }) {
-  const { id, leaseId, dueDate, balance, remindDaysBefore, linkedOn } = installment;
+const LEASES_A_TURN = 40;
+
+/** An installment's latest reminder, unless it fell on a day already run or before the link. */
+function reminderToSend({ dueDate }, lease, { day, lastDay }) {
+  const { remindDaysBefore, warningChangedAt, linkedOn } = lease;
   const reminder = latestReminder(dueDate, remindDaysBefore, day);
-  // One that fell on a day already run was sent then, or was rightly held back.
-  if (!reminder || reminder.date <= lastDay || reminder.date < linkedOn) return [];
-  return noticeRow(
-    context,
-    { ...installment, id: leaseId },
-    {
-      to: 'tenant',
-      event: reminder.kind,
-      target: ['installment', id],
-      values: { amount: toDecimal(balance), dueDate },
-      reminderKey: reminderKey(id, reminder.date),
-    },
-  );
+  if (!reminder) return null;
+  // A warning whose day had passed when the tenant asked for it goes with the next run.
+  const askedFor =
+    reminder.kind === 'due_soon' && warningChangedAt && addDays(reminderDayAt(warningChangedAt), 1);
+  const falls = askedFor ? laterOf(reminder.date, askedFor) : reminder.date;
+  return falls > lastDay && falls <= day && falls >= linkedOn ? reminder : null;
 }
 
-const remindOnePage = action(async (context, landlordId, days, cursor) => {
-  const { db } = context;
-  await lockLandlords(context, landlordId);
-  const unpaid = selectWithParties(db, 'installments')
-    .innerJoin('users as tenant', 'tenant.id', 'leases.tenantId')
-    .select(['leases.tenantId', 'leases.linkedOn', 'tenant.remindDaysBefore'])
-    .where('installments.landlordId', '=', landlordId)
-    .where('installments.status', '=', 'unpaid')
-    .where('installments.dueDate', '<=', addDays(days.day, limits.remindDaysBefore));
-  const { items, nextCursor } = await page(unpaid, OLDEST_FIRST, {
-    limit: limits.pageSize,
-    cursor,
+/** `sent` are the lease's earlier warnings, and its overdue notices of today. */
+function remindersOf(lease, unpaid, sent, days) {
+  const falling = unpaid.flatMap((installment) => {
+    const reminder = reminderToSend(installment, lease, days);
+    return reminder ? { ...reminder, installment } : [];
   });
-  const notices = items.flatMap((installment) => remindersFor(context, installment, days));
-  if (notices.length > 0) {
-    await db
+  const warned = new Set(sent.filter(({ event }) => event === 'due_soon').map((n) => n.targetId));
+  const notices = falling
+    .filter(({ kind, installment }) => kind === 'due_soon' && !warned.has(installment.id))
+    .map(({ installment, date }) => dueSoonNotice(installment, date));
+
+  const overdue = falling.filter(({ kind }) => kind === 'overdue');
+  if (overdue.length > 0 && sent.every(({ event }) => event === 'due_soon')) {
+    const installments = overdue.map(({ installment }) => installment);
+    const latest = overdue.map(({ date }) => date).reduce(laterOf);
+    notices.push(overdueNotice(installments, unpaid, latest));
+  }
+  return notices;
+}
+
+const linkedLeases = ({ db }, landlordId) =>
+  db
+    .selectFrom('leases')
+    .innerJoin('users as tenant', 'tenant.id', 'leases.tenantId')
+    .innerJoin('units', 'units.id', 'leases.unitId')
+    .select(['leases.id', 'leases.startDate', 'leases.tenantId', 'leases.linkedOn'])
+    .select(['tenant.remindDaysBefore', 'tenant.warningChangedAt'])
+    .select(['units.name as unitName', 'units.buildingName'])
+    .where('leases.landlordId', '=', landlordId)
+    .where('leases.remaining', '>', 0);
+
+const unpaidOn = ({ db }, leaseIds, day) =>
+  inOrder(db.selectFrom('installments'), OLDEST_FIRST)
+    .select(['id', 'leaseId', 'dueDate', 'balance'])
+    .where('leaseId', 'in', leaseIds)
+    .where('status', '=', 'unpaid')
+    .where('dueDate', '<=', addDays(day, limits.remindDaysBefore))
+    .execute();
+
+// What a wrong clock stamped with a later day doesn't count as sent.
+const sentOn = ({ db, today, fromNow }, leaseIds) =>
+  db
+    .selectFrom('notifications')
+    .select(['leaseId', 'event', 'targetId'])
+    .where('leaseId', 'in', leaseIds)
+    .where((eb) => unindexed(eb('reminderKey', 'is not', null)))
+    .where('createdAt', '<', fromNow(DAY))
+    .where(({ eb, or }) =>
+      or([
+        eb('event', '=', 'due_soon'),
+        eb('createdAt', '>=', riyadhMoment(today, 0).toISOString()),
+      ]),
+    )
+    .execute();
+
+const remindOnePage = action(async (context, landlordId, days, cursor) => {
+  await lockLandlords(context, landlordId);
+  const { items: leases, nextCursor } = await page(
+    linkedLeases(context, landlordId),
+    { by: ['leases.startDate', 'leases.id'], direction: 'asc' },
+    { limit: LEASES_A_TURN, cursor },
+  );
+  if (leases.length === 0) return undefined;
+
+  const ids = leases.map(({ id }) => id);
+  const byLease = (rows) => groupedBy(rows, ({ leaseId }) => leaseId);
+  const unpaid = byLease(await unpaidOn(context, ids, days.day));
+  const sent = byLease(await sentOn(context, ids));
+  const rows = leases.flatMap((lease) =>
+    remindersOf(lease, unpaid.get(lease.id) ?? [], sent.get(lease.id) ?? [], days).map((notice) =>
+      noticeRow(context, lease, { to: 'tenant', ...notice }),
+    ),
+  );
+  // A table may hold hundreds of rows with one due date, and a statement takes only so many values.
+  for (let start = 0; start < rows.length; start += limits.pageSize) {
+    await context.db
       .insertInto('notifications')
-      .values(notices)
+      .values(rows.slice(start, start + limits.pageSize))
       .onConflict((clash) => clash.doNothing())
       .execute();
   }

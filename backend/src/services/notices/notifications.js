@@ -37,12 +37,25 @@ export async function notify(context, lease, notice) {
 }
 
 function presentNotice(row, locale) {
-  const { title, body } = noticeText(row.event, JSON.parse(row.details), locale);
-  row.title = title;
-  row.body = body;
-  row.kind = NOTICES[row.event].kind;
-  row.read = row.readAt !== null;
-  return row;
+  const values = JSON.parse(row.details);
+  const { title, body } = noticeText(row.event, values, locale);
+  return {
+    id: row.id,
+    userId: row.userId,
+    kind: NOTICES[row.event].kind,
+    event: row.event,
+    role: row.role,
+    leaseId: row.leaseId,
+    targetType: row.targetType,
+    targetId: row.targetId,
+    commentId: values.commentId ?? null,
+    title,
+    body,
+    reminderKey: row.reminderKey,
+    read: row.readAt !== null,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
+  };
 }
 
 export const unreadOf = (db, user) =>

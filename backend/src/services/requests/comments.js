@@ -2,7 +2,8 @@ import { newId } from '../../database/ids.js';
 import { mapPage, page } from '../../database/paging.js';
 import { action } from '../common/context.js';
 import { leaseIdOf, partyOf } from '../common/access.js';
-import { findRequest, tellOtherParty } from './requests.js';
+import { findRequest } from './request-view.js';
+import { tellOtherParty } from './requests.js';
 import { lockLease } from '../common/locks.js';
 
 const presentComment = (comment, request) => ({
@@ -25,6 +26,6 @@ export const addComment = action(async (context, requestId, { body }) => {
   const comment = { id: newId(), requestId, authorId: user.id, body, createdAt: now };
   await db.insertInto('comments').values(comment).execute();
   await db.updateTable('requests').set({ updatedAt: now }).where('id', '=', requestId).execute();
-  await tellOtherParty(context, lease, request, 'request_commented');
+  await tellOtherParty(context, lease, request, 'request_commented', { commentId: comment.id });
   return presentComment(comment, request);
 });

@@ -1,90 +1,19 @@
+// Opening and moving maintenance requests.
 import { leaseStatus } from '../../../../rules/status.js';
-import { canStillReopen, movesFrom, REQUEST_MOVES } from '../../../../rules/transitions.js';
-import { filtered, hasRow } from '../../database/filters.js';
+import { REQUEST_MOVES } from '../../../../rules/transitions.js';
+import { hasRow } from '../../database/filters.js';
 import { newId } from '../../database/ids.js';
-import { page } from '../../database/paging.js';
 import { conflict, forbidden, found } from '../../refusal.js';
+import { leaseIdOf, partyOf, requireParty, selectLeases, showTenant } from '../common/access.js';
 import { action } from '../common/context.js';
 import { attachFile } from '../common/files.js';
 import { leasesRunningOn } from '../common/lease-view.js';
-import { notify } from '../notices/notifications.js';
-import {
-  addParties,
-  leaseIdOf,
-  partyOf,
-  requireParty,
-  selectLeases,
-  selectWithParties,
-  showTenant,
-  visibleFinder,
-  visibleUnder,
-} from '../common/access.js';
 import { lockLandlordOf, lockLease } from '../common/locks.js';
+import { markRequestAnswered } from '../notices/answered.js';
+import { notify } from '../notices/notifications.js';
+import { findRequest, obstacleTo, readRequest } from './request-view.js';
 
 export const UNFINISHED = ['open', 'in_progress'];
-
-const selectRequests = (db) =>
-  selectWithParties(db, 'requests')
-    .innerJoin('users as sender', 'sender.id', 'requests.tenantId')
-    .select(['sender.fullName as senderName', 'sender.phone as senderPhone']);
-
-export const findRequest = visibleFinder('requests', selectRequests);
-
-/** The code of what forbids a move that the request's status allows. */
-function obstacleTo(status, request, now) {
-  if (status !== 'open') return null;
-  if (request.landlordGoneAt) return 'landlord_gone';
-  return canStillReopen(JSON.parse(request.timeline).at(-1).at, now) ? null : 'reopen_too_late';
-}
-
-async function presentRequests({ db, user, now }, rows) {
-  if (rows.length === 0) return [];
-  const photos = await db
-    .selectFrom('requestPhotos')
-    .selectAll()
-    .where(
-      'requestId',
-      'in',
-      rows.map(({ id }) => id),
-    )
-    .orderBy('id')
-    .execute();
-  for (const row of rows) {
-    addParties(row, user);
-    row.tenantName = row.senderName;
-    row.tenantPhone = row.senderPhone;
-    row.photoPaths = photos.filter(({ requestId }) => requestId === row.id).map(({ path }) => path);
-    row.moves = movesFrom(REQUEST_MOVES, row.status, row.party).filter(
-      (status) => !obstacleTo(status, row, now),
-    );
-    row.timeline = JSON.parse(row.timeline);
-  }
-  return rows;
-}
-
-export async function readRequest(context, id) {
-  const [request] = await presentRequests(context, [await findRequest(context, id)]);
-  return request;
-}
-
-export async function listRequests(
-  context,
-  { as = context.user.activeRole, unitId, status, updatedSince, ...paging },
-) {
-  const query = filtered(
-    selectRequests(context.db).where(
-      visibleUnder(as, context.user, 'requests', ['unitId', unitId]),
-    ),
-    ['requests.status', 'in', status],
-    ['requests.updatedAt', '>=', updatedSince],
-  );
-  const { items, nextCursor } = await page(
-    query,
-    { by: ['requests.id'], direction: 'desc' },
-    paging,
-  );
-  return { items: await presentRequests(context, items), nextCursor };
-}
 
 export const tellOtherParty = (context, lease, request, event, values) => {
   const to = partyOf(lease, context.user) === 'tenant' ? 'landlord' : 'tenant';
@@ -94,7 +23,7 @@ export const tellOtherParty = (context, lease, request, event, values) => {
     to,
     event,
     target: ['request', request.id],
-    values: { category: request.category, ...values },
+    values: { category: request.category, priority: request.priority, ...values },
   });
 };
 
@@ -114,7 +43,7 @@ async function leaseForRequest(context, unitId) {
   const active = held.find((lease) => leaseStatus(lease, today) === 'active');
   const lease = found(active ?? held[0]);
   if (lease.landlordGoneAt) throw conflict('landlord_gone');
-  if (lease.terminatedOn) throw conflict('lease_terminated');
+  if (leaseStatus(lease, today) === 'terminated') throw conflict('lease_terminated');
   if (!active && (await hasRow(onUnit.where(leasesRunningOn(today))))) throw conflict('unit_relet');
   return lease;
 }
@@ -146,13 +75,29 @@ export const createRequest = action(async (context, { photoPaths, ...input }) =>
   return readRequest(context, request.id);
 });
 
-export function setRequestStatus({ db, now }, request, status) {
+export async function setRequestStatus(context, request, status) {
+  const { db, now } = context;
   const timeline = JSON.stringify([...JSON.parse(request.timeline), { status, at: now }]);
-  return db
+  await db
     .updateTable('requests')
     .set({ status, timeline, updatedAt: now })
     .where('id', '=', request.id)
     .execute();
+  await markRequestAnswered(context, request);
+}
+
+/** For when a party leaves the lease. With `tell`, the party that stays hears of each. */
+export async function cancelUnfinishedRequests(context, lease, { tell = true } = {}) {
+  const requests = await context.db
+    .selectFrom('requests')
+    .selectAll()
+    .where('leaseId', '=', lease.id)
+    .where('status', 'in', UNFINISHED)
+    .execute();
+  for (const request of requests) {
+    await setRequestStatus(context, request, 'cancelled');
+    if (tell) await tellOtherParty(context, lease, request, 'request_dropped');
+  }
 }
 
 export const moveRequest = action(async (context, id, { status }) => {

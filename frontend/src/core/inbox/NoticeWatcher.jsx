@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { PushService } from '../../services/push/PushService';
 import { useReminderAlarms } from '../../services/push/useReminderAlarms';
-import { noteRoles } from '../../services/session/session';
 import { openNotice } from './openNotice';
 
 /** Ties the signed-in account's notifications to its data and screens. It draws nothing. */
@@ -15,7 +14,6 @@ export function NoticeWatcher({ user }) {
     push.register();
     const stopOpening = push.onOpen((notice) => openNotice(notice, cache));
     const stopReceiving = push.onReceive((notices, { atOpening }) => {
-      noteRoles(notices.map((notice) => notice.role));
       // At opening, the first screen is already fetching for itself.
       if (!atOpening) cache.invalidateQueries();
     });

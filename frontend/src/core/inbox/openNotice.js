@@ -10,27 +10,28 @@ const SCREENS = {
   installment: 'Installment',
   confirmation: 'Payment',
   request: 'Request',
+  document: 'Document',
 };
 
-async function screenOf({ role, targetType, targetId }) {
+async function placeOf({ role, kind, targetType, targetId: id, commentId }) {
+  if (kind === 'overdue' && targetType === 'lease')
+    return { name: 'Schedule', params: { leaseId: id } };
   const reviewable = role === 'landlord' && targetType === 'confirmation';
-  return reviewable && (await awaitsReview(targetId)) ? 'Review' : SCREENS[targetType];
+  const name = reviewable && (await awaitsReview(id)) ? 'Review' : SCREENS[targetType];
+  return { name, params: commentId ? { id, commentId } : { id } };
 }
 
 /** Marks a notice read and opens its target, in the role that it is for. */
 export async function openNotice(notice, cache) {
-  const { id, read, role, targetId, userId } = notice;
+  const { id, read, role, userId } = notice;
   // A reminder from the phone's own alarm has no id.
-  if (id && !read) {
-    const predicate = ({ queryKey: [path] }) => ['/notifications', '/home'].includes(path);
-    markRead(id).then(() => cache.invalidateQueries({ predicate }));
-  }
-  const name = await screenOf(notice);
+  if (id && !read) markRead(id, cache);
+  const place = await placeOf(notice);
   const { user } = session.get();
   if (user?.id !== userId) return;
   try {
     if (user.activeRole !== role) await switchRole(role);
-    destination.set({ role, name, params: { id: targetId } });
+    destination.set({ role, ...place });
   } catch (error) {
     showToast(failureText(error), 'red');
   }

@@ -10,8 +10,11 @@ export const useMarkAllRead = () =>
   useWrite(() => ({ method: 'patch', url: '/notifications', data: { read: true } }));
 
 /** A failure only leaves the notice unread, which is no reason to hold up its target. */
-export const markRead = (id) =>
-  client.patch(`/notifications/${id}`, { read: true }).catch(() => {});
+export async function markRead(id, cache) {
+  await client.patch(`/notifications/${id}`, { read: true }).catch(() => {});
+  const predicate = ({ queryKey: [path] }) => ['/notifications', '/home'].includes(path);
+  await cache.invalidateQueries({ predicate });
+}
 
 export async function awaitsReview(confirmationId) {
   if (!online.get()) return false;

@@ -1,0 +1,24 @@
+import { Share } from 'react-native';
+import { Button } from '../../components';
+import { t } from '../../locales';
+import { useFormat } from '../../locales/format';
+import { invitation } from './messages';
+
+/** A landlord sees a `tenantId` only once the tenant has sent something. */
+export const canInvite = ({ party, tenantId, tenantPhone, declinedAt }) =>
+  party === 'landlord' && Boolean(tenantPhone) && !tenantId && !declinedAt;
+
+export function InviteButton({ lease, ...button }) {
+  const format = useFormat();
+  if (!canInvite(lease)) return null;
+  return (
+    <Button
+      compact
+      variant="tinted"
+      icon="account-plus-outline"
+      title={t('arrears.invite')}
+      onPress={() => Share.share({ message: invitation(lease, format) })}
+      {...button}
+    />
+  );
+}
