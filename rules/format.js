@@ -40,11 +40,13 @@ export function formatDate(date, locale) {
 }
 
 /** A moment as Riyadh's date and time. */
-export function formatMoment(moment, locale) {
+export function formatMoment(moment, locale, { hours24 } = {}) {
   const { date, time } = riyadhClock(moment);
   const hour = Number(time.slice(0, 2));
   const [comma, morning, evening] = locale === 'ar' ? ['،', 'ص', 'م'] : [',', 'AM', 'PM'];
-  const clock = `${hour % 12 || 12}${time.slice(2)}\u00a0${hour < 12 ? morning : evening}`;
+  const clock = hours24
+    ? time
+    : `${hour % 12 || 12}${time.slice(2)}\u00a0${hour < 12 ? morning : evening}`;
   return `${formatDate(date, locale)}${comma} ${clock}`;
 }
 
@@ -67,6 +69,13 @@ export function formatHijri(date, locale) {
   if (!hijri) return '';
   const era = locale === 'ar' ? 'هـ' : 'AH';
   return `${hijri.day} ${HIJRI_MONTHS[locale][hijri.month - 1]} ${hijri.year}\u00a0${era}`;
+}
+
+/** Two dates in words, since a dash between them reads backwards in Arabic. */
+export function formatPeriod(from, to, locale, write = formatDate) {
+  const [first, last] = [write(from, locale), write(to, locale)];
+  if (!first || !last) return '';
+  return locale === 'ar' ? `من ${first} إلى ${last}` : `${first} to ${last}`;
 }
 
 /** A unit with its building: what people call the place. */

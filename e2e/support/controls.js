@@ -10,7 +10,7 @@ export const choose = (page, name) => page.getByRole('radio', { name, exact: tru
 /** Makes the app poll now, as it does on coming back to the front. */
 export async function returnToApp(page) {
   await expect
-    .poll(() => page.evaluate(() => Object.keys(sessionStorage).join()))
+    .poll(() => page.evaluate(() => Object.keys({ ...localStorage, ...sessionStorage }).join()))
     .toContain('noticeMark');
   await page.evaluate(() => {
     for (const value of ['hidden', 'visible']) {

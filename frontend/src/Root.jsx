@@ -11,6 +11,7 @@ import { currentDirection, locale, t } from './locales';
 import { useTheme } from './styles';
 import { TenantRoutes } from './tenant/TenantRoutes';
 import { useStore } from './utils/store';
+import { noteArrival } from './navigation/arrival';
 import { useDestination } from './navigation/destination';
 import { navigationRef } from './navigation/navigationRef';
 import { ScreenStack } from './navigation/ScreenStack';
@@ -35,7 +36,10 @@ function Navigation({ language, role }) {
       ref={navigationRef}
       initialState={place.current}
       onReady={() => setReady(true)}
-      onStateChange={(state) => (place.current = state)}
+      onStateChange={(state) => {
+        place.current = state;
+        noteArrival();
+      }}
       direction={currentDirection()}
       theme={{ ...base, colors: { ...base.colors, background: colors.page, card: colors.card } }}
       documentTitle={{ formatter: () => t('common.appName') }}

@@ -90,7 +90,7 @@ test("another account's sign-in wipes them", async () => {
 
 test('a double tap sends once, and success clears the draft', async () => {
   await type('Name', 'محل 3');
-  const send = screen.getByRole('button', { name: 'Send' });
+  const send = await screen.findByRole('button', { name: 'Send', disabled: false });
   fireEvent.press(send);
   fireEvent.press(send);
   await finished();

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useJustArrived } from '../navigation/arrival';
 import { useOnline } from '../services/api/connection';
 import { colorOf, createStyles, useTheme } from '../styles';
 import { Spinner } from './gluestack';
@@ -15,7 +16,8 @@ const INK = {
   plain: 'accent',
 };
 
-export function Button({ title, icon, variant = 'primary', compact, grow, busy, ...props }) {
+/** A `held` button takes no tap, and looks no different. */
+export function Button({ title, icon, variant = 'primary', compact, grow, busy, held, ...props }) {
   const styles = useStyles();
   const theme = useTheme();
   const { disabled, style } = props;
@@ -26,7 +28,7 @@ export function Button({ title, icon, variant = 'primary', compact, grow, busy, 
       label={title}
       {...props}
       aria-busy={Boolean(busy)}
-      disabled={disabled || busy}
+      disabled={disabled || busy || held}
       style={[styles.button, compact && styles.compact, grow && styles.grow, look, style]}
     >
       {busy && <Spinner aria-hidden color={colorOf(theme, ink)} />}
@@ -38,10 +40,15 @@ export function Button({ title, icon, variant = 'primary', compact, grow, busy, 
   );
 }
 
+/** A button whose tap can't be taken back, and so isn't taken from the tail of a double tap. */
+export function CommitButton(props) {
+  return <Button {...props} held={useJustArrived()} />;
+}
+
 /** A button that writes to the server, and so is disabled while offline. */
 export function SubmitButton({ disabled, ...props }) {
   const online = useOnline();
-  return <Button {...props} disabled={disabled || !online} />;
+  return <CommitButton {...props} disabled={disabled || !online} />;
 }
 
 export function IconButton({ icon, color = 'secondary', count, ...props }) {
@@ -89,7 +96,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   disabled: { backgroundColor: colors.border },
   faded: { opacity: 0.4 },
   iconButton: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
-  corner: { position: 'absolute', top: 1, end: 0 },
+  corner: { position: 'absolute', top: -2, start: 24 },
   bubble: {
     minWidth: 21,
     paddingHorizontal: 4,

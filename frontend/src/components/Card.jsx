@@ -12,21 +12,26 @@ export function Card({ onPress, style, ...props }) {
   return <Box {...props} {...(onPress && { onPress })} style={[styles.card, style]} />;
 }
 
-export function IconLine({ icon, text, color = 'secondary' }) {
+export function IconLine({ icon, text, caption, color = 'secondary' }) {
   const styles = useStyles();
   return (
     <Row align="flex-start">
       <Icon name={icon} size={18} color={color} style={styles.lineIcon} />
-      <Text color={color} style={styles.fill}>
-        {text}
-      </Text>
+      <View style={styles.fill}>
+        <Text color={color}>{text}</Text>
+        {caption ? (
+          <Text variant="note" color="muted">
+            {caption}
+          </Text>
+        ) : null}
+      </View>
     </Row>
   );
 }
 
 /**
- * A row of a list: title and badge, `lines` of `{icon, text, color}`, then an amount and the name
- * of what a tap does. The whole card is the one button.
+ * A row of a list: title and badge, `lines` of `{icon, text, caption, color}`, then an amount and
+ * the name of what a tap does. The whole card is the one button.
  */
 export function ListCard(props) {
   const {

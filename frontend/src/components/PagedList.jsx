@@ -5,6 +5,7 @@ import { createStyles } from '../styles';
 import { Button } from './Button';
 import { Spinner } from './gluestack';
 import { Stack } from './layout';
+import { GroupHeading } from './rows';
 import { EmptyState, hasData, QueryState } from './states';
 import { Text } from './Text';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -26,9 +27,10 @@ function MoreRows({ list }) {
 
 /**
  * A virtualised list over `usePagedList`. `empty` is an EmptyState's props; while `filtered`, an
- * empty list says "No results" instead. `flush` rows run from edge to edge.
+ * empty list says "No results" instead. `flush` rows run from edge to edge. Where
+ * `groupOf(row)` gives another title than for the row before, a heading goes between them.
  */
-export function PagedList({ list, renderItem, header, empty, filtered, flush }) {
+export function PagedList({ list, renderItem, header, empty, filtered, flush, groupOf }) {
   const styles = useStyles();
   const noResults = {
     icon: 'magnify',
@@ -38,6 +40,16 @@ export function PagedList({ list, renderItem, header, empty, filtered, flush }) 
   };
   // Waiting for a refetch to end keeps a later page from cancelling it.
   const loadMore = () => list.hasNextPage && list.fetchNextPage({ cancelRefetch: false });
+  function renderRow({ item, index }) {
+    const title = groupOf?.(item);
+    const opensGroup = Boolean(title) && (index === 0 || title !== groupOf(list.items[index - 1]));
+    return (
+      <>
+        {opensGroup && <GroupHeading title={title} />}
+        {renderItem(item, index)}
+      </>
+    );
+  }
   return (
     <VirtualList
       tabIndex={0}
@@ -46,7 +58,7 @@ export function PagedList({ list, renderItem, header, empty, filtered, flush }) 
       initialNumToRender={flush ? 10 : 7}
       maxToRenderPerBatch={4}
       data={hasData(list) ? list.items : []}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={renderRow}
       contentContainerStyle={[styles.content, !flush && styles.spaced]}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -66,7 +78,8 @@ export function PagedList({ list, renderItem, header, empty, filtered, flush }) 
 }
 
 const useStyles = createStyles(() => ({
-  content: { paddingBottom: 32 },
+  // The last row scrolls clear of the screen's "New" button.
+  content: { paddingBottom: 88 },
   spaced: { paddingHorizontal: 16, paddingTop: 16, gap: 12 },
   inset: { padding: 16 },
 }));

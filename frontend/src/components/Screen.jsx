@@ -2,6 +2,7 @@ import { useNavigationState } from '@react-navigation/native';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../styles';
+import { Button } from './Button';
 import { Header } from './Header';
 import { hasData, QueryState } from './states';
 import { SyncBanner } from './SyncBanner';
@@ -10,8 +11,10 @@ import { usePullToRefresh } from './usePullToRefresh';
 /**
  * The frame of every screen. With a `query`, `children` and `footer` may be functions of its data,
  * and the frame shows the loading, error and offline states. The footer stays above the keyboard.
+ * `create` is a list's "New" button, `{title, onPress}`, which floats in the same corner on all.
  */
-export function Screen({ title, actions, query, footer, scroll = true, scrollRef, children }) {
+export function Screen(props) {
+  const { title, actions, query, footer, create, scroll = true, scrollRef, children } = props;
   const styles = useStyles();
   const refreshControl = usePullToRefresh();
   const isTab = useNavigationState((state) => state.type === 'tab');
@@ -26,29 +29,34 @@ export function Screen({ title, actions, query, footer, scroll = true, scrollRef
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Header title={title} actions={actions} />
       <SyncBanner query={query} />
-      {scroll || (waits && !hasData(query)) ? (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={query && refreshControl}
-        >
-          {content}
-        </ScrollView>
-      ) : (
-        <View style={styles.fill}>{content}</View>
-      )}
+      <View style={styles.fill}>
+        {scroll || (waits && !hasData(query)) ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            contentContainerStyle={[styles.content, Boolean(create) && styles.aboveCreate]}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={query && refreshControl}
+          >
+            {content}
+          </ScrollView>
+        ) : (
+          content
+        )}
+        {create ? <Button icon="plus" {...create} style={styles.create} /> : null}
+      </View>
       {pinned ? <View style={[styles.footer, isTab && styles.aboveTabs]}>{pinned}</View> : null}
       <View style={[bottomInset, Boolean(pinned) && styles.underFooter]} />
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, raisedShadow }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   content: { padding: 16, paddingBottom: 40, gap: 16 },
+  aboveCreate: { paddingBottom: 88 },
+  create: { position: 'absolute', bottom: 16, end: 16, borderRadius: 16, boxShadow: raisedShadow },
   footer: {
     gap: 8,
     paddingHorizontal: 16,

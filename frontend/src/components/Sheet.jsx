@@ -1,11 +1,28 @@
+import { useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { currentDirection, t } from '../locales';
+import { noteArrival, useJustArrived } from '../navigation/arrival';
 import { createStyles } from '../styles';
-import { Button, IconButton, SubmitButton } from './Button';
+import { Button, CommitButton, IconButton, SubmitButton } from './Button';
 import { Direction } from './Direction';
 import { Row } from './layout';
 import { Text } from './Text';
+
+/** Closes the sheet, unless the tap that opened it came twice. */
+function Backdrop({ onPress }) {
+  const held = useJustArrived();
+  // The sheet's going uncovers the screen's buttons.
+  useLayoutEffect(() => noteArrival, []);
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => held || onPress()}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
 
 /** A panel from the bottom edge. A `tall` one doesn't scroll, and so can hold a list. */
 export function Sheet({ visible, title, onClose, onDismiss, footer, tall, children }) {
@@ -23,12 +40,7 @@ export function Sheet({ visible, title, onClose, onDismiss, footer, tall, childr
       onDismiss={onDismiss}
     >
       <Direction direction={currentDirection()} style={[styles.scrim, { paddingTop: top + 32 }]}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
+        <Backdrop onPress={onClose} />
         <KeyboardAvoidingView behavior="padding" style={[styles.panel, tall && styles.fill]}>
           <Row style={styles.top}>
             <Text role="heading" variant="title" style={styles.fill}>
@@ -53,8 +65,9 @@ export function Sheet({ visible, title, onClose, onDismiss, footer, tall, childr
 
 /** Asks before an action. Its button needs the server, unless the action is `local`. */
 export function ConfirmDialog(props) {
-  const { text, confirmTitle, onConfirm, danger, busy, local, children, ...sheet } = props;
-  const Confirm = local ? Button : SubmitButton;
+  const { text, confirmTitle, onConfirm, danger, busy, local, children, ...rest } = props;
+  const { cancelTitle = t('common.cancel'), ...sheet } = rest;
+  const Confirm = local ? CommitButton : SubmitButton;
   const buttons = (
     <Row gap={12} align="stretch">
       <Confirm
@@ -64,7 +77,7 @@ export function ConfirmDialog(props) {
         busy={busy}
         onPress={onConfirm}
       />
-      <Button grow variant="outline" title={t('common.cancel')} onPress={sheet.onClose} />
+      <Button grow variant="outline" title={cancelTitle} onPress={sheet.onClose} />
     </Row>
   );
   return (

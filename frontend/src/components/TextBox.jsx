@@ -3,12 +3,14 @@ import { currentDirection } from '../locales';
 import { createStyles, useTheme } from '../styles';
 import { fonts } from '../styles/typography';
 import { Input, InputField } from './gluestack';
+import { useLocked } from './Locked';
 
 /** The bordered text input of fields and search. `ltr` is for numbers; `start`, `end` are nodes. */
 export function TextBox({ label, invalid, ltr, start, end, inputRef, onBlur, ...input }) {
   const styles = useBoxStyles();
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
+  const locked = useLocked();
   const direction = currentDirection();
   // Unlike text, an input's alignment isn't mirrored for it.
   const flow = {
@@ -17,6 +19,7 @@ export function TextBox({ label, invalid, ltr, start, end, inputRef, onBlur, ...
   };
   return (
     <Input
+      isReadOnly={locked}
       isInvalid={Boolean(invalid)}
       style={[styles.box, focused && styles.focused, invalid && styles.invalid]}
     >

@@ -1,11 +1,12 @@
 export { Badge, toneOf } from './Badge';
-export { Button, IconButton, SubmitButton } from './Button';
+export { Button, CommitButton, IconButton, SubmitButton } from './Button';
 export { Card, IconLine, ListCard } from './Card';
 export { ChoiceCards, FilterChips, Segmented, Tabs } from './choices';
 export { Direction } from './Direction';
 export { Field } from './form/Field';
 export {
   AmountField,
+  CheckField,
   ChoiceField,
   DateField,
   PhoneField,
@@ -18,8 +19,10 @@ export { useServerForm } from './form/useServerForm';
 export { Spinner } from './gluestack';
 export { Icon, IconTile } from './Icon';
 export { Divider, Row, Section, Stack } from './layout';
+export { Locked } from './Locked';
 export { Notice } from './Notice';
 export { PagedList } from './PagedList';
+export { CheckRow, CompactRow, GroupHeading } from './rows';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { SettingsGroup, SettingsRow, Toggle } from './settings';

@@ -1,8 +1,10 @@
+import { getCalendars } from 'expo-localization';
 import {
   formatDate,
   formatHijri,
   formatMoment,
   formatMoney,
+  formatPeriod,
   formatPhone,
   formatUnit,
 } from 'rental-lease-management/rules/format';
@@ -10,11 +12,20 @@ import { label } from 'rental-lease-management/rules/text/labels';
 import { locale } from '.';
 import { useStore } from '../utils/store';
 
+// Asking the system takes too long to do for each row of a list.
+let uses24Hours;
+const clock = () => ({ hours24: (uses24Hours ??= Boolean(getCalendars()[0]?.uses24hourClock)) });
+
 const formatIn = (language) => ({
   money: (decimal) => formatMoney(decimal, language),
   date: (date) => formatDate(date, language),
   hijri: (date) => formatHijri(date, language),
-  moment: (moment) => formatMoment(moment, language),
+  /** Both calendars on one line. */
+  dated: (date) =>
+    [formatDate(date, language), formatHijri(date, language)].filter(Boolean).join(' · '),
+  period: (from, to) => formatPeriod(from, to, language),
+  hijriPeriod: (from, to) => formatPeriod(from, to, language, formatHijri),
+  moment: (moment) => formatMoment(moment, language, clock()),
   phone: formatPhone,
   unit: formatUnit,
   label: (group, value) => label(group, value, language),

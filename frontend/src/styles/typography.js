@@ -12,5 +12,6 @@ export const typography = {
   strong: face(fonts.medium, 15, 24),
   label: face(fonts.medium, 14, 22),
   caption: face(fonts.regular, 13, 20),
+  note: face(fonts.regular, 12, 18),
   tag: face(fonts.medium, 12, 18),
 };

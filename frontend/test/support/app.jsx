@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
+import { toLocalDate } from 'rental-lease-management/rules/dates';
 import { createSeed } from '../../../e2e/support/seed';
 import App from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -65,6 +66,6 @@ export async function pickDate(label, date) {
   await press(new RegExp(`^${label}:`));
   const picker = screen.UNSAFE_getByType('DateTimePicker');
   const inSheet = picker.props.display === 'inline';
-  fireEvent(picker, 'valueChange', {}, new Date(`${date}T12:00:00Z`));
+  fireEvent(picker, 'valueChange', {}, toLocalDate(date));
   if (inSheet) await press(/^(تم|Done)$/);
 }

@@ -1,10 +1,12 @@
 import { t } from '../../locales';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../layout';
+import { Locked, useLocked } from '../Locked';
 import { Text } from '../Text';
 
 /** A label above a control, with its error, or else its hint, below. */
-export function Field({ label, optional, hint, error, children }) {
+export function Field({ label, optional, hint, error, locked, children }) {
+  const inLockedForm = useLocked();
   return (
     <Stack gap={6}>
       {label ? (
@@ -19,7 +21,7 @@ export function Field({ label, optional, hint, error, children }) {
           )}
         </Row>
       ) : null}
-      {children}
+      <Locked value={Boolean(locked) || inLockedForm}>{children}</Locked>
       {error ? (
         <Row accessible role="alert" gap={4} align="flex-start">
           <Icon name="alert-circle-outline" size={16} color="error" style={{ marginTop: 2 }} />

@@ -1,5 +1,6 @@
 import { t } from '../../locales';
 import { SubmitButton } from '../Button';
+import { Locked } from '../Locked';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { Skeleton } from '../states';
@@ -19,20 +20,22 @@ export function FormSubmit({ form, ...button }) {
 export function FormScreen({ form, submit, footer, children, ...screen }) {
   const pinned = (
     <>
-      {footer}
+      <Locked value={form.locked}>{footer}</Locked>
       <FormSubmit form={form} {...submit} />
     </>
   );
   return (
     <Screen {...screen} footer={form.ready && pinned}>
-      {form.restored && (
-        <Notice
-          icon="history"
-          text={t('common.draftRestored')}
-          action={{ title: t('common.discardDraft'), onPress: form.discard }}
-        />
-      )}
-      {form.ready ? children : <Skeleton />}
+      <Locked value={form.locked}>
+        {form.restored && (
+          <Notice
+            icon="history"
+            text={t('common.draftRestored')}
+            action={{ title: t('common.discardDraft'), onPress: form.discard }}
+          />
+        )}
+        {form.ready ? children : <Skeleton />}
+      </Locked>
     </Screen>
   );
 }

@@ -47,7 +47,7 @@ export function RecordField({ form, name, label, hint, optional, onPick, ...reco
 
   const clear = <Button variant="outline" title={t('common.clear')} onPress={() => pick(null)} />;
   return (
-    <Field {...{ label, hint, optional, error }}>
+    <Field {...{ label, hint, optional, error }} locked={form.locked}>
       <PickerBox
         label={label}
         icon="chevron-down"

@@ -5,6 +5,7 @@ import { currentLocale, t } from '../../locales';
 import { useFormat } from '../../locales/format';
 import { ChoiceCards, Segmented } from '../choices';
 import { Icon } from '../Icon';
+import { CheckRow } from '../rows';
 import { Text } from '../Text';
 import { TextBox } from '../TextBox';
 import { DateInput } from './DateInput';
@@ -27,7 +28,7 @@ export function TextField({ form, name, label, hint, optional, error: ownError, 
   const { value, onChange, onBlur, ref, error: formError } = useField(form, name);
   const error = formError || ownError;
   return (
-    <Field {...{ label, hint, optional, error }}>
+    <Field {...{ label, hint, optional, error }} locked={form.locked}>
       <TextBox
         label={label}
         invalid={error}
@@ -64,7 +65,7 @@ export function DateField({ form, name, label, hint, optional, min, max }) {
   const format = useFormat();
   const caption = [value && format.hijri(value), hint].filter(Boolean).join(' · ');
   return (
-    <Field {...{ label, optional, error }} hint={caption}>
+    <Field {...{ label, optional, error }} hint={caption} locked={form.locked}>
       <DateInput {...{ label, value, onChange, min, max }} invalid={error} />
     </Field>
   );
@@ -75,8 +76,18 @@ export function ChoiceField({ form, name, label, hint, optional, options, cards 
   const { value, onChange, error } = useField(form, name);
   const Choice = cards ? ChoiceCards : Segmented;
   return (
-    <Field {...{ label, hint, optional, error }}>
+    <Field {...{ label, hint, optional, error }} locked={form.locked}>
       <Choice {...{ label, options, value, onChange }} />
+    </Field>
+  );
+}
+
+/** Holds true or false. */
+export function CheckField({ form, name, label, hint }) {
+  const { value, onChange, error } = useField(form, name);
+  return (
+    <Field error={error} locked={form.locked}>
+      <CheckRow title={label} text={hint} checked={value} onChange={onChange} />
     </Field>
   );
 }

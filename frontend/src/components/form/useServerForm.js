@@ -3,10 +3,12 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { checkInput, fieldErrors } from 'rental-lease-management/rules/schemas/check';
 import { currentLocale, t } from '../../locales';
-import { client, failureText } from '../../services/api/client';
+import { failureText } from '../../services/api/client';
 import { useRefresh } from '../../services/api/queries';
+import { isKeyTaken, readFirstTry, sendWithKey } from '../../services/api/writes';
 import { showToast } from '../../utils/toast';
 import { useUploads } from '../attachments/useUploads';
+import { useBase, withoutUntouched } from './changes';
 import { useDraft } from './useDraft';
 
 const asErrors = (messages) =>
@@ -27,42 +29,45 @@ function invalidSummary({ errors, submitCount }, shown) {
 }
 
 /**
- * The hook of every form. It returns react-hook-form's object, plus `submit`, `busy`, `failure`,
- * `ready`, `restored` and `discard`.
+ * The hook of every form. It returns react-hook-form's object, plus `submit`, `busy`, `locked`,
+ * `failure`, `ready`, `restored` and `discard`.
  *
  * - `schema` checks the values, or `toInput(values)`; its output is the request's body.
  * - Files of an `AttachmentField` are uploaded first, and their paths put in the body.
- * - `url` and `method` (post) say where it goes; `draft` names the stored draft.
+ * - `url` and `method` (post) say where it goes. A patch leaves out the fields that still hold
+ *   their `defaults`, except those named in `always`.
+ * - `draft` names the stored draft. Where there is none yet, `prefill` is shown like one.
  * - `onDone(record)` follows success. `onError(error)` returns true if it dealt with a failure.
- * - `findFirst(id)` fetches what an earlier try made, where that isn't at `url/id`.
+ * - A post that is changed after a lost reply gives what the first try made, read from `url/id` or
+ *   by `findFirst(id)`. A `repeatable` one, such as a comment, is sent as well.
  */
 export function useServerForm(options) {
-  const { schema, toInput, defaults, url, method = 'post', onDone, onError } = options;
-  const { findFirst = async (id) => (await client.get(`${url}/${id}`)).data } = options;
+  const { schema, toInput, defaults, url, method = 'post', prefill, onDone, onError } = options;
+  const { findFirst = (id) => readFirstTry(url, id), repeatable = method !== 'post' } = options;
+  const edit = method === 'patch';
   const form = useForm({
     defaultValues: defaults,
     context: { schema, toInput },
     resolver,
   });
-  const draft = useDraft(options.draft, form);
+  const base = useBase(form, defaults, edit);
+  const draft = useDraft(options.draft, form, { base, edit, prefill });
   const uploads = useUploads(form, Boolean(options.draft));
   const refresh = useRefresh();
   const running = useRef(false);
   const [shown] = useState(() => new Set());
+  const [stage, setStage] = useState('idle');
   const [failure, setFailure] = useState(null);
 
-  async function send(data) {
-    await draft.save();
-    const keyed = method === 'post' && options.draft;
-    const headers = keyed ? { 'Idempotency-Key': draft.currentKey() } : {};
+  async function send(data, { fresh } = {}) {
     try {
-      const reply = await client.request({ url, method, data, headers });
+      const record = await sendWithKey({ url, method, data }, await draft.keyToSend({ fresh }));
       if (options.doneText) showToast(options.doneText);
-      return reply.data;
+      return record;
     } catch (error) {
-      const refusal = error.response?.data;
-      if (refusal?.code !== 'idempotency_conflict' || !refusal.recordId) throw error;
-      const first = await findFirst(refusal.recordId);
+      if (!isKeyTaken(error) || fresh) throw error;
+      if (repeatable) return send(data, { fresh: true });
+      const first = await findFirst(error.response.data.recordId);
       showToast(t('common.alreadySent'), 'amber');
       return first;
     }
@@ -77,10 +82,12 @@ export function useServerForm(options) {
   }
 
   async function complete(input) {
+    setStage('sending');
     Keyboard.dismiss();
     const values = form.getValues();
+    const body = edit ? withoutUntouched(input, { values, base, always: options.always }) : input;
     try {
-      const record = await uploads.send(input, send);
+      const record = await uploads.send(body, (data) => send(data));
       await draft.clear();
       await onDone?.(record);
       uploads.release(values);
@@ -94,15 +101,19 @@ export function useServerForm(options) {
     if (running.current) return;
     running.current = true;
     setFailure(null);
-    await uploads.prepared();
-    await form
-      .handleSubmit(complete)()
-      .finally(() => (running.current = false));
+    setStage('checking');
+    try {
+      await uploads.prepared();
+      await form.handleSubmit(complete)();
+    } finally {
+      running.current = false;
+      setStage('idle');
+    }
   }
 
   async function discard() {
     uploads.release();
-    form.reset();
+    form.reset({ ...base });
     setFailure(null);
     await draft.clear();
   }
@@ -113,7 +124,8 @@ export function useServerForm(options) {
     discard,
     shown,
     uploads,
-    busy: form.formState.isSubmitting,
+    busy: stage !== 'idle',
+    locked: stage === 'sending',
     failure: failure ?? invalidSummary(form.formState, shown),
     ready: draft.ready,
     restored: draft.restored,

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useSession } from '../session/useSession';
 import { showToast } from '../../utils/toast';
 import { client, failureText } from './client';
+import { createSender } from './writes';
 
 const get = async (path, params, signal) => (await client.get(path, { params, signal })).data;
 
@@ -56,8 +57,9 @@ export function useRefresh() {
 export function useWrite(describe, { onDone, onError, doneText } = {}) {
   const refresh = useRefresh();
   const running = useRef(false);
+  const [send] = useState(createSender);
   const { mutate, isPending, variables } = useMutation({
-    mutationFn: async (input) => (await client.request(describe(input))).data,
+    mutationFn: (input) => send(describe(input)),
     async onSuccess(record, input) {
       if (doneText) showToast(doneText);
       await onDone?.(record, input);
