@@ -13,6 +13,7 @@ import {
   byId,
   count,
   day,
+  flag,
   listOf,
   moment,
   money,
@@ -23,6 +24,7 @@ import {
   text,
   uuid,
 } from './common.js';
+import { payToReply } from './me.js';
 
 export const leaseSummary = z.object({
   id: uuid,
@@ -32,28 +34,43 @@ export const leaseSummary = z.object({
     .nullable()
     .describe('For the landlord, null until the tenant sends a confirmation or a request'),
   ...parties,
+  tenantAccountName: text
+    .nullable()
+    .describe("For the landlord: the account's name, once it is shown, where they typed another"),
   typedTenantName: text.nullable().describe('The tenantName that the landlord typed'),
   startDate: day,
   endDate: day,
+  lastDay: day.describe('The end date, or the termination date if that is earlier'),
   rentAmount: money,
   frequency: z.enum(FREQUENCIES),
   lastPeriod: z.enum(LAST_PERIODS).nullable(),
   deposit: money,
   status: z.enum(LEASE_STATUSES),
-  daysLeft: count,
+  daysLeft: count.describe('To lastDay, from today or from a later start'),
   endsSoon: z.boolean().describe('Active, and ends within 60 days'),
-  terminatedOn: day.nullable(),
+  terminatedOn: day.nullable().describe('While it is in the future, the lease still runs'),
   declinedAt: moment.nullable().describe('When the number\'s owner said "Not my lease"'),
   landlordGone: z.boolean().describe('The landlord deleted their account'),
   totals: z.object({ paid: money, waived: money, remaining: money, credit: money }),
+  paymentNote: text.nullable().describe("The landlord's note on how to pay this lease"),
+  payTo: payToReply,
+  tableEdited: z.boolean().describe('Its installments no longer come from the formula alone'),
+  tableVersion: count.describe('Grows whenever its installments are rewritten'),
   createdAt: moment,
 });
 
-export const leaseReply = leaseSummary.extend({
+const leaseRow = leaseSummary.extend({
+  overdueAmount: money,
+  takesRequests: z.boolean().describe('The caller can open a maintenance request under it'),
+});
+
+export const leaseReply = leaseRow.extend({
   canEditTerms: z.boolean(),
   canChangeTenant: z.boolean(),
+  needsSameTenant: z.boolean().describe('A new tenantPhone must come with sameTenant'),
   canDelete: z.boolean(),
   canDecline: z.boolean(),
+  renewalId: uuid.nullable().describe('For the landlord: the lease that renews this one'),
 });
 
 export default [
@@ -61,8 +78,15 @@ export default [
     method: 'GET',
     url: '/leases',
     summary: 'Leases, latest start first',
-    query: pageQuery({ as, unitId: recordId, q }),
-    reply: listOf(leaseSummary),
+    query: pageQuery({
+      as,
+      unitId: recordId,
+      q,
+      endsSoon: flag.describe(
+        'Active ones that end within 60 days and are not renewed, nearest end first',
+      ),
+    }),
+    reply: listOf(leaseRow),
     handle: (context, { query }) => listLeases(context, query),
   },
   {

@@ -2,6 +2,7 @@
 import { compiledOnce } from '../../database/compiled.js';
 import { unindexed } from '../../database/filters.js';
 import { forbidden, found } from '../../refusal.js';
+import { payToColumns } from './pay-to.js';
 
 export const partyOf = (record, user) => (record.landlordId === user.id ? 'landlord' : 'tenant');
 
@@ -101,7 +102,8 @@ export function addParties(row, user, lease = row) {
   row.tenantPhone = lease.tenantPhone;
 }
 
-export const selectLeases = (db) => withParties(db.selectFrom('leases')).selectAll('leases');
+export const selectLeases = (db) =>
+  withParties(db.selectFrom('leases')).selectAll('leases').select(payToColumns);
 
 /** Makes `(context, id) => row`: the one row of `select(db)` with that id, if the caller may see it. */
 export function visibleFinder(table, select) {
