@@ -89,6 +89,83 @@ test('an offer moves from draft to sent to accepted, then makes one lease', asyn
   assert.equal((await landlord.get(`/offers/${offer.id}`)).leaseId, null);
 });
 
+test('a start date, a deposit and terms are kept and drawn, and can be taken off again', async () => {
+  const offer = await newOffer({
+    durationMonths: 7,
+    startDate: '2025-08-31',
+    deposit: '٥٬٠٠٠',
+    terms: ' No pets\r\nNo subletting ',
+  });
+  assert.deepEqual([offer.deposit, offer.terms], ['5000.00', 'No pets\nNo subletting']);
+  assert.deepEqual(
+    offer.installments.map(({ dueDate }) => dueDate),
+    ['2025-08-31', '2025-11-30', '2026-02-28'],
+  );
+  assert.match(await pdfText(offer), /No subletting/);
+  const { body: renamed } = await change(offer, { prospectName: 'ريم' });
+  assert.deepEqual([renamed.deposit, renamed.startDate], ['5000.00', '2025-08-31']);
+  assertRefused(await change(offer, { terms: 'ش'.repeat(4001) }), 422, 'text_too_long');
+
+  const { body: bare } = await change(offer, { startDate: null, deposit: '', terms: ' ' });
+  assert.deepEqual(
+    [bare.startDate, bare.deposit, bare.terms, bare.installments[0].dueDate],
+    [null, '0.00', null, null],
+  );
+  assert.doesNotMatch(await pdfText(bare), /subletting/);
+});
+
+test("a draft's drawing follows its unit, landlord and language until it is sent", async () => {
+  const owner = await signUp(server, 'landlord', { fullName: 'Firstname' });
+  const unit = await owner.post('/units', { ...UNIT, name: 'Oldunit' });
+  const draft = await owner.post('/offers', { ...OFFER, unitId: unit.id });
+  const path = `/offers/${draft.id}`;
+  const textOf = async ({ pdfPath }) =>
+    (await readPdf(await owner.get(`/files/${pdfPath}`))).join();
+  const renameUnit = (name) => owner.patch(`/units/${unit.id}`, { name });
+  assert.equal((await owner.get(path)).pdfPath, draft.pdfPath);
+
+  await renameUnit('Newunit');
+  const reads = await Promise.all([owner.get(path), owner.get(path)]);
+  assert.equal(reads[0].pdfPath, reads[1].pdfPath);
+  assert.match(await textOf(reads[0]), /Newunit/);
+
+  await owner.patch('/me', {
+    fullName: 'Secondname',
+    locale: 'en',
+    payTo: { contactPhone: '0551112222' },
+  });
+  const [listed] = await owner.list('/offers');
+  assert.match(await textOf(listed), /Rental offer.*Secondname.*\+966 55 111 2222/);
+
+  await renameUnit('Sentunit');
+  const sent = await owner.patch(path, { status: 'sent' });
+  assert.match(await textOf(sent), /Sentunit/);
+  await renameUnit('Laterunit');
+  assert.equal((await owner.get(path)).pdfPath, sent.pdfPath);
+  assert.equal((await owner.patch(path, { status: 'accepted' })).pdfPath, sent.pdfPath);
+});
+
+test('an accepted offer stands in the way of another only while its time lasts', async () => {
+  const first = await newOffer({ status: 'sent' });
+  const { unitId } = first;
+  await change(first, { status: 'accepted' });
+  const rivalsOf = async (more) => (await newOffer({ unitId, ...more })).otherAccepted;
+  const lease = await landlord.post('/leases', {
+    ...LEASE_A,
+    unitId,
+    tenantPhone: newPhone(),
+    offerId: first.id,
+  });
+  assert.deepEqual([await rivalsOf(), await rivalsOf({ startDate: '2026-01-01' })], [1, 0]);
+  await landlord.patch(`/leases/${lease.id}`, { status: 'terminated', terminatedOn: '2025-03-31' });
+  assert.equal(await rivalsOf(), 0);
+
+  await change(await newOffer({ unitId, status: 'sent', startDate: '2023-01-01' }), {
+    status: 'accepted',
+  });
+  assert.equal(await rivalsOf(), 0);
+});
+
 test('offers expire at midnight in Riyadh, unless accepted, and an expired draft can be mended', async () => {
   const draft = await newOffer({ validUntil: '2025-05-15' });
   const lastDay = { unitId: draft.unitId, validUntil: '2025-05-15', status: 'sent' };

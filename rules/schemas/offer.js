@@ -3,7 +3,18 @@ import { FREQUENCIES, OFFER_STATUSES } from '../enums.js';
 import { limits } from '../limits.js';
 import { toHalalas } from '../money.js';
 import { offerSchedule } from '../schedule.js';
-import { amount, date, filePath, id, optional, personName, refuse, wholeNumber } from './fields.js';
+import {
+  amount,
+  amountOrZero,
+  date,
+  filePath,
+  id,
+  optional,
+  paragraphs,
+  personName,
+  refuse,
+  wholeNumber,
+} from './fields.js';
 
 const offerFields = z.object({
   unitId: id,
@@ -11,6 +22,9 @@ const offerFields = z.object({
   proposedRent: amount,
   frequency: z.enum(FREQUENCIES),
   durationMonths: wholeNumber(1, limits.termMonths),
+  startDate: optional(date).describe('With it, the payments have dates'),
+  deposit: optional(amountOrZero),
+  terms: optional(paragraphs(1, limits.termsLength)),
   validUntil: date,
   pdfPath: optional(filePath),
 });

@@ -129,7 +129,7 @@ function linesTable(document, { entry, both }) {
   return {
     columns: [seq, purpose, ...(withUnits ? [unit] : []), outcome, amountColumn].map(entry),
     rows,
-    totals: [[entry(WORDS.total), { text: figure(amount) }]],
+    total: [entry(WORDS.total), { text: figure(amount) }],
   };
 }
 

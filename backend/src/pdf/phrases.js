@@ -18,12 +18,13 @@ export const NO_TAX_INVOICE = [
 // The typeface has no emoji, which would print as empty boxes. ©, ® and ™ it does have.
 const EMOJI =
   /(?![©®™])[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}]\u200d?|\ufe0f|\u20e3/gu;
-// A run this long is no word, and would leave the page unless it could break.
-const UNBROKEN_RUN = /\S{20}(?=\S{5})/gu;
+// A run this long is no word, and would leave its column unless it could break.
+const UNBROKEN_RUN = /[^\s\p{Cf}]{18,}/gu;
+const breakable = (run) => run.replace(/(?:\P{M}\p{M}*){6}(?=.)/gu, '$&\u200b');
 
 /** What a user typed, as one line that the typeface can set and the page can hold. */
 export const printable = (text) =>
-  (text ?? '').replace(EMOJI, '').replace(/\s+/g, ' ').trim().replace(UNBROKEN_RUN, '$&\u200b');
+  (text ?? '').replace(EMOJI, '').replace(/\s+/g, ' ').trim().replace(UNBROKEN_RUN, breakable);
 
 /** What a user typed, made safe to set inside a line of either direction. */
 export const typed = (text) => (printable(text) ? isolate(printable(text)) : DASH);

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { FREQUENCIES, OFFER_STATUSES } from '../../../rules/enums.js';
 import { newOffer, offerChange } from '../../../rules/schemas/offer.js';
 import { changeOffer, createOffer, deleteOffer } from '../services/offers/offer-actions.js';
-import { listOffers, readOffer } from '../services/offers/offers.js';
+import { listOffers, openOffer } from '../services/offers/offers.js';
 import {
   byId,
   count,
@@ -22,23 +22,29 @@ const offerSummary = z.object({
   id: uuid,
   unitId: uuid,
   unit: unitSummary,
+  unitDeleted: z.boolean(),
   prospectName: text,
   proposedRent: money,
   frequency: z.enum(FREQUENCIES),
   durationMonths: count,
+  startDate: day.nullable(),
+  deposit: money,
+  terms: text.nullable(),
   validUntil: day,
   daysLeft: count,
   status: z.enum(OFFER_STATUSES),
   editable: z.boolean().describe('A draft, expired or not'),
-  pdfPath: text,
+  pdfPath: text.describe("A draft's drawn PDF gets a new path whenever what it shows changes"),
   pdfSource: z.enum(['drawn', 'uploaded']),
   leaseId: uuid.nullable().describe('The lease made from it'),
   createdAt: moment,
 });
 
 const offerReply = offerSummary.extend({
-  installments: z.array(z.object({ seq: count, month: count, amount: money })),
-  otherAccepted: count.describe('Other accepted offers on the unit'),
+  installments: z.array(
+    z.object({ seq: count, month: count, dueDate: day.nullable(), amount: money }),
+  ),
+  otherAccepted: count.describe('Other accepted offers whose term or lease still holds the unit'),
 });
 
 export default [
@@ -65,7 +71,7 @@ export default [
     summary: 'One offer',
     params: byId,
     reply: offerReply,
-    handle: (context, { params }) => readOffer(context, params.id),
+    handle: (context, { params }) => openOffer(context, params.id),
   },
   {
     method: 'PATCH',

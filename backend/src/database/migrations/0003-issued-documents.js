@@ -1,6 +1,7 @@
 // A document used to read its names, unit and purpose from the lease, so later edits rewrote it.
 // Each one now keeps what it shows today. Offers gain a start date, a deposit and terms.
 import { sql } from 'kysely';
+import { toDecimal } from '../../../../rules/money.js';
 import { searchTextOf } from '../filters.js';
 
 const BATCH = 500;
@@ -18,7 +19,12 @@ const newColumns = ({ id, date, money }) => ({
     details: 'text',
     searchText: "text not null default ''",
   },
-  offers: { startDate: date, deposit: `${money} not null default 0`, terms: 'text' },
+  offers: {
+    startDate: date,
+    deposit: `${money} not null default 0`,
+    terms: 'text',
+    drawnFrom: 'text',
+  },
 });
 
 const documentsAfter = (db, lastId) =>
@@ -28,7 +34,7 @@ const documentsAfter = (db, lastId) =>
     .leftJoin('units', 'units.id', 'leases.unitId')
     .leftJoin('confirmations', 'confirmations.id', 'documents.confirmationId')
     .leftJoin('installments', 'installments.id', 'confirmations.installmentId')
-    .select(['documents.id', 'documents.tenantId', 'number', 'accountName'])
+    .select(['documents.id', 'documents.tenantId', 'documents.amount', 'number', 'accountName'])
     .select(['confirmationId', 'leases.typedTenantName', 'leases.tenantPhone', 'leases.unitId'])
     .select(['units.name', 'units.buildingName', 'units.city', 'units.type'])
     .select(['installments.seq', 'installments.dueDate', 'paidOn', 'method'])
@@ -51,7 +57,7 @@ function frozen(row) {
     unit: unitId && JSON.stringify({ id: unitId, name, buildingName, city, type }),
     details:
       row.confirmationId && JSON.stringify({ installment: { seq, dueDate }, paidOn, method }),
-    searchText: searchTextOf(row.number, ...names, name, buildingName),
+    searchText: searchTextOf(row.number, toDecimal(row.amount), ...names, name, buildingName),
   };
 }
 

@@ -2,6 +2,7 @@
 #let content = json(bytes(sys.inputs.content))
 
 #let green = rgb("#15803D")
+#let deep-green = rgb("#166534")
 #let tint = rgb("#DCFCE7")
 #let ink = rgb("#111827")
 #let muted = rgb("#4B5563")
@@ -20,7 +21,7 @@
   }
 }
 
-#let masthead = block(width: 100%, fill: green, radius: 8pt, inset: (x: 18pt, y: 14pt), grid(
+#let masthead(padding) = block(width: 100%, fill: green, radius: 8pt, inset: (x: 18pt, y: padding), grid(
   columns: (auto, 1fr),
   column-gutter: 24pt,
   align: (start + horizon, end + horizon),
@@ -31,7 +32,7 @@
 #let amount-panel(amount) = block(width: 100%, fill: tint, radius: 8pt, inset: (x: 18pt, y: 12pt), {
   text(size: 10pt, fill: muted, amount.label)
   linebreak()
-  text(size: 22pt, weight: "bold", fill: rgb("#166534"), amount.figures)
+  text(size: 22pt, weight: "bold", fill: deep-green, amount.figures)
   linebreak()
   captioned(amount.words, size: 11.5pt)
 })
@@ -39,66 +40,77 @@
 #let facts(rows) = table(
   columns: (27%, 1fr),
   stroke: (_, _) => (bottom: hairline),
-  inset: (x: 8pt, y: 6pt),
+  inset: (x: 8pt, y: 5pt),
   align: start + horizon,
   ..rows.map(row => (captioned(row.label, fill: muted), captioned(row.value, weight: "bold"))).flatten(),
 )
 
-#let section(title) = block(sticky: true, above: 14pt, below: 6pt, captioned(title, size: 12pt, weight: "bold", fill: green))
+// A small label over its value.
+#let fact(entry, ..style) = {
+  text(size: 8.5pt, fill: muted, entry.label)
+  linebreak()
+  captioned(entry.value, weight: "bold", ..style)
+}
+
+#let section(title) = block(sticky: true, above: 10pt, below: 4pt, captioned(title, size: 12pt, weight: "bold", fill: green))
 
 // Users' paragraphs, each in its own direction.
 #let paragraphs(lines) = for line in lines {
   block(width: 100%, spacing: 4pt, text(lang: line.language, par(line.text)))
 }
 
-// Rows under headings that repeat on every page. The last `figures` columns are amounts, and each
-// total is a label and an amount.
-#let ledger(data, columns: (), figures: 1, inset: 4pt) = {
-  let width = data.columns.len()
-  let totals = data.at("totals", default: ())
-  let cells(row, ..style) = row.map(entry => captioned(entry, ..style))
-  let kept(body) = table.cell(breakable: false, body)
-  set text(size: 10pt)
+// Rows under headings that repeat on every page. The last `figures` columns are amounts, and a
+// total is a label followed by those.
+#let ledger(data, columns: (), figures: 1) = {
+  let words = data.columns.len() - figures
+  let bold = captioned.with(weight: "bold")
+  let footer = if "total" in data {
+    let (name, ..amounts) = data.total
+    (table.footer(repeat: false, table.cell(colspan: words, bold(name)), ..amounts.map(bold)),)
+  }
+  set text(size: 9.5pt)
+  set table.cell(breakable: false)
   table(
     columns: columns,
     stroke: (_, _) => (bottom: hairline),
-    inset: (x: 8pt, y: inset),
-    align: (column, _) => horizon + if column >= width - figures { end } else { start },
+    // A year of monthly rows has to leave room for the rest of the page.
+    inset: (x: 8pt, y: if data.rows.len() > 6 { 2.2pt } else { 4.5pt }),
+    // Amounts line up on their decimals in either direction.
+    align: (column, _) => horizon + if column >= words { right } else { start },
     fill: (_, row) => if row == 0 or row > data.rows.len() { tint } else if calc.even(row) { shade },
-    table.header(..cells(data.columns, weight: "bold")),
-    ..data.rows.map(cells).flatten().map(kept),
-    ..if totals.len() > 0 {
-      (table.footer(repeat: false, ..totals.map(((name, amount)) => (
-        table.cell(colspan: width - 1, captioned(name, weight: "bold")),
-        captioned(amount, weight: "bold"),
-      )).flatten()),)
-    },
+    table.header(..data.columns.map(bold)),
+    ..data.rows.flatten().map(captioned),
+    ..footer,
   )
 }
 
-#let paper(stamp: none, body) = {
+#let paper(stamp: none, compact: false, body) = {
   set document(title: content.title.text)
   set text(
     font: "IBM Plex Sans Arabic",
     lang: content.language,
-    size: 11pt,
+    size: if compact { 10.5pt } else { 11pt },
     fill: ink,
     top-edge: 0.95em,
     bottom-edge: -0.35em,
   )
-  set par(leading: 0.25em, spacing: 12pt)
+  set par(leading: 0.25em, spacing: 11pt)
   set page(
     paper: "a4",
-    margin: (x: 18mm, top: 18mm, bottom: 34mm),
+    margin: (x: 18mm, top: 16mm, bottom: if compact { 22mm } else { 32mm }),
     foreground: stamp,
+    // A later page may be seen apart from the first.
+    header: context if here().page() > 1 {
+      set text(size: 9pt, fill: muted)
+      grid(columns: (auto, 1fr), align: (start, end), content.title.text, content.reference.text)
+    },
     footer-descent: 10%,
     footer: {
-      line(length: 100%, stroke: hairline)
-      v(-6pt)
+      block(below: 5pt, line(length: 100%, stroke: hairline))
       grid(
         columns: (1fr, auto),
         column-gutter: 24pt,
-        captioned(content.disclaimer, size: 9pt, fill: muted),
+        captioned(content.disclaimer, size: if compact { 8pt } else { 9pt }, fill: muted),
         context {
           let pages = counter(page).final().first()
           if pages > 1 { latin(size: 9pt, fill: muted)[#here().page() / #pages] }
@@ -106,6 +118,6 @@
       )
     },
   )
-  masthead
+  masthead(if compact { 7pt } else { 14pt })
   body
 }

@@ -1,5 +1,6 @@
 // An issued document holds its own copy of all that it shows, so no later edit can rewrite it.
 import { automaticNumber } from '../../../../rules/document-numbers.js';
+import { toDecimal } from '../../../../rules/money.js';
 import { localPhone } from '../../../../rules/phone.js';
 import { searchTextOf } from '../../database/filters.js';
 import { newId } from '../../database/ids.js';
@@ -23,6 +24,7 @@ export function searchTextOfDocument(row) {
   const units = [JSON.parse(row.unit ?? 'null'), ...lines.map(({ unit }) => unit)].filter(Boolean);
   const words = [
     row.number,
+    toDecimal(row.amount),
     row.description,
     reference,
     row.partyName,

@@ -1,89 +1,75 @@
-// Writing offers. A PDF is drawn before the transaction opens, so that drawing holds no lock.
+// Writing offers.
 import { isDeepStrictEqual } from 'node:util';
 import { toDecimal, toHalalas } from '../../../../rules/money.js';
-import { offerSchedule } from '../../../../rules/schedule.js';
 import { newOffer } from '../../../../rules/schemas/offer.js';
 import { offerStatus } from '../../../../rules/status.js';
 import { OFFER_MOVES } from '../../../../rules/transitions.js';
 import { hasRow } from '../../database/filters.js';
 import { newId } from '../../database/ids.js';
 import { conflict, parse } from '../../refusal.js';
+import { findUnit, unitOf } from '../common/access.js';
 import { action } from '../common/context.js';
-import { attachFile, PDF, releaseFile, storeFile } from '../common/files.js';
-import { findOffer, readOffer } from './offers.js';
-import { findUnit } from '../common/access.js';
+import { releaseFile } from '../common/files.js';
 import { lockLandlords, lockUnit } from '../common/locks.js';
+import { attachPdf, drawLetter, fieldsOf, isOutdated } from './offer-drawing.js';
+import { findOffer, readOffer } from './offers.js';
 
-const termsOf = ({
-  unitId,
-  prospectName,
-  proposedRent,
-  frequency,
-  durationMonths,
-  validUntil,
-}) => ({
-  unitId,
-  prospectName,
-  proposedRent,
-  frequency,
-  durationMonths,
-  validUntil,
+const readFields = (input) => ({
+  ...fieldsOf(input),
+  proposedRent: toHalalas(input.proposedRent),
+  deposit: input.deposit ? toHalalas(input.deposit) : 0,
 });
 
-const readTerms = (input) => ({ ...termsOf(input), proposedRent: toHalalas(input.proposedRent) });
-
-/** The landlord's upload, or a new drawing. A drawing passed back in would show old terms. */
-async function pdfFor(context, terms, pdfPath) {
-  const { db, user, today, workshop } = context;
-  const unit = await findUnit(context, terms.unitId);
-  const drawings = db
+/** The landlord's upload, or a new drawing. A drawing passed back in would show old fields. */
+async function pdfColumns(context, fields, pdfPath) {
+  const unit = await findUnit(context, fields.unitId);
+  const drawings = context.db
     .selectFrom('files')
-    .where('uploaderId', '=', user.id)
+    .where('uploaderId', '=', context.user.id)
     .where('source', '=', 'drawn');
-  if (pdfPath && !(await hasRow(drawings.where('id', '=', pdfPath)))) return pdfPath;
-  const bytes = await workshop.drawOffer({
-    ...terms,
-    locale: user.locale,
-    issuedOn: today,
-    landlordName: user.fullName,
-    unit,
-    installments: offerSchedule(terms),
-  });
-  return storeFile(context, { bytes, contentType: PDF }, 'drawn');
+  const isUpload = pdfPath && !(await hasRow(drawings.where('id', '=', pdfPath)));
+  return isUpload ? { pdfPath, drawnFrom: null } : drawLetter(context, fields, unit);
 }
 
-const attachPdf = (context, path) => attachFile(context, path, { field: 'pdfPath', kind: 'pdf' });
-
 export async function createOffer(outer, input) {
-  const terms = readTerms(input);
-  const pdfPath = await pdfFor(outer, terms, input.pdfPath);
+  const fields = readFields(input);
+  const pdf = await pdfColumns(outer, fields, input.pdfPath);
   return outer.transact(async (context) => {
     const { db, user, now } = context;
-    await lockUnit(context, terms.unitId);
-    await attachPdf(context, pdfPath);
+    await lockUnit(context, fields.unitId);
+    await attachPdf(context, pdf.pdfPath);
     const id = newId();
     await db
       .insertInto('offers')
-      .values({ ...terms, id, landlordId: user.id, status: input.status, pdfPath, createdAt: now })
+      .values({ ...fields, ...pdf, id, landlordId: user.id, status: input.status, createdAt: now })
       .execute();
     return readOffer(context, id);
   });
 }
 
-/** The columns that an edit changes, or null when it changes none. */
+/** The columns to change, or null. A draft is brought up to date even if no field changes. */
 async function editOf(context, offer, change) {
   const input = parse(newOffer, {
     ...offer,
     proposedRent: toDecimal(offer.proposedRent),
+    deposit: toDecimal(offer.deposit),
     ...change,
     status: 'draft',
   });
-  const terms = readTerms(input);
+  const fields = readFields(input);
   const keepsPdf = input.pdfPath ? input.pdfPath === offer.pdfPath : offer.pdfSource === 'drawn';
-  if (keepsPdf && isDeepStrictEqual(terms, termsOf(offer))) return null;
+  if (keepsPdf && isDeepStrictEqual(fields, fieldsOf(offer)))
+    return isOutdated(context, offer) ? drawLetter(context, offer, unitOf(offer)) : null;
   if (offer.status !== 'draft') throw conflict('offer_not_draft');
-  return { ...terms, pdfPath: await pdfFor(context, terms, input.pdfPath) };
+  return { ...fields, ...(await pdfColumns(context, fields, input.pdfPath)) };
 }
+
+// A drawing's path is left out, since merely reading a draft can replace it.
+const versionOf = (offer) => [
+  fieldsOf(offer),
+  offer.status,
+  offer.pdfSource === 'uploaded' && offer.pdfPath,
+];
 
 function checkMove(offer, status, today) {
   if (status === 'draft' && offer.status === 'draft') return;
@@ -97,7 +83,8 @@ export async function changeOffer(outer, id, { status, ...change }) {
   return outer.transact(async (context) => {
     await lockLandlords(context, context.user.id);
     const offer = await findOffer(context, id);
-    if (edit && !isDeepStrictEqual(offer, seen)) throw conflict('offer_changed');
+    if (edit && !isDeepStrictEqual(versionOf(offer), versionOf(seen)))
+      throw conflict('offer_changed');
     if (status) checkMove({ ...offer, ...edit }, status, context.today);
     if (edit) {
       await releaseFile(context, offer.pdfPath);

@@ -1,10 +1,15 @@
 // Reading offers. They are their landlord's alone.
-import { offerSchedule } from '../../../../rules/schedule.js';
-import { daysUntil, offerStatus } from '../../../../rules/status.js';
-import { countOf, filtered } from '../../database/filters.js';
+import { laterOf } from '../../../../rules/dates.js';
+import { offerPayments } from '../../../../rules/offer.js';
+import { termEnd } from '../../../../rules/schedule.js';
+import { daysUntil, freeFrom, offerStatus } from '../../../../rules/status.js';
+import { filtered } from '../../database/filters.js';
 import { mapPage, page } from '../../database/paging.js';
 import { conflict, found } from '../../refusal.js';
 import { unitOf } from '../common/access.js';
+import { fieldsOf, isOutdated, redraw } from './offer-drawing.js';
+
+const LAPSING = ['draft', 'sent'];
 
 const offersOf = ({ db, user }) =>
   db
@@ -17,6 +22,7 @@ const offersOf = ({ db, user }) =>
       'units.buildingName',
       'units.city',
       'units.type as unitType',
+      'units.hiddenAt as unitHiddenAt',
       'files.source as pdfSource',
     ])
     .where('offers.landlordId', '=', user.id);
@@ -24,30 +30,54 @@ const offersOf = ({ db, user }) =>
 export const findOffer = async (context, id) =>
   found(await offersOf(context).where('offers.id', '=', id).executeTakeFirst());
 
-function presentOffer(row, today) {
-  row.unit = unitOf(row);
-  row.daysLeft = daysUntil(row.validUntil, today);
-  row.editable = row.status === 'draft';
-  row.status = offerStatus(row, today);
-  return row;
+const presentOffer = (row, today) => ({
+  ...fieldsOf(row),
+  id: row.id,
+  unit: unitOf(row),
+  unitDeleted: row.unitHiddenAt !== null,
+  daysLeft: daysUntil(row.validUntil, today),
+  status: offerStatus(row, today),
+  editable: row.status === 'draft',
+  pdfPath: row.pdfPath,
+  pdfSource: row.pdfSource,
+  leaseId: row.leaseId,
+  createdAt: row.createdAt,
+});
+
+/** Other accepted offers whose lease, or else whose own term, runs into the time of this one. */
+async function countRivals({ db, today }, offer) {
+  const accepted = await db
+    .selectFrom('offers')
+    .leftJoin('leases', 'leases.id', 'offers.leaseId')
+    .select(['offers.leaseId', 'offers.startDate as offeredStart', 'validUntil', 'durationMonths'])
+    .select(['leases.startDate', 'leases.endDate', 'leases.terminatedOn'])
+    .where('offers.unitId', '=', offer.unitId)
+    .where('offers.status', '=', 'accepted')
+    .where('offers.id', '!=', offer.id)
+    .execute();
+  const start = laterOf(offer.startDate ?? today, today);
+  return accepted.filter((other) =>
+    other.leaseId
+      ? freeFrom(other) > laterOf(start, other.startDate)
+      : termEnd(other.offeredStart ?? other.validUntil, other.durationMonths) >= start,
+  ).length;
 }
 
 export async function readOffer(context, id) {
   const offer = await findOffer(context, id);
-  const accepted = context.db
-    .selectFrom('offers')
-    .where('unitId', '=', offer.unitId)
-    .where('status', '=', 'accepted')
-    .where('id', '!=', id);
-  const { count: otherAccepted } = await countOf(accepted).executeTakeFirst();
   return {
     ...presentOffer(offer, context.today),
-    installments: offerSchedule(offer),
-    otherAccepted,
+    installments: offerPayments(offer),
+    otherAccepted: await countRivals(context, offer),
   };
 }
 
-const LAPSING = ['draft', 'sent'];
+/** Redraws a draft only when it is read, so that renaming a unit or an account stays quick. */
+export async function openOffer(context, id) {
+  const offer = await findOffer(context, id);
+  if (isOutdated(context, offer)) await redraw(context, offer);
+  return readOffer(context, id);
+}
 
 export async function listOffers(context, { unitId, status, ...paging }) {
   const { today } = context;
@@ -58,10 +88,22 @@ export async function listOffers(context, { unitId, status, ...paging }) {
     ['offers.validUntil', '<', status === 'expired' ? today : null],
     ['offers.validUntil', '>=', LAPSING.includes(status) ? today : null],
   );
-  const rows = await page(query, { by: ['offers.id'], direction: 'desc' }, paging);
-  return mapPage(rows, (offer) => presentOffer(offer, today));
+  const readPage = () => page(query, { by: ['offers.id'], direction: 'desc' }, paging);
+  const rows = await readPage();
+  const outdated = rows.items.filter((offer) => isOutdated(context, offer));
+  for (const offer of outdated) await redraw(context, offer);
+  return mapPage(outdated.length > 0 ? await readPage() : rows, (row) => presentOffer(row, today));
 }
 
+/** A query: a unit's drafts and sent offers that haven't expired. */
+export const liveOffersOf = ({ db, today }, unitId) =>
+  db
+    .selectFrom('offers')
+    .where('unitId', '=', unitId)
+    .where('status', 'in', LAPSING)
+    .where('validUntil', '>=', today);
+
+/** Gives the offer's `{terms}`, which the lease takes over. */
 export async function linkOfferToLease(context, offerId, lease) {
   const offer = await findOffer(context, offerId);
   if (offer.status !== 'accepted' || offer.leaseId || offer.unitId !== lease.unitId)
@@ -71,4 +113,5 @@ export async function linkOfferToLease(context, offerId, lease) {
     .set({ leaseId: lease.id })
     .where('id', '=', offerId)
     .execute();
+  return { terms: offer.terms };
 }
