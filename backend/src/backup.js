@@ -34,12 +34,12 @@ async function copyFiles(db, source, target) {
   return count;
 }
 
-const copySnapshot = (source, trx) =>
+const copySnapshot = (source, trx, database) =>
   source
     .transaction()
     .setAccessMode('read only')
     .setIsolationLevel('repeatable read')
-    .execute((snapshot) => copyRecords(snapshot, trx));
+    .execute((snapshot) => copyRecords(snapshot, trx, { database }));
 
 export async function backup(config, folder) {
   if (!config.databaseUrl && !existsSync(join(config.dataDir, DATABASE_FILE))) {
@@ -53,9 +53,11 @@ export async function backup(config, folder) {
   // The database takes its place last, so a backup that was cut short can't pass for a whole one.
   const unfinished = join(folder, 'unfinished');
   const counts = await withStore(config, (source) =>
-    withStore({ dataDir: unfinished }, async ({ database: { db }, files }) => ({
-      records: await db.transaction().execute((trx) => copySnapshot(source.database.db, trx)),
-      files: await copyFiles(db, source.files, files),
+    withStore({ dataDir: unfinished }, async ({ database, files }) => ({
+      records: await database.db
+        .transaction()
+        .execute((trx) => copySnapshot(source.database.db, trx, database)),
+      files: await copyFiles(database.db, source.files, files),
     })),
   );
   for (const name of ['files', DATABASE_FILE])
@@ -64,7 +66,8 @@ export async function backup(config, folder) {
   return counts;
 }
 
-async function load(saved, savedFiles, { database: { db }, files }) {
+async function load(saved, savedFiles, { database, files }) {
+  const { db } = database;
   if (await hasRow(db.selectFrom('users')))
     throw new OperatorError('This store already has accounts. Restore into an empty one.');
   const fileCount = await copyFiles(saved, savedFiles, files);
@@ -72,7 +75,7 @@ async function load(saved, savedFiles, { database: { db }, files }) {
     // A server that ran with no accounts leaves only these behind.
     for (const table of ['jobRuns', 'signInCodes', 'codeSends', 'sessions'])
       await trx.deleteFrom(table).execute();
-    return copyRecords(saved, trx);
+    return copyRecords(saved, trx, { database });
   });
   return { records, files: fileCount };
 }

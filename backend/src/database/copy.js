@@ -1,47 +1,34 @@
-// Parents come before the rows that refer to them.
-export const TABLES = [
-  'users',
-  'signInCodes',
-  'codeSends',
-  'sessions',
-  'tokens',
-  'idempotencyKeys',
-  'files',
-  'units',
-  'leases',
-  'leaseDeclines',
-  'installments',
-  'confirmations',
-  'documentCounters',
-  'documents',
-  'offers',
-  'requests',
-  'requestPhotos',
-  'comments',
-  'notifications',
-  'jobRuns',
-];
+import { sql } from 'kysely';
+import { tablesOf } from './tables.js';
 
 const BATCH = 500;
 
 /** Every row of a table, a batch at a time. */
-export async function* batchesOf(db, table) {
-  const first = db.selectFrom(table).selectAll().orderBy('id').limit(BATCH);
+export async function* batchesOf(db, table, key = ['id']) {
+  const columns = sql.join(key.map((column) => sql.ref(column)));
+  const first = db.selectFrom(table).selectAll().orderBy(columns).limit(BATCH);
   let rows = await first.execute();
   while (rows.length > 0) {
     yield rows;
-    rows = await first.where('id', '>', rows.at(-1).id).execute();
+    const last = sql.join(key.map((column) => rows.at(-1)[column]));
+    rows = await first.where(sql`(${columns}) > (${last})`).execute();
   }
 }
 
-/** Copies all records between two open transactions, of either engine. */
-export async function copyRecords(source, target) {
-  let count = 0;
-  for (const table of TABLES) {
-    for await (const rows of batchesOf(source, table)) {
-      await target.insertInto(table).values(rows).execute();
-      count += rows.length;
+/**
+ * Copies all records but those of the tables in `except`, between open transactions of either
+ * engine. `database` is the target's. A row may name a later one, so keys are checked at the end.
+ */
+export async function copyRecords(source, target, { database, except = [] }) {
+  const tables = await tablesOf(database, target);
+  return database.withDeferredKeys(target, async () => {
+    let count = 0;
+    for (const { name, key } of tables.filter(({ name }) => !except.includes(name))) {
+      for await (const rows of batchesOf(source, name, key)) {
+        await target.insertInto(name).values(rows).execute();
+        count += rows.length;
+      }
     }
-  }
-  return count;
+    return count;
+  });
 }

@@ -34,6 +34,8 @@ export function createWorkshop() {
 
     drawOffer: drawing('drawOffer'),
     drawDocument: drawing('drawDocument'),
+    drawStatement: drawing('drawStatement'),
+    writePaymentsSheet: drawing('writePaymentsSheet'),
     drawSampleReceipt: drawing('drawSampleReceipt'),
 
     /** Starts a photo worker ahead of need, as when an upload begins to arrive. Never throws. */

@@ -4,7 +4,7 @@ import { checkInput } from '../../../rules/schemas/check.js';
 import { found, parse } from '../refusal.js';
 import { errorReply, noContent } from '../routes/common.js';
 import { createContext } from '../services/common/context.js';
-import { oncePerKey, StoredReply } from '../services/common/idempotency.js';
+import { oncePerKey } from '../services/common/idempotency.js';
 import { createGuard } from './guard.js';
 import { localeOf } from './language.js';
 
@@ -20,26 +20,35 @@ function sendFile(reply, { bytes, contentType, fileName }) {
   return reply.type(contentType).send(bytes);
 }
 
+/** Every write by someone signed in, but for a `keyless` route, which needs more than one transaction. */
+export const takesKey = (route) =>
+  route.method !== 'GET' && route.access !== 'public' && !route.upload && !route.keyless;
+
 function handlerFor(route, parts) {
   // Only the fields that a reply's schema names ever leave the server.
   const replySchema = route.reply && z.compile(route.reply);
-  const serialize = (result) => JSON.stringify(replySchema.parse(result));
-  const takesKey = route.method === 'POST' && route.access !== 'public' && !route.upload;
+  const serialize = (result) => JSON.stringify(replySchema ? replySchema.parse(result) : null);
 
   return async (request, reply) => {
-    const key = takesKey && request.headers['idempotency-key'];
-    const around = key
-      ? oncePerKey({ key, request: [route.url, request.params, request.body], serialize })
-      : undefined;
-    const context = createContext(parts, { ...request.caller, locale: localeOf(request), around });
-    const result = await route.handle(context, request);
+    const { caller, params, body } = request;
+    const handle = (around) =>
+      route.handle(createContext(parts, { ...caller, locale: localeOf(request), around }), request);
+    if (route.download) return sendFile(reply, await handle());
 
-    if (route.download) return sendFile(reply, result);
+    const key = takesKey(route) && request.headers['idempotency-key'];
+    const { db } = parts.database;
+    const json = key
+      ? await oncePerKey(
+          { db, userId: caller.session.userId, key, request: [route.url, params, body], serialize },
+          handle,
+        )
+      : serialize(await handle());
+
     if (!route.reply) return reply.status(204).send();
     return reply
       .status(route.status ?? 200)
       .type('application/json')
-      .send(result instanceof StoredReply ? result.json : serialize(result));
+      .send(json);
   };
 }
 

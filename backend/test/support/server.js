@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildApp } from '../../src/app.js';
 import { readConfig } from '../../src/config.js';
-import { TABLES } from '../../src/database/copy.js';
+import { tablesOf } from '../../src/database/tables.js';
 import { createWorkshop } from '../../src/files/workshop.js';
 import { DEMO_CODE } from '../../src/server.js';
 import { createContext } from '../../src/services/common/context.js';
@@ -65,12 +65,14 @@ export async function startServer({ demo = false, now, env, ...ownParts } = {}) 
   };
 }
 
-/** Every row of every table, as one text to search or compare. */
-export async function everythingStored({ db }) {
-  const tables = await Promise.all(
-    TABLES.map((table) => db.selectFrom(table).selectAll().execute()),
-  );
-  return JSON.stringify(
-    tables.map((rows) => rows.sort((first, second) => (first.id < second.id ? -1 : 1))),
-  );
+/** Every row of every table but those in `except`, as one text to search or compare. */
+export async function everythingStored({ db, parts }, { except = [] } = {}) {
+  const stored = {};
+  for (const { name, key } of await tablesOf(parts.database)) {
+    if (except.includes(name)) continue;
+    const keyOf = (row) => key.map((column) => row[column]).join();
+    const rows = await db.selectFrom(name).selectAll().execute();
+    stored[name] = rows.sort((first, second) => (keyOf(first) < keyOf(second) ? -1 : 1));
+  }
+  return JSON.stringify(stored);
 }

@@ -8,7 +8,7 @@ export function createContext(
   parts,
   { user, session, locale, around = (context, work) => work(context) } = {},
 ) {
-  const { db, lock } = parts.database;
+  const { db, lock, transact } = parts.database;
   const moment = parts.clock();
   const context = {
     ...parts,
@@ -21,9 +21,9 @@ export function createContext(
     fromNow: (milliseconds) => new Date(moment.getTime() + milliseconds).toISOString(),
     // The inner context replaces `db`, since the outer handle would wait on its own transaction.
     transact: (work) =>
-      db
-        .transaction()
-        .execute((trx) => around({ ...context, db: trx, lock: (name) => lock(trx, name) }, work)),
+      transact(user?.id, (trx) =>
+        around({ ...context, db: trx, lock: (name) => lock(trx, name) }, work),
+      ),
   };
   return context;
 }
