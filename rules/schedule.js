@@ -79,14 +79,15 @@ export const byDueDate = (first, second) =>
  */
 export function withPeriods(rows, { startDate, endDate }) {
   const sorted = [...rows].sort(byDueDate);
-  const [, ...laterRent] = sorted.filter(({ label }) => !label);
+  const rent = sorted.filter(({ label }) => !label);
+  const laterRent = rent.filter(({ dueDate }) => dueDate > rent[0].dueDate);
   const starts = [
     startDate,
     ...laterRent.map(({ dueDate }) => dueDate).filter((day) => day > startDate && day <= endDate),
   ];
   return sorted.map((row) => {
     if (row.label) return { ...row, periodStart: null, periodEnd: null };
-    const day = laterRent.includes(row) ? laterOf(row.dueDate, startDate) : startDate;
+    const day = row.dueDate > rent[0].dueDate ? laterOf(row.dueDate, startDate) : startDate;
     const next = starts.findIndex((start) => start > day);
     return next < 0
       ? { ...row, periodStart: starts.at(-1), periodEnd: endDate }

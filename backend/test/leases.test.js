@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { assertRefused, newPhone, signUp } from './support/client.js';
 import { startServer } from './support/server.js';
-import { LEASE_A, newTenancy, UNIT } from './support/tenancy.js';
+import { LEASE_A, newTenancy } from './support/tenancy.js';
 
 let server;
 before(async () => (server = await startServer({ now: '2025-05-15T09:00:00Z' })));
@@ -19,6 +19,8 @@ const addLease = (a, startDate, endDate) =>
     startDate,
     endDate,
   });
+const idsOf = (rows) => rows.map(({ id }) => id);
+const newestTitle = async (person) => (await person.list('/notifications'))[0].title;
 const kindsOf = async (person) => (await person.list('/notifications')).map(({ kind }) => kind);
 
 test('a lease is typed loosely, stored exactly and shown on both Homes', async () => {
@@ -134,17 +136,12 @@ test('two leases of a unit cannot share a day, and a terminated one holds it onl
   await a.terminate('2025-03-31');
   assertRefused(await addLease(a, '2025-03-31', '2025-09-30'), 409, 'lease_overlap');
   assert.equal((await addLease(a, '2025-04-01', '2025-09-30')).status, 201);
-  assertRefused(await change(a, { terminatedOn: '2025-04-01' }), 409, 'lease_overlap');
+  assertRefused(await change(a, { terminatedOn: '2025-04-01' }), 409, 'unit_let_again');
 });
 
 test('termination keeps what was due, cancels the rest, and can be corrected', async () => {
   const a = await newTenancy(server);
   await a.record(1, '15000');
-  assertRefused(
-    await change(a, { status: 'terminated', terminatedOn: '2025-05-16' }),
-    422,
-    'date_in_future',
-  );
   assertRefused(
     await change(a, { status: 'terminated', terminatedOn: '2024-12-31' }),
     422,
@@ -176,7 +173,7 @@ test('a lease terminated before it starts owes nothing and frees the unit', asyn
   assert.equal((await addLease(a, '2025-01-01', '2026-12-31')).status, 201);
 });
 
-test('dates and rent can be edited until money is waiting or approved, and past attempts stay', async () => {
+test('dates and rent can be edited until money is waiting or approved, and past payments stay', async () => {
   const a = await newTenancy(server);
   const payment = await a.submit(4, '15000');
   assertRefused(await change(a, { rentAmount: '48000' }), 409, 'lease_has_payments');
@@ -198,44 +195,7 @@ test('dates and rent can be edited until money is waiting or approved, and past 
   await change(a, { frequency: 'monthly' });
   assert.deepEqual(await a.states(), Array(12).fill('unpaid 4000.00'));
   await a.terminate();
-  assertRefused(await change(a, { rentAmount: '1200' }), 409, 'lease_terminated');
-});
-
-test('the wrong person loses the lease, and the next tenant sees nothing of theirs', async () => {
-  const a = await newTenancy(server);
-  const [sent, request, recorded] = [
-    await a.submit(1, '15000'),
-    await a.openRequest(),
-    await a.record(2, '15000'),
-  ];
-  const right = await signUp(server, 'tenant');
-  await change(a, { tenantPhone: right.phone });
-
-  assert.deepEqual([await a.tenant.list('/leases'), await kindsOf(a.tenant)], [[], []]);
-  for (const person of [a.tenant, right]) {
-    for (const path of [
-      `/confirmations/${sent.id}`,
-      `/requests/${request.id}`,
-      `/files/${sent.receiptPath}`,
-    ]) {
-      assert.equal((await person.call('GET', path)).status, 404, path);
-    }
-  }
-  assert.deepEqual((await right.get(`/installments/${sent.installmentId}`)).timeline, []);
-  assert.equal((await right.get(`/documents/${recorded.documentId}`)).tenantName, null);
-  assert.equal((await a.landlord.get(`/confirmations/${sent.id}`)).status, 'withdrawn');
-  assert.equal((await a.landlord.get(`/requests/${request.id}`)).status, 'cancelled');
-  assert.equal((await a.landlord.get(`/leases/${a.lease.id}`)).tenantName, null);
-  await a.landlord.post(`/requests/${request.id}/comments`, { body: 'أُلغي' });
-  assert.deepEqual(await kindsOf(right), ['lease_linked']);
-});
-
-test("the number is fixed by an approved payment of the tenant's, until the lease has no tenant", async () => {
-  const a = await newTenancy(server);
-  await a.approve(await a.submit(1, '15000'));
-  assertRefused(await change(a, { tenantPhone: newPhone() }), 409, 'tenant_fixed');
-  await a.tenant.delete('/me');
-  assert.equal((await change(a, { tenantPhone: newPhone() })).body.totals.paid, '15000.00');
+  assertRefused(await change(a, { rentAmount: '1200' }), 409, 'terms_terminated');
 });
 
 test('a lease is deleted only while nothing refers to it', async () => {
@@ -246,35 +206,104 @@ test('a lease is deleted only while nothing refers to it', async () => {
   assertRefused(await b.landlord.call('DELETE', `/leases/${b.lease.id}`), 409, 'lease_has_records');
 });
 
-test('a unit in use cannot be deleted, and one with history is hidden with its records kept', async () => {
-  const a = await newTenancy(server);
-  assertRefused(await a.landlord.call('DELETE', `/units/${a.unit.id}`), 409, 'unit_in_use');
-  await a.terminate();
-  await a.landlord.delete(`/units/${a.unit.id}`);
-  assert.deepEqual(await a.landlord.list('/units'), []);
-  assert.equal((await a.tenant.get(`/leases/${a.lease.id}`)).unit.name, UNIT.name);
-  assert.equal((await addLease(a, '2026-01-01', '2026-12-31')).status, 404);
+test('a lease that ends on its anniversary hands over on that day', async () => {
+  const a = await newTenancy(server, { startDate: '2024-05-15', endDate: '2025-05-15' });
+  assertRefused(await addLease(a, '2025-05-14', '2026-05-13'), 409, 'lease_overlap');
+  const { body: next } = await addLease(a, '2025-05-15', '2026-05-14');
+  assert.equal((await a.landlord.get(`/units/${a.unit.id}`)).activeLease.id, next.id);
 });
 
-test('units are edited, searched and paged to the last row', async () => {
-  const landlord = await signUp(server, 'landlord');
-  const units = [];
-  for (let number = 1; number <= 4; number++)
-    units.push(await landlord.post('/units', { ...UNIT, name: `شقة ${number}` }));
-  await landlord.patch(`/units/${units[0].id}`, { buildingName: 'برج الأمل' });
+test('a later termination is notice: the lease runs until then, and it can be taken back', async () => {
+  const a = await newTenancy(server);
+  const lease = await a.terminate('2025-06-30');
   assert.deepEqual(
-    (await landlord.list('/units?q=الامل')).map(({ name }) => name),
-    ['شقة 1'],
+    [lease.status, lease.lastDay, lease.daysLeft, lease.endsSoon, lease.totals.remaining],
+    ['active', '2025-06-30', 46, true, '30000.00'],
   );
+  assert.equal(await newestTitle(a.tenant), 'إشعار بإنهاء العقد');
+  assert.equal((await a.tenant.get(`/leases/${lease.id}`)).takesRequests, true);
+  assertRefused(await a.landlord.call('DELETE', `/units/${a.unit.id}`), 409, 'unit_in_use');
 
-  const first = await landlord.get('/units?limit=2');
-  await landlord.post('/units', UNIT);
-  const second = await landlord.get(`/units?limit=2&cursor=${first.nextCursor}`);
+  const { body: next } = await addLease(a, '2025-07-01', '2026-06-30');
+  assertRefused(await change(a, { terminatedOn: null }), 409, 'unit_let_again');
+  await a.landlord.delete(`/leases/${next.id}`);
+  const { body: restored } = await change(a, { terminatedOn: null });
   assert.deepEqual(
-    [...first.items, ...second.items].map(({ name }) => name),
-    ['شقة 4', 'شقة 3', 'شقة 2', 'شقة 1'],
+    [restored.terminatedOn, restored.lastDay, restored.totals.remaining],
+    [null, '2025-12-31', '60000.00'],
   );
-  assert.equal(second.nextCursor, null);
+  assert.equal(await newestTitle(a.tenant), 'تراجع المؤجر عن إنهاء العقد');
+});
+
+test('a termination is not taken back on a deleted unit', async () => {
+  const a = await newTenancy(server);
+  await a.terminate();
+  await a.landlord.delete(`/units/${a.unit.id}`);
+  assertRefused(await change(a, { terminatedOn: null }), 409, 'unit_deleted');
+});
+
+test('a termination past the end counts as the end, and an overlap quotes that day', async () => {
+  const a = await newTenancy(server, { startDate: '2024-01-01', endDate: '2024-12-31' });
+  assert.equal((await a.terminate()).terminatedOn, '2024-12-31');
+  const { body } = await addLease(a, '2024-06-01', '2025-05-31');
+  assert.match(body.message, /31 ديسمبر 2024/);
+});
+
+test('the days left of a pending lease count from its start', async () => {
+  const a = await newTenancy(server, { startDate: '2025-06-03', endDate: '2026-06-02' });
+  assert.equal(a.lease.daysLeft, 364);
+});
+
+test('an edit changes only what it names, and the note on paying reaches the tenant', async () => {
+  const a = await newTenancy(server, { tenantName: 'سارة', deposit: '500' });
+  assert.deepEqual((await change(a, {})).body, a.lease);
+  await change(a, { paymentNote: 'عقد إيجار 20451' });
+  const { body } = await change(a, { rentAmount: '48000' });
+  assert.deepEqual([body.tenantName, body.deposit], ['سارة', '500.00']);
+  assert.equal((await a.tenant.get(`/leases/${a.lease.id}`)).paymentNote, 'عقد إيجار 20451');
+});
+
+test('leases that end soon are listed by their real last day, until they are renewed', async () => {
+  const a = await newTenancy(server, { startDate: '2024-07-01', endDate: '2025-06-30' });
+  const { landlord } = a;
+  const noticed = await newTenancy(server, { landlord });
+  await noticed.terminate('2025-05-31');
+  await newTenancy(server, { landlord, startDate: '2024-07-16', endDate: '2025-07-15' });
+  await (await newTenancy(server, { landlord })).terminate();
+
+  const first = await landlord.get('/leases?endsSoon=true&limit=1');
+  const second = await landlord.get(`/leases?endsSoon=true&cursor=${first.nextCursor}`);
+  assert.deepEqual(idsOf([...first.items, ...second.items]), [noticed.lease.id, a.lease.id]);
+
+  const renewal = {
+    ...LEASE_A,
+    unitId: a.unit.id,
+    tenantPhone: a.tenant.phone,
+    startDate: '2025-07-01',
+    endDate: '2026-06-30',
+    renewsLeaseId: a.lease.id,
+  };
+  const { id } = await landlord.post('/leases', renewal);
+  assert.equal((await landlord.get(`/leases/${a.lease.id}`)).renewalId, id);
+  assert.deepEqual(idsOf(await landlord.list('/leases?endsSoon=true')), [noticed.lease.id]);
+  assertRefused(await landlord.call('POST', '/leases', renewal), 409, 'already_renewed');
+});
+
+test('of the leases on a unit, only the one that a request would go under takes requests', async () => {
+  const a = await newTenancy(server, { startDate: '2023-01-01', endDate: '2023-12-31' });
+  const taking = async () =>
+    idsOf((await a.tenant.list('/leases')).filter(({ takesRequests }) => takesRequests));
+  const later = await a.landlord.post('/leases', {
+    ...LEASE_A,
+    unitId: a.unit.id,
+    tenantPhone: a.tenant.phone,
+    startDate: '2024-01-01',
+    endDate: '2024-12-31',
+  });
+  assert.deepEqual(await taking(), [(await a.openRequest()).leaseId]);
+  assert.deepEqual(await taking(), [later.id]);
+  await addLease(a, '2025-01-01', '2025-12-31');
+  assert.deepEqual(await taking(), []);
 });
 
 test("a list narrowed to one parent has that parent's rows, and only for its parties", async () => {

@@ -1,9 +1,21 @@
 import * as z from 'zod';
-import { earlierOf } from '../dates.js';
 import { FREQUENCIES, LAST_PERIODS } from '../enums.js';
+import { limits } from '../limits.js';
 import { toHalalas } from '../money.js';
 import { isEvenTerm, leaseSchedule, termProblem } from '../schedule.js';
-import { amount, amountOrZero, date, id, optional, personName, phone, refuse } from './fields.js';
+import {
+  amount,
+  amountOrZero,
+  date,
+  id,
+  line,
+  optional,
+  personName,
+  phone,
+  reason,
+  refuse,
+  wholeNumber,
+} from './fields.js';
 
 const termFields = {
   startDate: date,
@@ -19,6 +31,9 @@ const leaseFields = {
   tenantName: optional(personName),
   ...termFields,
   deposit: optional(amountOrZero),
+  paymentNote: optional(reason).describe(
+    'Shown to the tenant where they pay, such as an Ejar number',
+  ),
 };
 
 /** The fields that make the schedule. */
@@ -38,16 +53,61 @@ function checkTerms(terms, context) {
 
 export const leaseTerms = z.object(termFields).superRefine(checkTerms);
 
-export const newLease = z.object({ ...leaseFields, offerId: optional(id) }).superRefine(checkTerms);
+export const tableRow = z.object({
+  dueDate: date,
+  amount,
+  label: optional(line(1, limits.labelLength)).describe('Makes it a charge. One without is rent'),
+});
+
+const tableOf = (row) => z.array(row).min(1, 'table_empty').max(limits.tableRows, 'table_too_long');
+
+export const newLease = z
+  .object({
+    ...leaseFields,
+    offerId: optional(id),
+    installments: optional(tableOf(tableRow)).describe('In place of those of the formula'),
+    paidThrough: optional(date).describe('Records what fell due by this day as paid'),
+    renewsLeaseId: optional(id).describe('With the same tenant, its credit moves to the new lease'),
+  })
+  .superRefine(checkTerms);
+
+export const newLeaseBy = (today) =>
+  newLease.refine(({ paidThrough }) => !(paidThrough > today), {
+    error: 'date_in_future',
+    path: ['paidThrough'],
+  });
 
 export const leaseChange = z
-  .object({ ...leaseFields, status: z.literal('terminated'), terminatedOn: optional(date) })
+  .object({
+    ...leaseFields,
+    sameTenant: z.boolean().describe('The new number is that of the same person'),
+    replaceTable: z.boolean().describe('New dates or rent may replace an edited table'),
+    status: z.literal('terminated'),
+    terminatedOn: optional(date).describe('May be in the future. Null takes a termination back'),
+  })
   .partial();
 
-/** A lease that hasn't begun can be terminated too, so today is always allowed. */
-export const termination = ({ startDate, today }) =>
+const namesEachOnce = (rows) => {
+  const ids = rows.map((row) => row.id).filter(Boolean);
+  return new Set(ids).size === ids.length;
+};
+
+export const tableChange = z.object({
+  items: tableOf(tableRow.extend({ id: optional(id).describe('Left out for a new row') }))
+    .refine(namesEachOnce, 'table_row_twice')
+    .describe('The whole table. A row that is left out is removed'),
+  tableVersion: optional(wholeNumber(0, Number.MAX_SAFE_INTEGER)).describe(
+    "The lease's, when the table was read: 409 if it has changed since",
+  ),
+});
+
+/**
+ * A day past the end counts as the end. A lease that hasn't begun can be terminated too, so today
+ * is always allowed, and so is the day that it already has.
+ */
+export const termination = ({ startDate, endDate, terminatedOn }, today) =>
   z.object({
     terminatedOn: date
-      .refine((day) => day <= today, 'date_in_future')
-      .refine((day) => day >= earlierOf(startDate, today), 'date_before_start'),
+      .refine((day) => day >= startDate || [today, terminatedOn].includes(day), 'date_before_start')
+      .transform((day) => (day > endDate ? endDate : day)),
   });

@@ -1,12 +1,9 @@
 import * as z from 'zod';
 import { FREQUENCIES, LAST_PERIODS, LEASE_STATUSES } from '../../../rules/enums.js';
-import { leaseChange, newLease } from '../../../rules/schemas/lease.js';
-import {
-  changeLease,
-  createLease,
-  declineLease,
-  deleteLease,
-} from '../services/leases/lease-actions.js';
+import { leaseChange, newLease, tableChange } from '../../../rules/schemas/lease.js';
+import { createLease, declineLease, deleteLease } from '../services/leases/lease-actions.js';
+import { changeLease } from '../services/leases/lease-corrections.js';
+import { changeTable } from '../services/leases/payment-table.js';
 import { listLeases, readLease } from '../services/common/lease-view.js';
 import {
   as,
@@ -109,11 +106,20 @@ export default [
   {
     method: 'PATCH',
     url: '/leases/:id',
-    summary: 'Correct or terminate a lease',
+    summary: 'Correct a lease, terminate it, or take a termination back',
     params: byId,
     body: leaseChange,
     reply: leaseReply,
     handle: (context, { params, body }) => changeLease(context, params.id, body),
+  },
+  {
+    method: 'PUT',
+    url: '/leases/:id/installments',
+    summary: "Rewrite a lease's payment table. A row that a payment names can't change",
+    params: byId,
+    body: tableChange,
+    reply: leaseReply,
+    handle: (context, { params, body }) => changeTable(context, params.id, body),
   },
   {
     method: 'DELETE',

@@ -7,23 +7,63 @@ import {
   listUnits,
   readUnit,
 } from '../services/leases/units.js';
-import { byId, day, listOf, moment, pageQuery, q, text, unitSummary, uuid } from './common.js';
+import { id, optional } from '../../../rules/schemas/fields.js';
+import {
+  byId,
+  count,
+  day,
+  flag,
+  listOf,
+  moment,
+  money,
+  oneOf,
+  pageQuery,
+  q,
+  text,
+  unitSummary,
+  uuid,
+} from './common.js';
 
-const unitReply = unitSummary.extend({
+const leaseOnUnit = z.object({
+  id: uuid,
+  tenantName: text.nullable(),
+  tenantPhone: text.nullable(),
+  startDate: day,
+  endDate: day,
+  lastDay: day,
+});
+
+const unitRow = unitSummary.extend({
   landlordId: uuid,
   createdAt: moment,
-  activeLease: z
-    .object({ id: uuid, tenantName: text.nullable(), tenantPhone: text.nullable(), endDate: day })
-    .nullable(),
+  activeLease: leaseOnUnit.nullable(),
+  upcomingLease: leaseOnUnit.nullable().describe('The next to start'),
+  overdueAmount: money.describe('On all of its leases, past ones too'),
 });
+
+const unitReply = unitRow.extend({
+  liveOffers: count.describe('Draft and sent offers that have not expired'),
+});
+
+// In the order of buildings, a cursor starts with the last row's sort key.
+const cursor = z
+  .string()
+  .transform((typed) => typed.split('_'))
+  .pipe(z.union([z.tuple([id]), z.tuple([z.hex(), id])]));
+
+const unitsQuery = pageQuery({
+  q: q.describe("Words of the unit, or of its present or next tenant's name or number"),
+  vacant: flag.describe('Only those with no active or upcoming lease'),
+  order: oneOf(['newest', 'building']).describe('By building, then by name with 2 before 10'),
+}).extend({ cursor: optional(cursor).describe("The previous page's nextCursor") });
 
 export default [
   {
     method: 'GET',
     url: '/units',
-    summary: "The landlord's units, newest first",
-    query: pageQuery({ q }),
-    reply: listOf(unitReply),
+    summary: "The landlord's units, newest first unless another order is asked",
+    query: unitsQuery,
+    reply: listOf(unitRow),
     handle: (context, { query }) => listUnits(context, query),
   },
   {

@@ -1,3 +1,5 @@
+import { tableNoticeLines } from '../table-changes.js';
+
 export const errors = {
   own_number: ['هذا رقم جوالك. أدخل رقم المستأجر.', "This is your own number. Enter the tenant's."],
   date_before_start: [
@@ -22,7 +24,7 @@ export const errors = {
     'The rent is too small to divide into installments.',
   ],
   unit_in_use: [
-    'لا يمكن حذف وحدة عليها عقد ساري أو لم يبدأ.',
+    'لا يمكن حذف وحدة عليها عقد سارٍ أو لم يبدأ بعد.',
     "A unit with an active or upcoming lease can't be deleted.",
   ],
   unit_deleted: ['حُذفت هذه الوحدة.', 'This unit was deleted.'],
@@ -35,24 +37,55 @@ export const errors = {
     "Dates and rent can't change while a payment is approved or under review.",
   ],
   lease_has_records: [
-    'لا يمكن حذف عقد له سداد أو طلبات أو مستندات. يمكنك إنهاؤه.',
+    'لا يمكن حذف عقد له سداد أو طلبات صيانة أو مستندات. يمكنك إنهاؤه.',
     "A lease with payments, requests or documents can't be deleted. You can terminate it.",
   ],
   lease_unit_fixed: [
-    'لا يمكن نقل عقد له سداد أو طلبات أو مستندات إلى وحدة أخرى.',
+    'لا يمكن نقل عقد له سداد أو طلبات صيانة أو مستندات إلى وحدة أخرى.',
     "A lease with payments, requests or documents can't move to another unit.",
   ],
   lease_terminated: ['تم إنهاء هذا العقد.', 'This lease was terminated.'],
+  terms_terminated: [
+    'لا يمكن تعديل التواريخ أو الإيجار لعقد له تاريخ إنهاء. تراجع عن الإنهاء أولًا.',
+    "Dates and rent can't change on a lease with a termination date. Take the termination back first.",
+  ],
+  unit_let_again: [
+    'أُجّرت الوحدة بعقد آخر من {startDate} إلى {endDate}، فلا يمكن أن يمتد هذا العقد إلى مدته.',
+    "The unit is rented again from {startDate} to {endDate}, so this lease can't run into that time.",
+  ],
+  already_renewed: ['سبق تجديد هذا العقد.', 'This lease was already renewed.'],
+  table_empty: ['أبقِ في الجدول دفعة واحدة على الأقل.', 'Keep at least one installment.'],
+  table_too_long: [
+    'لا يتسع الجدول لأكثر من {tableRows} دفعة.',
+    'A table holds at most {tableRows} installments.',
+  ],
+  table_row_twice: ['وردت إحدى الدفعات مرتين.', 'An installment is listed twice.'],
+  table_outdated: [
+    'تغيّر جدول الدفعات بعد أن فتحته. راجعه ثم احفظ من جديد.',
+    'The payment table changed after you opened it. Check it, then save again.',
+  ],
+  table_edited: [
+    'جدول دفعات هذا العقد معدَّل، وتغيير التواريخ أو الإيجار يستبدله. أكّد استبداله أولًا.',
+    'This lease has an edited payment table, which new dates or rent would replace. Confirm that first.',
+  ],
+  installment_has_payment: [
+    'لا يمكن تعديل دفعة عليها سداد معتمد أو قيد المراجعة، ولا حذفها: {seqs}.',
+    "What has an approved or waiting payment can't be changed or removed: {seqs}.",
+  ],
   tenant_fixed: [
-    'لا يمكن تغيير رقم المستأجر بعد اعتماد سداد منه.',
-    "The tenant's number can't change once a payment of theirs is approved.",
+    'لا يمكن تغيير رقم المستأجر بعد اعتماد سداد منه. للمستأجر الجديد أنشئ عقدًا جديدًا.',
+    "The tenant's number can't change once a payment of theirs has been approved. A new tenant needs a new lease.",
+  ],
+  same_tenant_needed: [
+    'سيطّلع صاحب الرقم الجديد على سجل هذا العقد. أكّد أنه المستأجر نفسه، أو أنشئ عقدًا جديدًا.',
+    "The new number's owner will see this lease's history. Confirm that it is the same tenant, or make a new lease.",
   ],
   lease_acknowledged: [
-    'سبق أن أرسلت سدادًا أو طلبًا على هذا العقد. تواصل مع المؤجر لتصحيحه.',
+    'سبق أن أرسلتَ تأكيد سداد أو طلب صيانة على هذا العقد. تواصل مع المؤجر لتصحيحه.',
     'You already sent a payment or request on this lease. Ask the landlord to correct it.',
   ],
   landlord_gone: [
-    'حذف المؤجر حسابه، فلم يعد هذا العقد يقبل سدادًا أو طلبات.',
+    'حذف المؤجر حسابه، فلم يعد هذا العقد يقبل سدادًا أو طلبات صيانة.',
     'The landlord deleted their account, so this lease takes no more payments or requests.',
   ],
 };
@@ -75,6 +108,33 @@ export const notices = {
     kind: 'lease_update',
     title: ['تم إنهاء العقد', 'Lease terminated'],
     body: ['تم إنهاء عقد {unit} بتاريخ {date}.', 'The lease of {unit} was terminated on {date}.'],
+  },
+  termination_ahead: {
+    kind: 'lease_update',
+    title: ['إشعار بإنهاء العقد', 'Notice of termination'],
+    body: [
+      'حدّد المؤجر {date} موعدًا لإنهاء عقد {unit}. يبقى العقد قائمًا حتى ذلك اليوم.',
+      'The landlord is terminating the lease of {unit} on {date}. It stands until then.',
+    ],
+  },
+  termination_withdrawn: {
+    kind: 'lease_update',
+    title: ['تراجع المؤجر عن إنهاء العقد', 'Termination taken back'],
+    body: [
+      'عاد عقد {unit} ودفعاته إلى ما كانت عليه. تاريخ النهاية: {date}.',
+      'The lease of {unit} and its installments stand as before. End date: {date}.',
+    ],
+  },
+  table_changed: {
+    kind: 'lease_update',
+    title: ['تم تعديل جدول الدفعات', 'Payment table changed'],
+    body(values) {
+      const [arabic, english] = tableNoticeLines(values);
+      return [
+        `عدّل المؤجر دفعات {unit}.\n${arabic}\nإجمالي الدفعات الآن {totalAmount}.`,
+        `The landlord changed the installments of {unit}.\n${english}\nThey now total {totalAmount}.`,
+      ];
+    },
   },
   lease_declined: {
     kind: 'lease_update',

@@ -37,14 +37,15 @@ const renewalsOf = (db, leaseId) =>
     );
 
 /** A condition: active leases whose last day is near, and that no renewal follows. */
-export const leasesEndingSoon = (day) => (eb) => {
-  const horizon = addDays(day, ENDING_SOON_DAYS);
-  return eb.and([
-    leasesRunningOn(day)(eb),
-    eb.or([eb('leases.endDate', '<=', horizon), eb('leases.terminatedOn', '<=', horizon)]),
-    eb.not(eb.exists(renewalsOf(eb, eb.ref('leases.id')))),
-  ]);
-};
+export const leasesEndingSoon =
+  (day, horizon = addDays(day, ENDING_SOON_DAYS)) =>
+  (eb) => {
+    return eb.and([
+      leasesRunningOn(day)(eb),
+      eb.or([eb('leases.endDate', '<=', horizon), eb('leases.terminatedOn', '<=', horizon)]),
+      eb.not(eb.exists(renewalsOf(eb, eb.ref('leases.id')))),
+    ]);
+  };
 
 export function presentLease(row, context) {
   const { user, today } = context;

@@ -1,6 +1,7 @@
 // Tying a lease to the account that owns its number, and undoing that.
 import { localPhone } from '../../../../rules/phone.js';
 import { filtered, searchTextOf } from '../../database/filters.js';
+import { invalid } from '../../refusal.js';
 import { notify } from '../notices/notifications.js';
 import { selectLeases } from '../common/access.js';
 
@@ -9,6 +10,10 @@ export const tenantColumns = (tenantPhone, typedTenantName) => ({
   typedTenantName,
   searchText: searchTextOf(typedTenantName, tenantPhone, tenantPhone && localPhone(tenantPhone)),
 });
+
+export function refuseOwnNumber({ user }, phone) {
+  if (phone === user.phone) throw invalid('tenantPhone', 'own_number');
+}
 
 export const NO_TENANT = { tenantId: null, shownTenantId: null, linkedOn: null };
 
@@ -31,6 +36,7 @@ export async function linkLeases(context, phone, leaseId) {
     .set({ tenantId: tenant.id, linkedOn: today })
     .where('tenantPhone', '=', phone)
     .where('tenantId', 'is', null)
+    .where('declinedAt', 'is', null)
     .where(({ not, exists }) => not(exists(declined)))
     .returning('id')
     .execute();

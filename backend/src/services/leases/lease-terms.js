@@ -1,9 +1,12 @@
-// Writing a lease's dates and rent, and the installments that follow from them.
+// A lease's dates and rent, and its hold on the unit.
 import { toHalalas } from '../../../../rules/money.js';
-import { isEvenTerm, leaseSchedule, withPeriods } from '../../../../rules/schedule.js';
-import { leasesOverlap } from '../../../../rules/status.js';
-import { newId } from '../../database/ids.js';
+import { isEvenTerm } from '../../../../rules/schedule.js';
+import { lastDayOf, leasesOverlap } from '../../../../rules/status.js';
+import { hasRow } from '../../database/filters.js';
 import { conflict } from '../../refusal.js';
+
+export const updateLease = ({ db }, id, columns) =>
+  db.updateTable('leases').set(columns).where('id', '=', id).execute();
 
 export const termColumns = (terms) => ({
   startDate: terms.startDate,
@@ -13,7 +16,7 @@ export const termColumns = (terms) => ({
   lastPeriod: isEvenTerm(terms) ? null : terms.lastPeriod,
 });
 
-export async function refuseOverlap({ db }, lease) {
+export async function refuseOverlap({ db }, lease, code = 'lease_overlap') {
   const others = await db
     .selectFrom('leases')
     .select(['startDate', 'endDate', 'terminatedOn'])
@@ -21,42 +24,10 @@ export async function refuseOverlap({ db }, lease) {
     .where('id', '!=', lease.id)
     .execute();
   const other = others.find((candidate) => leasesOverlap(candidate, lease));
-  if (other)
-    throw conflict('lease_overlap', {
-      startDate: other.startDate,
-      endDate: other.terminatedOn ?? other.endDate,
-    });
+  if (other) throw conflict(code, { startDate: other.startDate, endDate: lastDayOf(other) });
 }
 
-/** Installments keep their ids by position, and spare ones are retired, so past attempts keep theirs. */
-export async function writeSchedule({ db, now }, lease) {
-  const { id: leaseId, landlordId } = lease;
-  const rows = withPeriods(leaseSchedule(lease), lease).map((installment) => ({
-    ...installment,
-    id: newId(),
-    leaseId,
-    landlordId,
-    status: 'unpaid',
-    balance: installment.amount,
-  }));
-  await db
-    .insertInto('installments')
-    .values(rows)
-    .onConflict((clash) =>
-      clash.columns(['leaseId', 'seq']).doUpdateSet(({ ref }) => ({
-        dueDate: ref('excluded.dueDate'),
-        amount: ref('excluded.amount'),
-        label: null,
-        periodStart: ref('excluded.periodStart'),
-        periodEnd: ref('excluded.periodEnd'),
-        retiredAt: null,
-      })),
-    )
-    .execute();
-  await db
-    .updateTable('installments')
-    .set({ status: 'cancelled', balance: 0, retiredAt: now })
-    .where('leaseId', '=', leaseId)
-    .where('seq', '>', rows.length)
-    .execute();
+export async function refuseDeletedUnit({ db }, { unitId }) {
+  const hidden = db.selectFrom('units').where('id', '=', unitId).where('hiddenAt', 'is not', null);
+  if (await hasRow(hidden)) throw conflict('unit_deleted');
 }

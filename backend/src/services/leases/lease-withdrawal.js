@@ -1,29 +1,27 @@
 // What happens to waiting business when one party leaves a lease. Both run inside changeLedger.
+import { filtered } from '../../database/filters.js';
+import { cancelUnfinishedRequests } from '../requests/requests.js';
 import { unlinkTenant } from './lease-links.js';
-import { setRequestStatus, UNFINISHED } from '../requests/requests.js';
 
-export async function withdrawWaiting(context, lease) {
+/** With `senderId`, only what that tenant sent, and nobody is told. */
+export async function withdrawWaiting(context, lease, senderId) {
   const { db, now } = context;
-  await db
-    .updateTable('confirmations')
+  await filtered(db.updateTable('confirmations'), ['tenantId', '=', senderId])
     .set({ status: 'withdrawn', updatedAt: now })
     .where('leaseId', '=', lease.id)
     .where('status', '=', 'under_review')
     .execute();
-  const requests = await db
-    .selectFrom('requests')
-    .selectAll()
-    .where('leaseId', '=', lease.id)
-    .where('status', 'in', UNFINISHED)
-    .execute();
-  for (const request of requests) await setRequestStatus(context, request, 'cancelled');
+  await cancelUnfinishedRequests(context, lease, { tell: !senderId, senderId });
 }
 
-/** The wrong person loses the lease, and their name comes off what the landlord wrote for it. */
+/**
+ * The holder loses the lease, and what the landlord wrote for it goes to the next one. A wrong
+ * person's waiting business is withdrawn. That of a tenant who lost their account or number stays.
+ */
 export async function replaceTenant(context, lease) {
   const { db } = context;
+  if (lease.tenantId && lease.tenantPhone) await withdrawWaiting(context, lease, lease.tenantId);
   await unlinkTenant(context, lease, { declinedAt: null });
-  await withdrawWaiting(context, lease);
   const sentByTenant = db
     .selectFrom('confirmations')
     .select('id')
@@ -31,9 +29,8 @@ export async function replaceTenant(context, lease) {
     .where('source', '=', 'tenant');
   await db
     .updateTable('documents')
-    .set({ tenantId: null, accountName: null })
+    .set({ tenantId: null })
     .where('leaseId', '=', lease.id)
-    .where('tenantId', '=', lease.tenantId)
     .where(({ not, exists }) => not(exists(sentByTenant)))
     .execute();
 }

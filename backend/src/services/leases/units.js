@@ -1,38 +1,88 @@
+import { lastDayOf } from '../../../../rules/status.js';
 import { unitSortKey } from '../../../../rules/unit-order.js';
-import { hasRow, searched, searchTextOf } from '../../database/filters.js';
+import { countOf, hasRow, searchedBy, searchTextOf } from '../../database/filters.js';
 import { newId } from '../../database/ids.js';
 import { page } from '../../database/paging.js';
 import { conflict, forbidden } from '../../refusal.js';
 import { action } from '../common/context.js';
-import { leasesRunningOn } from '../common/lease-view.js';
-import { findUnit, selectLeases, tenantNameForLandlord, unitsOf } from '../common/access.js';
+import { leasesLiveOn, overdueAmounts } from '../common/lease-view.js';
+import { findUnit, tenantNameForLandlord, unitsOf } from '../common/access.js';
 import { lockUnit } from '../common/locks.js';
 
-async function withActiveLeases({ db, today }, units) {
+const liveLeases = (db, today) =>
+  db
+    .selectFrom('leases')
+    .leftJoin('users as shown', 'shown.id', 'leases.shownTenantId')
+    .select('leases.id')
+    .where(leasesLiveOn(today));
+
+const presentLeaseOnUnit = (lease) =>
+  lease
+    ? {
+        id: lease.id,
+        tenantName: tenantNameForLandlord(lease),
+        tenantPhone: lease.tenantPhone,
+        startDate: lease.startDate,
+        endDate: lease.endDate,
+        lastDay: lastDayOf(lease),
+      }
+    : null;
+
+async function presentUnits(context, units) {
   if (units.length === 0) return [];
-  const leases = await selectLeases(db)
-    .where(
-      'leases.unitId',
-      'in',
-      units.map(({ id }) => id),
-    )
-    .where(leasesRunningOn(today))
+  const { db, today } = context;
+  const ids = units.map(({ id }) => id);
+  const leases = await liveLeases(db, today)
+    .select(['unitId', 'startDate', 'endDate', 'terminatedOn', 'tenantPhone', 'typedTenantName'])
+    .select('shown.fullName as shownName')
+    .where('unitId', 'in', ids)
+    .orderBy('startDate')
     .execute();
-  for (const lease of leases) lease.tenantName = tenantNameForLandlord(lease);
-  const byUnit = new Map(leases.map((lease) => [lease.unitId, lease]));
-  for (const unit of units) unit.activeLease = byUnit.get(unit.id) ?? null;
-  return units;
+  const overdue = await overdueAmounts(context, 'leases.unitId', ids);
+  return units.map(({ id, name, buildingName, city, type, landlordId, createdAt }) => {
+    const own = leases.filter(({ unitId }) => unitId === id);
+    return {
+      id,
+      name,
+      buildingName,
+      city,
+      type,
+      landlordId,
+      createdAt,
+      // On the day of a handover two are active, and the unit is the newcomer's.
+      activeLease: presentLeaseOnUnit(own.findLast(({ startDate }) => startDate <= today)),
+      upcomingLease: presentLeaseOnUnit(own.find(({ startDate }) => startDate > today)),
+      overdueAmount: overdue.get(id) ?? 0,
+    };
+  });
 }
 
-export async function listUnits(context, { q, ...paging }) {
-  const query = searched(unitsOf(context), q, ['searchText']);
-  const { items, nextCursor } = await page(query, { by: ['id'], direction: 'desc' }, paging);
-  return { items: await withActiveLeases(context, items), nextCursor };
+const ORDERS = {
+  newest: { by: ['id'], direction: 'desc' },
+  building: { by: ['sortKey', 'id'], direction: 'asc' },
+};
+
+export async function listUnits(context, { q, vacant, order, ...paging }) {
+  const leases = liveLeases(context.db, context.today).whereRef('leases.unitId', '=', 'units.id');
+  let query = searchedBy(unitsOf(context), q, (has, { or, exists }) =>
+    or([
+      has('units.searchText'),
+      exists(leases.where(or([has('leases.searchText'), has('shown.searchText')]))),
+    ]),
+  );
+  if (vacant) query = query.where(({ not, exists }) => not(exists(leases)));
+  const { items, nextCursor } = await page(query, ORDERS[order ?? 'newest'], paging);
+  return { items: await presentUnits(context, items), nextCursor };
 }
 
 export async function readUnit(context, id) {
-  const [unit] = await withActiveLeases(context, [await findUnit(context, id)]);
-  return unit;
+  const [unit] = await presentUnits(context, [await findUnit(context, id)]);
+  const offers = context.db
+    .selectFrom('offers')
+    .where('unitId', '=', id)
+    .where('status', 'in', ['draft', 'sent'])
+    .where('validUntil', '>=', context.today);
+  return { ...unit, liveOffers: (await countOf(offers).executeTakeFirst()).count };
 }
 
 const unitColumns = ({ name, buildingName, city, type }) => ({
@@ -44,11 +94,12 @@ const unitColumns = ({ name, buildingName, city, type }) => ({
   sortKey: unitSortKey({ name, buildingName, city }),
 });
 
-export const createUnit = action(async ({ db, user, now }, input) => {
+export const createUnit = action(async (context, input) => {
+  const { db, user, now } = context;
   if (!user.landlordSince) throw forbidden('landlord_role_needed');
   const unit = { id: newId(), landlordId: user.id, ...unitColumns(input), createdAt: now };
   await db.insertInto('units').values(unit).execute();
-  return { ...unit, activeLease: null };
+  return readUnit(context, unit.id);
 });
 
 export const changeUnit = action(async (context, id, change) => {
@@ -66,8 +117,7 @@ export const deleteUnit = action(async (context, id) => {
   const { db, today, now } = context;
   await lockUnit(context, id);
   const leases = db.selectFrom('leases').where('unitId', '=', id);
-  if (await hasRow(leases.where('terminatedOn', 'is', null).where('endDate', '>=', today)))
-    throw conflict('unit_in_use');
+  if (await hasRow(leases.where(leasesLiveOn(today)))) throw conflict('unit_in_use');
 
   const hasHistory =
     (await hasRow(leases)) || (await hasRow(db.selectFrom('offers').where('unitId', '=', id)));

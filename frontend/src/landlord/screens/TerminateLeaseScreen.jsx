@@ -14,7 +14,7 @@ function TerminationForm({ schedule, onDone }) {
   const { lease } = schedule;
   const format = useFormat();
   const today = todayInRiyadh();
-  const schema = termination({ startDate: lease.startDate, today }).transform((input) => ({
+  const schema = termination(lease, today).transform((input) => ({
     ...input,
     status: 'terminated',
   }));
@@ -23,6 +23,7 @@ function TerminationForm({ schedule, onDone }) {
     ...leaseSaving(lease.id),
     draft: `termination:${lease.id}`,
     schema,
+    always: ['terminatedOn'],
     defaults: { terminatedOn: lease.terminatedOn ?? today },
     doneText: t(corrects ? 'common.saved' : 'leases.terminated'),
     onDone,

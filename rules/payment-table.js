@@ -1,0 +1,47 @@
+// Editing a lease's payment table. Amounts are halalas.
+import { toHalalas } from './money.js';
+import { withPeriods } from './schedule.js';
+
+/** A row as it is sent or shown, in the form in which it is stored. */
+export const storedRow = ({ id, dueDate, amount, label }) => ({
+  id,
+  dueDate,
+  amount: toHalalas(amount),
+  label: label ?? null,
+});
+
+export const isSameRow = (first, second) =>
+  ['dueDate', 'amount', 'label'].every(
+    (field) => (first[field] ?? null) === (second[field] ?? null),
+  );
+
+/** The ids of the rows that a waiting or approved payment names, which can't change. */
+export const pinnedIds = ({ payments }) =>
+  new Set(payments.map(({ installmentId }) => installmentId));
+
+/**
+ * The table that `wanted` rows make of the `present` ones, with periods, and how it differs.
+ * A row keeps its number for life, and new ones take those after `lastSeq`, by due date.
+ */
+export function editTable({ present, wanted, term, lastSeq }) {
+  const presentById = new Map(present.map((row) => [row.id, row]));
+  const isNew = ({ id }) => !presentById.has(id);
+  const kept = wanted.filter((row) => !isNew(row));
+  const added = wanted
+    .filter(isNew)
+    .sort((first, second) => Date.parse(first.dueDate) - Date.parse(second.dueDate));
+  const rows = withPeriods(
+    [
+      ...kept.map((row) => ({ ...row, seq: presentById.get(row.id).seq })),
+      ...added.map((row, index) => ({ ...row, seq: lastSeq + index + 1 })),
+    ],
+    term,
+  );
+  const keptIds = new Set(kept.map(({ id }) => id));
+  return {
+    rows,
+    added: rows.filter(isNew),
+    changed: rows.filter((row) => !isNew(row) && !isSameRow(row, presentById.get(row.id))),
+    removed: present.filter(({ id }) => !keptIds.has(id)),
+  };
+}
