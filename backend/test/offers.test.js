@@ -145,6 +145,19 @@ test("a draft's drawing follows its unit, landlord and language until it is sent
   assert.equal((await owner.patch(path, { status: 'accepted' })).pdfPath, sent.pdfPath);
 });
 
+test("a contact number given with an offer is drawn on it and becomes the account's", async () => {
+  const owner = await signUp(server, 'landlord');
+  const body = { ...OFFER, unitId: (await owner.post('/units', UNIT)).id };
+  const textOf = async ({ pdfPath }) =>
+    (await readPdf(await owner.get(`/files/${pdfPath}`))).join();
+  const bare = await owner.post('/offers', body);
+  assert.doesNotMatch(await textOf(bare), /966/);
+  const edited = await owner.patch(`/offers/${bare.id}`, { contactPhone: '٠٥٥١١١٢٢٢٢' });
+  assert.match(await textOf(edited), /2222/);
+  assert.equal((await owner.get('/me')).payTo.contactPhone, '+966551112222');
+  assert.match(await textOf(await owner.post('/offers', { ...body, contactPhone: '' })), /2222/);
+});
+
 test('an accepted offer stands in the way of another only while its time lasts', async () => {
   const first = await newOffer({ status: 'sent' });
   const { unitId } = first;

@@ -13,6 +13,7 @@ import {
   paragraphs,
   personName,
   reason,
+  refuse,
 } from './fields.js';
 
 const typedNumber = line(1, 40)
@@ -31,3 +32,9 @@ export const newDocument = z.object({
 });
 
 export const documentVoiding = z.object({ voidReason: reason });
+
+export const exportPeriod = z
+  .object({ from: date, to: date })
+  .superRefine(({ from, to }, context) => {
+    if (to < from) refuse(context, 'range_backwards', { field: 'to' });
+  });

@@ -12,6 +12,7 @@ import {
   optional,
   paragraphs,
   personName,
+  phone,
   refuse,
   wholeNumber,
 } from './fields.js';
@@ -26,6 +27,7 @@ const offerFields = z.object({
   deposit: optional(amountOrZero),
   terms: optional(paragraphs(1, limits.termsLength)),
   validUntil: date,
+  contactPhone: optional(phone).describe("Saved as the caller's payTo.contactPhone"),
   pdfPath: optional(filePath),
 });
 

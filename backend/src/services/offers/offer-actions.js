@@ -31,13 +31,23 @@ async function pdfColumns(context, fields, pdfPath) {
   return isUpload ? { pdfPath, drawnFrom: null } : drawLetter(context, fields, unit);
 }
 
-export async function createOffer(outer, input) {
+/** A contact number given with an offer is the account's from then on, so it is drawn already. */
+const withContact = (context, contactPhone) =>
+  contactPhone ? { ...context, user: { ...context.user, contactPhone } } : context;
+
+async function saveContact({ db, user }, contactPhone) {
+  if (contactPhone)
+    await db.updateTable('users').set({ contactPhone }).where('id', '=', user.id).execute();
+}
+
+export async function createOffer(outer, { contactPhone, ...input }) {
   const fields = readFields(input);
-  const pdf = await pdfColumns(outer, fields, input.pdfPath);
+  const pdf = await pdfColumns(withContact(outer, contactPhone), fields, input.pdfPath);
   return outer.transact(async (context) => {
     const { db, user, now } = context;
     await lockUnit(context, fields.unitId);
     await attachPdf(context, pdf.pdfPath);
+    await saveContact(context, contactPhone);
     const id = newId();
     await db
       .insertInto('offers')
@@ -77,15 +87,16 @@ function checkMove(offer, status, today) {
   if (OFFER_MOVES[status]?.from !== offer.status) throw conflict('offer_moved');
 }
 
-export async function changeOffer(outer, id, { status, ...change }) {
+export async function changeOffer(outer, id, { status, contactPhone, ...change }) {
   const seen = await findOffer(outer, id);
-  const edit = await editOf(outer, seen, change);
+  const edit = await editOf(withContact(outer, contactPhone), seen, change);
   return outer.transact(async (context) => {
     await lockLandlords(context, context.user.id);
     const offer = await findOffer(context, id);
     if (edit && !isDeepStrictEqual(versionOf(offer), versionOf(seen)))
       throw conflict('offer_changed');
     if (status) checkMove({ ...offer, ...edit }, status, context.today);
+    await saveContact(context, contactPhone);
     if (edit) {
       await releaseFile(context, offer.pdfPath);
       await attachPdf(context, edit.pdfPath);

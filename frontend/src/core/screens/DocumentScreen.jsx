@@ -1,70 +1,84 @@
-import { todayInRiyadh } from 'rental-lease-management/rules/dates';
+import { useState } from 'react';
+import { riyadhClock } from 'rental-lease-management/rules/dates';
 import { isolate } from 'rental-lease-management/rules/format';
 import {
   Button,
   Card,
-  DetailRows,
   Notice,
   Row,
   Screen,
+  Section,
   SettingsGroup,
   SettingsRow,
 } from '../../components';
+import { Prose } from '../../components/Prose';
 import { t } from '../../locales';
-import { useDocument } from '../../services/api/documents';
-import { shareFile } from '../../services/files';
 import { useFormat } from '../../locales/format';
+import { documentFile, useDocument } from '../../services/api/documents';
+import { shareFile } from '../../services/files';
+import { DocumentFacts } from '../documents/DocumentFacts';
+import { VoidSheet } from '../documents/VoidSheet';
+import { VoucherLines } from '../documents/VoucherLines';
 
-function Details({ document, navigation }) {
-  const format = useFormat();
-  const { voidedAt, unit, tenantName, tenantPhone, confirmationId, leaseId } = document;
-  const rows = [
-    { label: t('documents.type'), value: format.label('documentType', document.type) },
-    { label: t('documents.number'), value: isolate(document.number) },
-    { label: t('documents.amount'), amount: document.amount, color: voidedAt ? 'muted' : 'accent' },
-    { label: t('documents.issueDate'), date: document.issueDate },
-    { label: t('documents.unit'), value: unit && format.unit(unit) },
-    { label: format.label('role', 'landlord'), value: document.landlordName },
-    {
-      label: format.label('role', 'tenant'),
-      value: tenantName ?? (tenantPhone && format.phone(tenantPhone)),
-    },
+function Voided({ document: { voidedAt, voidReason, origin, pdfPath } }) {
+  const date = useFormat().dated(riyadhClock(voidedAt).date);
+  const lines = [
+    t(`documents.voidedOn.${origin}`, { date }),
+    voidReason && t('documents.because', { reason: isolate(voidReason) }),
+    pdfPath && t('documents.fileUnmarked'),
   ];
   return (
+    <Notice tone="red" title={t('documents.voided')} text={lines.filter(Boolean).join('\n')} />
+  );
+}
+
+function Details({ document, navigation }) {
+  const { voidedAt, description, confirmationId, leaseId, canVoid } = document;
+  const [voiding, setVoiding] = useState(false);
+  const link = (icon, title, route, id) =>
+    id && <SettingsRow {...{ icon, title }} onPress={() => navigation.navigate(route, { id })} />;
+  return (
     <>
-      {voidedAt && (
-        <Notice
-          tone="red"
-          title={t('documents.voided')}
-          text={t('documents.voidedOn', { date: format.date(todayInRiyadh(voidedAt)) })}
-        />
+      {voidedAt && <Voided document={document} />}
+      <DocumentFacts document={document} />
+      <VoucherLines document={document} />
+      {description && (
+        <Section title={t('documents.description')}>
+          <Card>
+            <Prose text={description} />
+          </Card>
+        </Section>
       )}
-      <Card>
-        <DetailRows rows={rows} />
-      </Card>
-      {leaseId && (
+      {(leaseId || canVoid) && (
         <SettingsGroup>
-          {confirmationId && (
+          {link('cash-check', t('documents.payment'), 'Payment', confirmationId)}
+          {link('file-document-outline', t('documents.lease'), 'Contract', leaseId)}
+          {canVoid && (
             <SettingsRow
-              icon="cash-check"
-              title={t('documents.payment')}
-              onPress={() => navigation.navigate('Payment', { id: confirmationId })}
+              icon="cancel"
+              tone="red"
+              title={t('documents.void')}
+              onPress={() => setVoiding(true)}
             />
           )}
-          <SettingsRow
-            icon="file-document-outline"
-            title={t('documents.lease')}
-            onPress={() => navigation.navigate('Contract', { id: leaseId })}
-          />
         </SettingsGroup>
       )}
+      {voiding && <VoidSheet document={document} onClose={() => setVoiding(false)} />}
     </>
   );
 }
 
-function PdfButtons({ document: { id, type, number, voidedAt }, navigation }) {
-  const title = `${useFormat().label('documentType', type)} ${isolate(number)}`;
-  const file = { url: `/documents/${id}/pdf`, version: voidedAt, fileName: number };
+function PdfButtons({ document, navigation }) {
+  const title = `${useFormat().label('documentType', document.type)} ${isolate(document.number)}`;
+  const file = documentFile(document);
+  const [sharing, setSharing] = useState(false);
+
+  async function share() {
+    setSharing(true);
+    await shareFile(file);
+    setSharing(false);
+  }
+
   return (
     <Row gap={12} align="stretch">
       <Button
@@ -78,7 +92,8 @@ function PdfButtons({ document: { id, type, number, voidedAt }, navigation }) {
         variant="outline"
         icon="share-variant-outline"
         title={t('documents.share')}
-        onPress={() => shareFile(file)}
+        busy={sharing}
+        onPress={share}
       />
     </Row>
   );

@@ -1,4 +1,5 @@
-import { todayInRiyadh } from 'rental-lease-management/rules/dates';
+import { useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
 import { DOCUMENT_TYPES } from 'rental-lease-management/rules/enums';
 import { newDocument } from 'rental-lease-management/rules/schemas/document';
 import {
@@ -6,6 +7,7 @@ import {
   ChoiceField,
   DateField,
   FormScreen,
+  Notice,
   RecordField,
   TextField,
   useServerForm,
@@ -14,34 +16,48 @@ import { AttachmentField } from '../../components/attachments';
 import { tenantOf } from '../../core/leases/tenantOf';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
+import { documentIssuing, leaseChoices } from '../../services/api/documents';
+import { useToday } from '../../services/device/today';
 
-function describeLease(lease, format) {
-  const { unit, startDate, endDate } = lease;
-  const term = `${format.date(startDate)} – ${format.date(endDate)}`;
-  return {
-    icon: 'file-document-outline',
-    title: format.unit(unit),
-    text: `${tenantOf(lease)}\n${term}`,
-  };
+const BLANK = { amount: '', partyName: '', description: '', number: '', pdfPath: null };
+
+const describeLease = (lease, format) => ({
+  icon: 'file-document-outline',
+  title: format.unit(lease.unit),
+  text: `${tenantOf(lease)}\n${format.period(lease.startDate, lease.endDate)}`,
+});
+
+/** A draft with nothing typed in it would only override the type that was just chosen. */
+function useDropOfEmptyDraft(form) {
+  const drop = useEffectEvent(() => {
+    if (Object.keys(BLANK).every((name) => !form.getValues(name)?.trim())) form.discard();
+  });
+  useEffect(() => {
+    if (form.restored) drop();
+  }, [form.restored]);
 }
 
+/** It may start from a `type`, or from a `leaseId`. */
 export default function DocumentEditorScreen({ navigation, route }) {
+  const chosen = route.params ?? {};
   const format = useFormat();
+  const today = useToday();
   const form = useServerForm({
-    draft: 'document',
+    ...documentIssuing,
+    draft: chosen.leaseId ? `document:${chosen.leaseId}` : 'document',
     schema: newDocument,
     defaults: {
-      type: route.params?.type || 'invoice',
-      amount: '',
-      issueDate: todayInRiyadh(),
-      number: '',
-      leaseId: null,
-      pdfPath: null,
+      ...BLANK,
+      type: chosen.type || 'invoice',
+      issueDate: today,
+      leaseId: chosen.leaseId ?? null,
     },
-    url: '/documents',
     doneText: t('documents.created'),
     onDone: ({ id }) => navigation.replace('Document', { id }),
   });
+  useDropOfEmptyDraft(form);
+  const { type, issueDate, leaseId } = useWatch({ control: form.control });
+
   return (
     <FormScreen
       title={t('documents.newTitle')}
@@ -54,8 +70,35 @@ export default function DocumentEditorScreen({ navigation, route }) {
         label={t('documents.type')}
         options={format.options('documentType', DOCUMENT_TYPES)}
       />
+      {type === 'receipt_voucher' && leaseId && <Notice text={t('documents.paysNoRent')} />}
       <AmountField form={form} name="amount" label={t('documents.amount')} />
+      <TextField
+        optional
+        multiline
+        form={form}
+        name="description"
+        label={t('documents.description')}
+        placeholder={t('documents.descriptionExample')}
+      />
+      <RecordField
+        optional
+        {...leaseChoices}
+        form={form}
+        name="leaseId"
+        label={t('documents.lease')}
+        hint={t(type === 'invoice' ? 'documents.tenantIsTold' : 'documents.tenantSees')}
+        describe={(lease) => describeLease(lease, format)}
+        empty={{ icon: 'file-document-outline', title: t('documents.noLeases') }}
+      />
+      <TextField
+        optional
+        form={form}
+        name="partyName"
+        label={t(`documents.parties.${type}`)}
+        hint={leaseId && type !== 'payment_voucher' && t('documents.partyIsTenant')}
+      />
       <DateField form={form} name="issueDate" label={t('documents.issueDate')} />
+      {issueDate > today && <Notice tone="amber" text={t('documents.futureDate')} />}
       <TextField
         optional
         form={form}
@@ -63,15 +106,6 @@ export default function DocumentEditorScreen({ navigation, route }) {
         label={t('documents.number')}
         hint={t('documents.numberHint')}
         autoCorrect={false}
-      />
-      <RecordField
-        optional
-        form={form}
-        name="leaseId"
-        label={t('documents.lease')}
-        path="/leases"
-        describe={(lease) => describeLease(lease, format)}
-        empty={{ icon: 'file-document-outline', title: t('documents.noLeases') }}
       />
       <AttachmentField
         optional

@@ -1,51 +1,41 @@
 import { useState } from 'react';
-import { riyadhClock } from 'rental-lease-management/rules/dates';
-import {
-  Card,
-  DetailRows,
-  Notice,
-  RemovalRow,
-  Screen,
-  SettingsGroup,
-  SettingsRow,
-} from '../../components';
+import { Notice, RemovalRow, Screen, SettingsGroup, SettingsRow } from '../../components';
 import { t } from '../../locales';
-import { shareFile } from '../../services/files';
+import { useFreshUser } from '../../services/api/account';
 import { offerRemoval, useOffer } from '../../services/api/offers';
-import { isRefused } from '../../services/api/storedCache';
-import { useUnit } from '../../services/api/units';
+import { shareFile } from '../../services/files';
 import { MoveDialog } from '../components/offers/MoveDialog';
-import { NextStep } from '../components/offers/NextStep';
+import { NextStep, isDeadEnd } from '../components/offers/NextStep';
 import { OfferCard } from '../components/offers/OfferCard';
 import { OfferDocument, offerFile } from '../components/offers/OfferDocument';
+import { OfferFacts } from '../components/offers/OfferFacts';
 import { OfferPayments } from '../components/offers/OfferPayments';
 
-function Dates({ offer }) {
-  const rows = [
-    { label: t('offers.validUntil'), date: offer.validUntil },
-    { label: t('offers.createdOn'), date: riyadhClock(offer.createdAt).date },
-  ];
-  return (
-    <Card>
-      <DetailRows rows={rows} />
-    </Card>
-  );
-}
-
-function DraftActions({ offer, onEdit, onDeleted }) {
+function MoreActions({ offer, onEdit, navigation }) {
+  const canCopy = !isDeadEnd(offer);
+  if (!canCopy && !offer.editable) return null;
   return (
     <SettingsGroup>
       {onEdit && (
         <SettingsRow icon="file-replace-outline" title={t('offers.editAll')} onPress={onEdit} />
       )}
-      <RemovalRow
-        title={t('offers.delete')}
-        text={t('offers.deleteText')}
-        confirmTitle={t('common.delete')}
-        request={offerRemoval(offer.id)}
-        doneText={t('offers.deleted')}
-        onDone={onDeleted}
-      />
+      {canCopy && (
+        <SettingsRow
+          icon="content-copy"
+          title={t('offers.copy')}
+          onPress={() => navigation.navigate('OfferEditor', { copyOf: offer.id })}
+        />
+      )}
+      {offer.editable && (
+        <RemovalRow
+          title={t('offers.delete')}
+          text={t('offers.deleteText')}
+          confirmTitle={t('common.delete')}
+          request={offerRemoval(offer.id)}
+          doneText={t('offers.deleted')}
+          onDone={navigation.goBack}
+        />
+      )}
     </SettingsGroup>
   );
 }
@@ -54,7 +44,7 @@ export default function OfferScreen({ navigation, route }) {
   const { id } = route.params;
   const query = useOffer(id);
   const offer = query.data;
-  const unitGone = isRefused(useUnit(offer?.unitId).error);
+  const { payTo } = useFreshUser();
   const [move, onMove] = useState(null);
   const [sharing, setSharing] = useState(false);
 
@@ -65,24 +55,28 @@ export default function OfferScreen({ navigation, route }) {
     if (shared && offer.status === 'draft') onMove('sent');
   }
 
-  const onEdit = offer?.editable && !unitGone && (() => navigation.navigate('OfferEditor', { id }));
+  const edit = () => navigation.navigate('OfferEditor', { id });
+  const onEdit = offer?.editable && !offer.unitDeleted && edit;
   const share = { icon: 'share-variant-outline', label: t('offers.share'), disabled: sharing };
   const actions = [
     onEdit && { icon: 'pencil-outline', label: t('offers.editTitle'), onPress: onEdit },
     offer && offer.status !== 'draft' && { ...share, onPress: onShare },
   ];
-  const footer = () => <NextStep {...{ offer, unitGone, sharing, onShare, onMove }} />;
+  const footer = () => <NextStep {...{ offer, sharing, onShare, onMove }} />;
+  const lacksContact = offer?.editable && offer.pdfSource === 'drawn' && !payTo?.contactPhone;
+  const addContact = { title: t('offers.addContact'), onPress: () => navigation.navigate('PayTo') };
 
   return (
     <Screen title={t('offers.offerTitle')} {...{ query, actions, footer }}>
       {() => (
         <>
-          {unitGone && <Notice tone="amber" text={t('offers.unitGone')} />}
+          {offer.unitDeleted && <Notice tone="amber" text={t('offers.unitGone')} />}
           <OfferCard offer={offer} />
           <OfferDocument offer={offer} />
-          <Dates offer={offer} />
-          <OfferPayments terms={offer} />
-          {offer.editable && <DraftActions {...{ offer, onEdit }} onDeleted={navigation.goBack} />}
+          {lacksContact && <Notice text={t('offers.noContact')} action={addContact} />}
+          <OfferFacts offer={offer} />
+          <OfferPayments offer={offer} />
+          <MoreActions {...{ offer, onEdit, navigation }} />
           {move && <MoveDialog offer={offer} status={move} onClose={() => onMove(null)} />}
         </>
       )}

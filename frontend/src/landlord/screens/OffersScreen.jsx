@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Screen } from '../../components';
+import { Screen } from '../../components';
 import { t } from '../../locales';
 import { useOffers } from '../../services/api/offers';
 import { OfferList } from '../components/offers/OfferList';
@@ -7,15 +7,9 @@ import { OfferList } from '../components/offers/OfferList';
 export default function OffersScreen({ navigation }) {
   const [status, onStatus] = useState(null);
   const list = useOffers({ status });
-  const add = (
-    <Button
-      icon="plus"
-      title={t('offers.newTitle')}
-      onPress={() => navigation.navigate('OfferEditor')}
-    />
-  );
+  const create = { title: t('offers.newTitle'), onPress: () => navigation.navigate('OfferEditor') };
   return (
-    <Screen title={t('offers.title')} query={list} footer={add} scroll={false}>
+    <Screen title={t('offers.title')} query={list} create={create} scroll={false}>
       <OfferList {...{ list, status, onStatus }} />
     </Screen>
   );

@@ -13,6 +13,7 @@ export function MoveDialog({ offer, status, onClose }) {
       title={textOf('question')}
       text={textOf('text')}
       confirmTitle={textOf('confirm')}
+      cancelTitle={t(status === 'sent' ? 'offers.notYet' : 'common.goBack')}
       doneText={textOf('done')}
       request={offerMove(offer.id, status)}
       onClose={onClose}

@@ -2,8 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Button, Row, SubmitButton } from '../../../components';
 import { t } from '../../../locales';
 
+/** Whether a new draft is all that can come of an offer, so that copying is its next step. */
+export const isDeadEnd = ({ status, leaseId, unitDeleted }) =>
+  status === 'accepted' ? unitDeleted && !leaseId : status !== 'draft' && status !== 'sent';
+
 /** The buttons for what an offer's status allows next. */
-export function NextStep({ offer, unitGone, sharing, onShare, onMove }) {
+export function NextStep({ offer, sharing, onShare, onMove }) {
   const navigation = useNavigation();
   const { id, status, leaseId } = offer;
   const move = (to, variant) => (
@@ -18,6 +22,8 @@ export function NextStep({ offer, unitGone, sharing, onShare, onMove }) {
     <Button {...{ icon, title }} onPress={() => navigation.navigate(route, params)} />
   );
 
+  if (isDeadEnd(offer))
+    return link('content-copy', t('offers.copy'), 'OfferEditor', { copyOf: id });
   if (status === 'draft') {
     return (
       <Row align="stretch">
@@ -41,8 +47,5 @@ export function NextStep({ offer, unitGone, sharing, onShare, onMove }) {
     );
   }
   if (leaseId) return link('file-sign', t('offers.openLease'), 'Contract', { id: leaseId });
-  if (status === 'accepted' && !unitGone) {
-    return link('file-sign', t('offers.makeLease'), 'LeaseEditor', { offerId: id });
-  }
-  return link('content-copy', t('offers.copy'), 'OfferEditor', { copyOf: id, unitGone });
+  return link('file-sign', t('offers.makeLease'), 'LeaseEditor', { offerId: id });
 }
