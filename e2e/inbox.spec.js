@@ -11,11 +11,11 @@ test('the inbox pages to its last row and marks all read', async ({ openApp, see
   await tenancy.landlord.api.patch(`/requests/${id}`, { status: 'in_progress' });
   const page = await openApp(tenancy.tenant);
   await button(page, 'الإشعارات، غير المقروءة: 62').click();
-  await expect(button(page, /^غير مقروء/).first()).toContainText('تحديث على طلب صيانة');
+  await expect(button(page, /^غير مقروء/).first()).toContainText('تحديث حالة طلب الصيانة');
   await expectAccessible(page);
   await scrollTo(page, button(page, /أُضيف عقد إلى حسابك/));
 
-  await button(page, 'تحديد الكل كمقروء').click();
+  await button(page, 'تحديد الكل مقروءًا').click();
   await expect(button(page, /^غير مقروء/)).toHaveCount(0);
   await expectAccessible(page);
   await button(page, 'رجوع').click();
@@ -31,7 +31,7 @@ test('a notice for the other role switches to it', async ({ openApp, seed }) => 
   await openRequest(tenancy);
   await returnToApp(page);
 
-  await button(page, /^غير مقروء.*طلب صيانة جديد/).click();
+  await button(page, /^غير مقروء.*طلب صيانة عاجل/).click();
   await expect(shown(page, FAULT)).toBeVisible();
   await expect(button(page, 'بدء التنفيذ')).toBeVisible();
   await button(page, 'رجوع').click();

@@ -1,8 +1,11 @@
 import { makePhoto } from '../backend/test/support/sample-files.js';
+import { todayInRiyadh } from '../rules/dates.js';
+import { termEnd } from '../rules/schedule.js';
 import { button, choose, openTab, returnToApp, scrollTo } from './support/controls.js';
 import { attachFile } from './support/files.js';
 import { expect, expectAccessible, shown, test } from './support/fixtures.js';
 import { FAULT, openRequest } from './support/requests.js';
+import { newPhone } from './support/seed.js';
 
 async function openAsTenant(openApp, tenant) {
   const page = await openApp(tenant);
@@ -22,9 +25,9 @@ async function openAsLandlord(openApp, landlord) {
   return page;
 }
 
-async function move(page, name) {
+async function move(page, name, answer = 'تأكيد') {
   await button(page, name).click();
-  await button(page, 'تأكيد').click();
+  await button(page, answer).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
@@ -61,7 +64,7 @@ test('acceptance check 9: maintenance flow', async ({ openApp, seed }) => {
   await move(owner, 'بدء التنفيذ');
 
   // Nothing is touched here: the poll brings the notice and the new status.
-  await expect(shown(page, /تحديث على طلب صيانة/)).toBeVisible({ timeout: 45_000 });
+  await expect(shown(page, /تحديث حالة طلب الصيانة/)).toBeVisible({ timeout: 45_000 });
   await expect(shown(page, 'بدأ التنفيذ')).toBeVisible();
   await expect(button(page, 'إلغاء الطلب')).toHaveCount(0);
 });
@@ -111,7 +114,7 @@ test("the tenant cancels, and the landlord's late move gets the server's message
   );
   await button(owner, 'بدء التنفيذ').click();
   await expectAccessible(owner);
-  await move(await openAsTenant(openApp, tenancy.tenant), 'إلغاء الطلب');
+  await move(await openAsTenant(openApp, tenancy.tenant), 'إلغاء الطلب', 'نعم، إلغاء الطلب');
 
   await button(owner, 'تأكيد').click();
   await expect(shown(owner, 'حالة الطلب الحالية لا تسمح بهذا الإجراء.')).toBeVisible();
@@ -143,4 +146,56 @@ test('a tenant without a lease is told why no request can be sent', async ({ ope
   await openTab(page, 'الصيانة');
   await button(page, 'طلب صيانة جديد').click();
   await expect(shown(page, 'لا توجد وحدة تقبل طلبات الصيانة')).toBeVisible();
+});
+
+test("a comment's notice opens on that comment, however long the thread", async ({
+  openApp,
+  seed,
+}) => {
+  const tenancy = await seed.tenancy();
+  const { id } = await openRequest(tenancy);
+  for (let number = 1; number <= 55; number += 1) {
+    await tenancy.landlord.api.post(`/requests/${id}/comments`, { body: `ملاحظة ${number}` });
+  }
+  const page = await openApp(tenancy.tenant);
+  await button(page, /^الإشعارات/).click();
+  await button(page, /تعليق جديد/)
+    .first()
+    .click();
+  await expect(shown(page, 'ملاحظة 55').first()).toBeInViewport();
+  await expect(button(page, 'رد')).toBeInViewport();
+  await expectAccessible(page);
+});
+
+test('a deleted tenant is named as such, and nothing claims to reach them', async ({
+  openApp,
+  seed,
+}) => {
+  const tenancy = await seed.tenancy();
+  await openRequest(tenancy);
+  await tenancy.tenant.api.delete('/me');
+  const page = await openAsLandlord(openApp, tenancy.landlord);
+  await expect(shown(page, 'حساب محذوف')).toBeVisible();
+  await expect(button(page, /^(إضافة تعليق|اتصال)/)).toHaveCount(0);
+  await button(page, 'بدء التنفيذ').click();
+  await expect(page.getByRole('dialog')).toContainText('حذف المستأجر حسابه، فلن يصله شيء');
+  await expect(page.getByRole('dialog')).not.toContainText('سنبلغ');
+});
+
+test('a new request offers no unit that is now rented to someone else', async ({
+  openApp,
+  seed,
+}) => {
+  const { landlord, tenant, unit } = await seed.tenancy({ startDate: '2020-01-01' });
+  const startDate = todayInRiyadh();
+  const terms = { startDate, endDate: termEnd(startDate, 12), rentAmount: '60000' };
+  const lease = (unitId, tenantPhone) =>
+    landlord.api.post('/leases', { ...terms, frequency: 'annual', unitId, tenantPhone });
+  await lease(unit.id, newPhone());
+  await lease((await seed.unit(landlord, { name: 'فيلا 3' })).id, tenant.phone);
+
+  const page = await openApp(tenant);
+  await button(page, 'طلب صيانة').click();
+  await expect(page.getByRole('radio', { name: /فيلا 3/ })).toBeChecked();
+  await expect(page.getByRole('radio', { name: /شقة 12/ })).toHaveCount(0);
 });

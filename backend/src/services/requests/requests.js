@@ -1,7 +1,7 @@
 // Opening and moving maintenance requests.
 import { leaseStatus } from '../../../../rules/status.js';
 import { REQUEST_MOVES } from '../../../../rules/transitions.js';
-import { hasRow } from '../../database/filters.js';
+import { filtered, hasRow } from '../../database/filters.js';
 import { newId } from '../../database/ids.js';
 import { conflict, forbidden, found } from '../../refusal.js';
 import { leaseIdOf, partyOf, requireParty, selectLeases, showTenant } from '../common/access.js';
@@ -87,9 +87,8 @@ export async function setRequestStatus(context, request, status) {
 }
 
 /** For when a party leaves the lease. With `tell`, the party that stays hears of each. */
-export async function cancelUnfinishedRequests(context, lease, { tell = true } = {}) {
-  const requests = await context.db
-    .selectFrom('requests')
+export async function cancelUnfinishedRequests(context, lease, { tell = true, senderId } = {}) {
+  const requests = await filtered(context.db.selectFrom('requests'), ['tenantId', '=', senderId])
     .selectAll()
     .where('leaseId', '=', lease.id)
     .where('status', 'in', UNFINISHED)

@@ -1,11 +1,11 @@
-import { Share } from 'react-native';
 import { Button } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
+import { shareText } from '../../services/device/shareText';
 import { invitation } from './messages';
 
 /** A landlord sees a `tenantId` only once the tenant has sent something. */
-export const canInvite = ({ party, tenantId, tenantPhone, declinedAt }) =>
+const canInvite = ({ party, tenantId, tenantPhone, declinedAt }) =>
   party === 'landlord' && Boolean(tenantPhone) && !tenantId && !declinedAt;
 
 export function InviteButton({ lease, ...button }) {
@@ -17,7 +17,7 @@ export function InviteButton({ lease, ...button }) {
       variant="tinted"
       icon="account-plus-outline"
       title={t('arrears.invite')}
-      onPress={() => Share.share({ message: invitation(lease, format) })}
+      onPress={() => shareText(invitation(lease, format))}
       {...button}
     />
   );

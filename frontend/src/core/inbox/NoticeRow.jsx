@@ -19,6 +19,8 @@ const KIND_LOOKS = {
 };
 
 const EVENT_LOOKS = {
+  request_commented: { icon: 'comment-text-outline', tone: 'purple' },
+  invoice_issued: { icon: 'receipt-text-outline', tone: 'blue' },
   payment_rejected: { icon: 'cash-remove', tone: 'red' },
   payment_reversed: { icon: 'cash-refund', tone: 'red' },
 };

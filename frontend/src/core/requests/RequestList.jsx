@@ -6,14 +6,15 @@ import { t } from '../../locales';
 import { useRequests } from '../../services/api/requests';
 import { useFormat } from '../../locales/format';
 import { Prose } from '../../components/Prose';
+import { otherPartyName } from './otherParty';
 
 /** The requests that Home counts. */
 export const UNFINISHED = 'open,in_progress';
 
-function RequestCard({ request }) {
+export function RequestCard({ request }) {
   const format = useFormat();
   const navigation = useNavigation();
-  const { id, status, party, tenantName } = request;
+  const { id, status, party } = request;
   return (
     <ListCard
       title={format.label('category', request.category)}
@@ -25,7 +26,7 @@ function RequestCard({ request }) {
           text: t('requests.urgent'),
         },
         { icon: 'office-building-outline', text: format.unit(request.unit) },
-        party === 'landlord' && tenantName && { icon: 'account-outline', text: tenantName },
+        party === 'landlord' && { icon: 'account-outline', text: otherPartyName(request) },
         { icon: 'clock-outline', text: format.moment(request.createdAt) },
       ]}
       onPress={() => navigation.navigate('Request', { id })}

@@ -4,6 +4,7 @@ import { t } from '../../locales';
 import { failureText } from '../../services/api/client';
 import { useMoveRequest } from '../../services/api/requests';
 import { showToast } from '../../utils/toast';
+import { absenceText } from './otherParty';
 
 const VARIANTS = { cancelled: 'dangerTinted', open: 'outline' };
 
@@ -36,8 +37,9 @@ export function RequestMoves({ request }) {
           danger={asked === 'cancelled'}
           busy={move.busy}
           title={t(`requests.moves.${asked}.title`)}
-          text={t(`requests.moves.${asked}.text`)}
-          confirmTitle={t('requests.confirm')}
+          text={absenceText(request) ?? t(`requests.moves.${asked}.text`)}
+          confirmTitle={t(asked === 'cancelled' ? 'requests.confirmCancel' : 'requests.confirm')}
+          cancelTitle={t('common.goBack')}
           onConfirm={() => move.run(asked)}
           onClose={close}
         />

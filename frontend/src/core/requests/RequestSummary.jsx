@@ -16,6 +16,8 @@ import { t } from '../../locales';
 import { fileUrl } from '../../services/files';
 import { useFormat } from '../../locales/format';
 import { Prose } from '../../components/Prose';
+import { CallButton } from '../contact/CallButton';
+import { absenceText, otherPartyName } from './otherParty';
 
 const ICONS = {
   open: 'flag-outline',
@@ -48,13 +50,8 @@ function Photos({ paths }) {
 export function RequestSummary({ request }) {
   const format = useFormat();
   const { status, priority, photoPaths, tenantPhone } = request;
-  const otherParty =
-    request.party === 'tenant'
-      ? [{ label: format.label('role', 'landlord'), value: request.landlordName }]
-      : [
-          { label: format.label('role', 'tenant'), value: request.tenantName },
-          { label: t('signIn.phone'), value: tenantPhone && format.phone(tenantPhone) },
-        ];
+  const isTenant = request.party === 'tenant';
+  const otherName = otherPartyName(request);
   const rows = [
     { label: t('requests.unit'), value: format.unit(request.unit) },
     {
@@ -62,10 +59,12 @@ export function RequestSummary({ request }) {
       value: format.label('priority', priority),
       color: priority === 'urgent' ? 'red' : 'text',
     },
-    ...otherParty,
+    { label: format.label('role', isTenant ? 'landlord' : 'tenant'), value: otherName },
+    !isTenant && { label: t('signIn.phone'), value: tenantPhone && format.phone(tenantPhone) },
   ];
   return (
     <>
+      {request.otherPartyGone && <Notice tone="amber" text={absenceText(request)} />}
       {request.moves.includes('open') && (
         <Notice
           text={t('requests.reopenHint', { days: t('common.days', { count: REOPEN_DAYS }) })}
@@ -80,6 +79,7 @@ export function RequestSummary({ request }) {
         {photoPaths.length > 0 && <Photos paths={photoPaths} />}
         <Divider />
         <DetailRows rows={rows} />
+        {!isTenant && <CallButton phone={tenantPhone} name={otherName} />}
       </Card>
       <Section title={t('requests.timeline')}>
         <Card>

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
+import { commenting } from '../../services/api/requests';
 import { Prose } from '../../components/Prose';
 
 export function Comment({ comment, party }) {
@@ -41,9 +42,7 @@ function CommentSheet({ requestId, onClose }) {
     draft: `comment:${requestId}`,
     schema: newComment,
     defaults: { body: '' },
-    url: `/requests/${requestId}/comments`,
-    // A comment has no address of its own, and the refreshed list shows it.
-    findFirst: (id) => ({ id }),
+    ...commenting(requestId),
     doneText: t('requests.commented'),
     onDone: onClose,
   });
@@ -55,20 +54,34 @@ function CommentSheet({ requestId, onClose }) {
   );
 }
 
-export function CommentsHeading({ requestId }) {
+function CommentButton({ request, title }) {
   const [writing, setWriting] = useState(false);
-  const add = (
-    <Button
-      compact
-      variant="tinted"
-      icon="comment-outline"
-      title={t('requests.addComment')}
-      onPress={() => setWriting(true)}
-    />
-  );
+  if (request.otherPartyGone) return null;
   return (
-    <Section title={t('requests.comments')} action={add}>
-      {writing && <CommentSheet requestId={requestId} onClose={() => setWriting(false)} />}
+    <>
+      <Button
+        compact
+        variant="tinted"
+        icon="comment-outline"
+        title={title}
+        onPress={() => setWriting(true)}
+      />
+      {writing && <CommentSheet requestId={request.id} onClose={() => setWriting(false)} />}
+    </>
+  );
+}
+
+export function CommentsHeading({ request }) {
+  const add = <CommentButton request={request} title={t('requests.addComment')} />;
+  return <Section title={t('requests.comments')} action={add} />;
+}
+
+/** The comment that a notice told of, above all else, however far down its thread it is. */
+export function NoticedComment({ request, comment }) {
+  const reply = <CommentButton request={request} title={t('requests.reply')} />;
+  return (
+    <Section title={t('requests.newComment')} action={reply}>
+      <Comment comment={comment} party={request.party} />
     </Section>
   );
 }

@@ -1,42 +1,36 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useLeases } from './leases';
 import { usePagedList, useRecord, useWrite } from './queries';
 
 export const useRequests = (filters) => usePagedList('/requests', filters);
 
-/** A list's row is the whole record, so a request that was only ever listed opens offline too. */
-function listedCopy(cache, id) {
-  const lists = cache.getQueryCache().findAll({ queryKey: ['/requests'] });
-  return lists
-    .map(({ state: { data, dataUpdatedAt } }) => ({
-      initialData: data?.pages?.flatMap((page) => page.items).find((row) => row.id === id),
-      initialDataUpdatedAt: dataUpdatedAt,
-    }))
-    .sort((first, second) => second.initialDataUpdatedAt - first.initialDataUpdatedAt)
-    .find((copy) => copy.initialData);
-}
+export const useMaintenanceRequest = (id) => useRecord(`/requests/${id}`);
 
-export const useMaintenanceRequest = (id) =>
-  useRecord(`/requests/${id}`, null, listedCopy(useQueryClient(), id));
+export const requestOpening = { url: '/requests' };
 
-export const useComments = (id) => usePagedList(`/requests/${id}/comments`);
+export const commenting = (id) => ({ url: `/requests/${id}/comments`, repeatable: true });
 
 export const useMoveRequest = (id, options) =>
   useWrite((status) => ({ method: 'patch', url: `/requests/${id}`, data: { status } }), options);
 
-/** The tenant's leases as a query, with `open`: for each unit, the lease that takes its requests. */
+/** Fetches a list's further pages by itself, for as long as they are `wanted`. */
+function usePagingOn({ hasNextPage, isFetching, isError, fetchNextPage }, wanted) {
+  useEffect(() => {
+    if (wanted && hasNextPage && !isFetching && !isError) fetchNextPage();
+  }, [wanted, hasNextPage, isFetching, isError, fetchNextPage]);
+}
+
+/** A request's comments, with `sought`: the one with this id, on whichever page it is. */
+export function useComments(id, soughtId) {
+  const list = usePagedList(`/requests/${id}/comments`);
+  const sought = list.items?.find((comment) => comment.id === soughtId);
+  usePagingOn(list, Boolean(soughtId) && !sought);
+  return { ...list, sought };
+}
+
+/** The tenant's leases as a query, with `open`: those that take a request, one for each unit. */
 export function useRequestLeases() {
   const list = useLeases();
-  const { items = [], hasNextPage, isFetching, isError, fetchNextPage } = list;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-
-  // The active lease of a unit, else its latest, which the server lists first.
-  const ranked = [...items.filter((lease) => lease.status === 'active'), ...items];
-  const open = ranked
-    .filter((lease, index) => ranked.findIndex(({ unitId }) => unitId === lease.unitId) === index)
-    .filter((lease) => !lease.terminatedOn && !lease.landlordGone);
-  return { ...list, open };
+  usePagingOn(list, true);
+  return { ...list, open: list.items?.filter((lease) => lease.takesRequests) ?? [] };
 }

@@ -1,19 +1,16 @@
-import { Button, Screen } from '../../components';
+import { Screen } from '../../components';
 import { FilteredRequests, useRequestFilter } from '../../core/requests/RequestList';
 import { t } from '../../locales';
 
 export default function MaintenanceScreen({ navigation }) {
   const filter = useRequestFilter({});
-  const add = (
-    <Button
-      icon="plus"
-      title={t('requests.newTitle')}
-      onPress={() => navigation.navigate('NewRequest')}
-    />
-  );
+  const create = {
+    title: t('requests.newTitle'),
+    onPress: () => navigation.navigate('NewRequest'),
+  };
   return (
-    <Screen title={t('requests.title')} query={filter.list} scroll={false}>
-      <FilteredRequests {...filter} header={add} />
+    <Screen title={t('requests.title')} query={filter.list} create={create} scroll={false}>
+      <FilteredRequests {...filter} />
     </Screen>
   );
 }

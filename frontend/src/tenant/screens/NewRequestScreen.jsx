@@ -10,7 +10,7 @@ import {
 } from '../../components';
 import { AttachmentField } from '../../components/attachments';
 import { t } from '../../locales';
-import { useRequestLeases } from '../../services/api/requests';
+import { requestOpening, useRequestLeases } from '../../services/api/requests';
 import { useFormat } from '../../locales/format';
 
 /** The unit is chosen for the tenant only where there is no doubt. */
@@ -32,7 +32,7 @@ function RequestForm({ leases, navigation }) {
       priority: 'normal',
       photoPaths: [],
     },
-    url: '/requests',
+    ...requestOpening,
     doneText: t('requests.sent'),
     onDone: ({ id }) => navigation.replace('Request', { id }),
   });
