@@ -15,7 +15,7 @@ test('the inbox pages to its last row and marks all read', async ({ openApp, see
   await expectAccessible(page);
   await scrollTo(page, button(page, /أُضيف عقد إلى حسابك/));
 
-  await button(page, 'تحديد الكل مقروءًا').click();
+  await button(page, 'تحديد الكل كمقروء').click();
   await expect(button(page, /^غير مقروء/)).toHaveCount(0);
   await expectAccessible(page);
   await button(page, 'رجوع').click();
