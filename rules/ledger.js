@@ -1,21 +1,71 @@
 // Works out every installment from a lease's payments. Nothing else decides a balance.
 //
-// A ledger is { installments, payments, terminatedOn }, in halalas:
-//   installments  { id, seq, dueDate, amount }, oldest first
-//   payments      { installmentId, status, amount, waived, paidOn }
+// A ledger is one lease's, in halalas:
+//   installments  { id, leaseId, seq, dueDate, amount }
+//   payments      { id, installmentId, status, amount, waived, paidOn, countedAt }, one entry for
+//                 each installment that a payment names, with that installment's share
+//   inflows       { id, amount, paidOn, countedAt }: credit moved here from another lease
+//   outflows      { id, amount }: credit refunded, or moved to another lease
+//   terminatedOn
 import { laterOf } from './dates.js';
 import { sumOf } from './money.js';
+import { byDueDate } from './schedule.js';
+
+const compare = (first, second) => Number(first > second) - Number(first < second);
+
+/** The order in which installments are filled, also across leases. */
+export const oldestFirst = (first, second) =>
+  byDueDate(first, second) || compare(first.leaseId, second.leaseId);
+
+// Money is used in the order in which it was accepted, so a backdated payment can't take the
+// place that an earlier voucher gave to another. What is only being previewed comes last.
+const byAcceptance = (first, second) =>
+  compare(first.countedAt ?? 'later', second.countedAt ?? 'later');
 
 const lacking = (row) => row.amount - row.paid - row.waived;
 
 /** Moves up to `wanted` from a sum of money or a waiver onto an installment. */
-function fill(row, column, source, wanted = lacking(row)) {
-  const taken = Math.min(source.left, wanted);
-  if (taken <= 0) return 0;
-  source.left -= taken;
-  row[column] += taken;
+function fill(row, source, wanted = lacking(row)) {
+  const amount = Math.min(source.left, wanted);
+  if (amount <= 0) return;
+  source.left -= amount;
+  row[source.kind === 'waiver' ? 'waived' : 'paid'] += amount;
   row.filledOn = laterOf(row.filledOn, source.paidOn);
-  return taken;
+  const earlier = row.filledBy.find(({ kind, id }) => kind === source.kind && id === source.id);
+  if (earlier) earlier.amount += amount;
+  else row.filledBy.push({ kind: source.kind, id: source.id, amount });
+}
+
+const sourceOf = (kind, { id, installmentId, paidOn, countedAt }, left) => ({
+  kind,
+  id,
+  installmentId,
+  paidOn,
+  countedAt,
+  left,
+  spent: 0,
+});
+
+/** Takes what was refunded or moved from the newest surplus. Returns what can't be found there. */
+function spend(surplus, outflows) {
+  let wanted = sumOf(outflows, ({ amount }) => amount);
+  for (const source of [...surplus].reverse()) {
+    source.spent = Math.min(source.left, wanted);
+    source.left -= source.spent;
+    wanted -= source.spent;
+  }
+  return wanted;
+}
+
+function spread(surplus, rows) {
+  let next = 0;
+  for (const row of rows) {
+    const uncovered = () => lacking(row) - (row.claim ?? 0);
+    while (next < surplus.length && uncovered() > 0) {
+      fill(row, surplus[next], uncovered());
+      if (surplus[next].left === 0) next += 1;
+    }
+  }
 }
 
 function statusOf(row) {
@@ -24,65 +74,108 @@ function statusOf(row) {
   return lacking(row) === 0 ? 'paid' : 'unpaid';
 }
 
-/** Returns `{installments, totals}`, where paid + waived + remaining − credit is all that is let. */
-export function settle({ installments, payments, terminatedOn }) {
-  const rows = installments.map(({ id, seq, dueDate, amount }) => ({
+function resultOf(row) {
+  const { id, leaseId, seq, dueDate, label, periodStart, periodEnd } = row.installment;
+  const status = statusOf(row);
+  return {
     id,
+    leaseId,
     seq,
     dueDate,
-    amount,
-    paid: 0,
-    waived: 0,
-    filledOn: '',
-    claim: null,
-    cancelled: false,
-  }));
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
-  const rowOf = (payment) => rowsById.get(payment.installmentId);
-  const isAfterTermination = (row) => Boolean(terminatedOn) && row.dueDate > terminatedOn;
-
-  const approved = payments
-    .filter(({ status }) => status === 'approved')
-    .sort((first, second) => Date.parse(first.paidOn) - Date.parse(second.paidOn))
-    .map((payment) => ({ ...payment, left: payment.amount }));
-
-  for (const payment of payments) {
-    if (payment.status === 'under_review') rowOf(payment).claim = payment.amount;
-  }
-  for (const payment of approved) fill(rowOf(payment), 'paid', payment);
-  for (const payment of approved) {
-    fill(rowOf(payment), 'waived', { left: payment.waived, paidOn: payment.paidOn });
-  }
-
-  for (const row of rows) {
-    if (isAfterTermination(row) && row.claim === null && lacking(row) > 0) {
-      Object.assign(row, { cancelled: true, paid: 0, waived: 0 });
-    }
-  }
-  for (const payment of approved) {
-    if (rowOf(payment).cancelled) payment.left = payment.amount;
-  }
-
-  const surplus = approved.filter(({ left }) => left > 0);
-  for (const row of rows) {
-    if (isAfterTermination(row)) continue;
-    for (const payment of surplus) fill(row, 'paid', payment, lacking(row) - (row.claim ?? 0));
-  }
-
-  const settled = rows.map((row) => {
-    const { id, seq, dueDate, amount, paid, waived } = row;
-    const status = statusOf(row);
-    const balance = row.cancelled ? 0 : lacking(row);
-    const paidAt = status === 'paid' ? row.filledOn : null;
-    return { id, seq, dueDate, amount, status, paid, waived, balance, paidAt };
-  });
-  return {
-    installments: settled,
-    totals: {
-      paid: sumOf(approved, ({ amount }) => amount),
-      waived: sumOf(settled, ({ waived }) => waived),
-      remaining: sumOf(settled, ({ balance }) => balance),
-      credit: sumOf(surplus, ({ left }) => left),
-    },
+    label,
+    periodStart,
+    periodEnd,
+    amount: row.amount,
+    status,
+    paid: row.paid,
+    waived: row.waived,
+    balance: row.cancelled ? 0 : lacking(row),
+    paidAt: status === 'paid' ? row.filledOn : null,
+    filledBy: row.filledBy,
   };
 }
+
+/**
+ * Returns `{installments, leftovers, totals, overdrawn}`.
+ *   installments  by due date, each with `filledBy`: [{kind: payment | move | waiver, id, amount}]
+ *   leftovers     [{id, credit, spent}]: what fills no installment, still here or gone out again
+ *   totals        paid + waived + remaining − credit is the sum of those that aren't cancelled
+ *   overdrawn     what went out that the ledger doesn't hold. A stored ledger has none
+ */
+export function settle({ installments, payments, inflows = [], outflows = [], terminatedOn }) {
+  const claims = new Map(
+    payments
+      .filter(({ status }) => status === 'under_review')
+      .map(({ installmentId, amount }) => [installmentId, amount]),
+  );
+  const rows = [...installments].sort(oldestFirst).map((installment) => {
+    const claim = claims.get(installment.id) ?? null;
+    const isLet = !terminatedOn || installment.dueDate <= terminatedOn;
+    return {
+      installment,
+      amount: installment.amount,
+      paid: 0,
+      waived: 0,
+      filledOn: '',
+      filledBy: [],
+      claim,
+      isLet,
+      cancelled: !isLet && claim === null,
+    };
+  });
+  const rowsById = new Map(rows.map((row) => [row.installment.id, row]));
+
+  const approved = payments.filter(({ status }) => status === 'approved').sort(byAcceptance);
+  const money = approved.map((payment) => sourceOf('payment', payment, payment.amount));
+  const waivers = approved.map((payment) => sourceOf('waiver', payment, payment.waived));
+  for (const source of [...money, ...waivers]) {
+    const row = rowsById.get(source.installmentId);
+    if (!row.cancelled) fill(row, source);
+  }
+
+  const surplus = [...money, ...inflows.map((move) => sourceOf('move', move, move.amount))]
+    .filter(({ left }) => left > 0)
+    .sort(byAcceptance);
+  const overdrawn = spend(surplus, outflows);
+  spread(
+    surplus,
+    rows.filter(({ isLet }) => isLet),
+  );
+
+  const settled = rows.map(resultOf);
+  const total = (items, field) => sumOf(items, (item) => item[field]);
+  return {
+    installments: settled,
+    leftovers: surplus.map(({ id, left, spent }) => ({ id, credit: left, spent })),
+    totals: {
+      paid: total([...approved, ...inflows], 'amount') - total(outflows, 'amount'),
+      waived: total(settled, 'waived'),
+      remaining: total(settled, 'balance'),
+      credit: total(surplus, 'left'),
+    },
+    overdrawn,
+  };
+}
+
+/** What an approved payment pays, over its leases: `{allocations, credit, spent}`. */
+export function tracePayment(ledgers, paymentId) {
+  const settled = ledgers.map(settle);
+  const leftovers = settled.flatMap((each) => each.leftovers).filter(({ id }) => id === paymentId);
+  const allocations = settled
+    .flatMap(({ installments }) => installments)
+    .sort(oldestFirst)
+    .flatMap((installment) =>
+      installment.filledBy
+        .filter(({ kind, id }) => kind === 'payment' && id === paymentId)
+        .map(({ amount }) => ({ installment, amount })),
+    );
+  return {
+    allocations,
+    credit: sumOf(leftovers, ({ credit, spent }) => credit + spent),
+    spent: sumOf(leftovers, ({ spent }) => spent),
+  };
+}
+
+/** The ids of the installments that a waiting or approved payment names, which can't be edited. */
+export const pinnedInstallments = ({ payments }) =>
+  new Set(payments.map(({ installmentId }) => installmentId));

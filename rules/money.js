@@ -3,8 +3,8 @@ import { limits } from './limits.js';
 import { tidyFigures } from './typing.js';
 
 export function toDecimal(halalas) {
-  const digits = String(halalas).padStart(3, '0');
-  return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
+  const digits = String(Math.abs(halalas)).padStart(3, '0');
+  return `${halalas < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
 /** Takes the exact form that `toDecimal` gives. Typed text goes through `readAmount`. */

@@ -1,112 +1,80 @@
 import * as z from 'zod';
-import {
-  CONFIRMATION_STATUSES,
-  INSTALLMENT_STATUSES,
-  METHODS,
-  SHORTFALLS,
-} from '../../../rules/enums.js';
+import { CONFIRMATION_STATUSES } from '../../../rules/enums.js';
 import { decision, newConfirmation } from '../../../rules/schemas/confirmation.js';
-import { listConfirmations, readConfirmation } from '../services/payments/confirmations.js';
-import { decideConfirmation } from '../services/payments/decisions.js';
-import { createConfirmation } from '../services/payments/payments.js';
+import { date, optional } from '../../../rules/schemas/fields.js';
+import { decidePayment, markSeen } from '../services/payments/decisions.js';
+import { listPayments, readPayment } from '../services/payments/payment-view.js';
+import { createPayment } from '../services/payments/payments.js';
 import {
   as,
   byId,
   count,
-  day,
   decimal,
   listOf,
-  moment,
   money,
   oneOf,
   pageQuery,
   parties,
   q,
   recordId,
-  text,
+  unitSummary,
   updatedSince,
   uuid,
 } from './common.js';
+import {
+  blocked,
+  effectKey,
+  effectLine,
+  installmentSummary,
+  paidLine,
+  payment,
+  shift,
+  timeline,
+} from './payment-replies.js';
 
-export const installmentSummary = z.object({
-  id: uuid,
-  seq: count,
-  dueDate: day,
-  amount: money,
-  balance: money,
-  status: z.enum(INSTALLMENT_STATUSES),
-});
-
-export const attempt = z.object({
-  id: uuid,
-  installmentId: uuid,
-  leaseId: uuid,
-  tenantId: uuid.nullable().describe('Null when the landlord recorded it'),
-  source: z.enum(['tenant', 'landlord', 'history']),
-  amount: money,
-  dueAmount: money,
-  waived: money,
-  shortfall: z.enum(SHORTFALLS).nullable(),
-  paidOn: day,
-  method: z.enum(METHODS),
-  note: text.nullable(),
-  receiptPath: text.nullable(),
-  status: z.enum(CONFIRMATION_STATUSES),
-  rejectReason: text.nullable(),
-  reverseReason: text.nullable(),
-  documentId: uuid.nullable().describe('Its voucher'),
-  documentNumber: text.nullable(),
-  reviewedAt: moment.nullable(),
-  createdAt: moment,
-  updatedAt: moment,
-});
-
-export const timeline = z
-  .array(
-    z.object({
-      event: z.enum([
-        'submitted',
-        'recorded',
-        'written_off',
-        'approved',
-        'rejected',
-        'withdrawn',
-        'reversed',
-      ]),
-      at: moment,
-      confirmationId: uuid,
-      amount: money,
-      waived: money,
-      reason: text.nullable(),
-    }),
-  )
-  .describe('Every attempt on the installment, oldest first');
-
-const effectLine = z.object({ seq: count, dueDate: day, amount: decimal });
 const approvalEffect = z.object({
+  due: decimal,
   short: decimal,
   waived: decimal,
   staysDue: decimal,
-  covers: z.array(effectLine.extend({ inFull: z.boolean() })),
+  lines: z.array(paidLine).describe('The named installments that it reaches'),
+  unreached: z.array(effectLine),
+  covers: shift.shape.covers,
   credit: decimal,
+  key: effectKey,
 });
 
-const confirmationSummary = attempt.extend({
+export const paymentSummary = payment.extend({
   ...parties,
   installment: installmentSummary,
+  farDate: z.boolean().describe("It is dated over a year before the lease's start"),
   duplicateOf: z
     .array(uuid)
     .optional()
-    .describe('For the landlord: approved or waiting ones with the same receipt'),
+    .describe('For the landlord: approved or waiting ones with the same receipt or reference'),
 });
 
-const confirmationReply = confirmationSummary.extend({
+const twin = payment.pick({ id: true, amount: true, paidOn: true, status: true }).extend({
+  by: z.array(z.enum(['receipt', 'reference'])),
+  seq: count,
+  unit: unitSummary,
+  tenantName: parties.tenantName,
+});
+
+const paymentReply = paymentSummary.extend({
+  allocations: z
+    .array(paidLine.extend({ unit: unitSummary }))
+    .describe('What it pays, or would pay if approved'),
+  credit: money.describe('The rest of its amount, which pays no installment'),
+  creditSpent: money.describe('How much of that credit was refunded or moved'),
+  twins: z.array(twin).optional().describe('The payments of duplicateOf'),
   timeline,
   effects: z
     .object({
       keep: approvalEffect,
       waive: approvalEffect,
-      reversal: z.object({ reopens: z.array(effectLine), credit: decimal }),
+      rejection: shift,
+      reversal: shift.pick({ reopens: true }).extend({ credit: decimal, blocked, key: effectKey }),
     })
     .partial()
     .describe('What each decision still open would do'),
@@ -116,41 +84,53 @@ export default [
   {
     method: 'GET',
     url: '/confirmations',
-    summary: 'Confirmations, newest first. With status=under_review, oldest first',
+    summary: 'Payments, newest first. With status=under_review, oldest first',
     query: pageQuery({
       as,
       status: oneOf(CONFIRMATION_STATUSES),
       installmentId: recordId,
-      q,
+      q: q.describe("A unit, a name, a number, an amount, a reference, a note's word or a voucher"),
+      from: optional(date).describe('The first payment date'),
+      to: optional(date).describe('The last payment date'),
       updatedSince,
     }),
-    reply: listOf(confirmationSummary),
-    handle: (context, { query }) => listConfirmations(context, query),
+    reply: listOf(paymentSummary, {
+      total: money.optional().describe('With from or to, on the first page: all that is approved'),
+    }),
+    handle: (context, { query }) => listPayments(context, query),
   },
   {
     method: 'POST',
     url: '/confirmations',
     summary: 'Confirm a payment with a receipt. From the landlord, record one, approved at once',
     body: newConfirmation,
-    reply: confirmationReply,
+    reply: paymentReply,
     status: 201,
-    handle: (context, { body }) => createConfirmation(context, body),
+    handle: (context, { body }) => createPayment(context, body),
   },
   {
     method: 'GET',
     url: '/confirmations/:id',
-    summary: 'One confirmation',
+    summary: 'One payment, with what it pays',
     params: byId,
-    reply: confirmationReply,
-    handle: (context, { params }) => readConfirmation(context, params.id),
+    reply: paymentReply,
+    handle: (context, { params }) => readPayment(context, params.id),
   },
   {
     method: 'PATCH',
     url: '/confirmations/:id',
-    summary: 'Approve, reject, withdraw or reverse',
+    summary: 'Approve, reject, withdraw or reverse a payment',
     params: byId,
     body: decision,
-    reply: confirmationReply,
-    handle: (context, { params, body }) => decideConfirmation(context, params.id, body),
+    reply: paymentReply,
+    handle: (context, { params, body }) => decidePayment(context, params.id, body),
+  },
+  {
+    method: 'POST',
+    url: '/confirmations/:id/seen',
+    summary: 'The landlord has a waiting payment on screen. Only the first call counts',
+    params: byId,
+    reply: payment.pick({ id: true, seenAt: true }),
+    handle: (context, { params }) => markSeen(context, params.id),
   },
 ];

@@ -1,101 +1,17 @@
-// Approving, rejecting, withdrawing and reversing a confirmation.
-import { paymentEffect, reversalEffect } from '../../../../rules/effects.js';
-import { toDecimal, toHalalas } from '../../../../rules/money.js';
+// Seeing, approving, rejecting, withdrawing and reversing a payment.
+import { rejectionEffect, reversalEffect } from '../../../../rules/effects.js';
+import { installmentsOf } from '../../../../rules/ledger-changes.js';
+import { approvalBy } from '../../../../rules/schemas/confirmation.js';
 import { CONFIRMATION_MOVES } from '../../../../rules/transitions.js';
-import { conflict, invalid } from '../../refusal.js';
-import { readConfirmation } from './confirmations.js';
+import { conflict, parse } from '../../refusal.js';
+import { requireParty, visibleFinder } from '../common/access.js';
 import { action } from '../common/context.js';
-import { issueDocument } from '../documents/documents.js';
-import { changeLedger } from './ledger.js';
-import { notify } from '../notices/notifications.js';
-import { leaseIdOf, requireParty, visibleFinder } from '../common/access.js';
-import { openingEvent } from './timeline.js';
-
-export const noticeOfPayment = (to, event, { payment, installment }, values) => ({
-  to,
-  event: `payment_${event}`,
-  target: ['confirmation', payment.id],
-  values: { amount: toDecimal(payment.amount), seq: installment.seq, ...values },
-});
-
-const updatePayment = ({ db, now }, { id }, columns) =>
-  db
-    .updateTable('confirmations')
-    .set({ ...columns, updatedAt: now })
-    .where('id', '=', id)
-    .execute();
-
-function tellTenant(context, subject, event, values) {
-  const { lease, payment } = subject;
-  // The lease's present tenant doesn't hear of an earlier holder's payments.
-  if (payment.tenantId && payment.tenantId !== lease.tenantId) return;
-  return notify(context, lease, noticeOfPayment('tenant', event, subject, values));
-}
-
-const unlessZero = (decimal) => (toHalalas(decimal) > 0 ? decimal : undefined);
-
-export async function approve(context, subject, { shortfall, expectedBalance }) {
-  const { lease, ledger, payment, installment } = subject;
-  if (expectedBalance && toHalalas(expectedBalance) !== installment.balance) {
-    throw conflict('balance_changed', { balance: toDecimal(installment.balance) });
-  }
-  const isShort = payment.amount < installment.balance;
-  if (isShort && !shortfall) throw invalid('shortfall', 'shortfall_needed');
-  const { waived, staysDue } = paymentEffect(ledger, { ...payment, shortfall });
-
-  await updatePayment(context, payment, {
-    status: 'approved',
-    reviewedAt: context.now,
-    dueAmount: installment.balance,
-    shortfall: isShort ? shortfall : null,
-    waived: toHalalas(waived),
-  });
-  if (payment.amount > 0) {
-    const voucher = {
-      type: 'receipt_voucher',
-      amount: payment.amount,
-      issueDate: context.today,
-      confirmationId: payment.id,
-    };
-    await issueDocument(context, voucher, lease, payment.tenantId);
-  }
-  const event = payment.source === 'tenant' ? 'approved' : openingEvent(payment);
-  await tellTenant(context, subject, event, {
-    balance: unlessZero(staysDue),
-    waived: unlessZero(waived),
-  });
-}
-
-async function reject(context, subject, { rejectReason }) {
-  await updatePayment(context, subject.payment, {
-    status: 'rejected',
-    rejectReason,
-    reviewedAt: context.now,
-  });
-  await tellTenant(context, subject, 'rejected', { reason: rejectReason });
-}
-
-async function withdraw(context, subject) {
-  await updatePayment(context, subject.payment, { status: 'withdrawn' });
-  await notify(context, subject.lease, noticeOfPayment('landlord', 'withdrawn', subject));
-}
-
-async function reverse(context, subject, { reverseReason }) {
-  const { ledger, payment } = subject;
-  await updatePayment(context, payment, { status: 'reversed', reverseReason });
-  await context.db
-    .updateTable('documents')
-    .set({ voidedAt: context.now })
-    .where('confirmationId', '=', payment.id)
-    .execute();
-  const seqs = reversalEffect(ledger, payment.id).reopens.map(({ seq }) => seq);
-  await tellTenant(context, subject, 'reversed', {
-    reason: reverseReason,
-    seqs: seqs.length > 0 ? seqs : undefined,
-  });
-}
-
-const DECISIONS = { approved: approve, rejected: reject, withdrawn: withdraw, reversed: reverse };
+import { voidDocument } from '../documents/issuing.js';
+import { approve, updatePayment } from './approval.js';
+import { changeLedgers, refuseStalePreview } from './ledger.js';
+import { tellLandlord, tellTenant } from './payment-notices.js';
+import { leaseIdsOf } from './payment-lines.js';
+import { readPayment } from './payment-view.js';
 
 const findPayment = visibleFinder('confirmations', (db) =>
   db
@@ -104,17 +20,105 @@ const findPayment = visibleFinder('confirmations', (db) =>
     .selectAll('confirmations'),
 );
 
-export const decideConfirmation = action(async (context, id, decision) => {
-  const leaseId = await leaseIdOf(context, 'confirmations', id);
-  await changeLedger(context, leaseId, async (lease, ledger) => {
-    const payment = await findPayment(context, id);
-    const { by, from } = CONFIRMATION_MOVES[decision.status];
-    requireParty(lease, context.user, by);
-    if (payment.status !== from) throw conflict(`confirmation_${payment.status}`);
-    const installment = ledger.installments.find(
-      (candidate) => candidate.id === payment.installmentId,
-    );
-    await DECISIONS[decision.status](context, { lease, ledger, payment, installment }, decision);
+function refuseUnlessOpen(context, payment, status) {
+  const { by, from } = CONFIRMATION_MOVES[status];
+  requireParty(payment, context.user, by);
+  if (payment.status !== from) throw conflict(`confirmation_${payment.status}`);
+}
+
+/** Runs `work({leases, ledgers, payment, lines})` inside a change to all of a payment's ledgers. */
+async function changePayment(context, known, work) {
+  return changeLedgers(context, await leaseIdsOf(context, known), async (leases, ledgers) => {
+    const payment = await findPayment(context, known.id);
+    const parts = ledgers.flatMap(({ payments }) => payments).filter(({ id }) => id === payment.id);
+    const named = new Set(parts.map(({ installmentId }) => installmentId));
+    const lines = installmentsOf(ledgers).filter(({ id }) => named.has(id));
+    return work({ leases, ledgers, payment, lines });
   });
-  return readConfirmation(context, id);
+}
+
+async function reject(context, subject, { rejectReason }) {
+  const { ledgers, payment } = subject;
+  const columns = { status: 'rejected', rejectReason, reviewedAt: context.now };
+  await updatePayment(context, payment, columns);
+  await tellTenant(context, subject, {
+    event: 'rejected',
+    shift: rejectionEffect(ledgers, payment.id),
+    values: { reason: rejectReason },
+  });
+}
+
+async function withdraw(context, subject) {
+  const { ledgers, payment } = subject;
+  await updatePayment(context, payment, { status: 'withdrawn' });
+  const shift = rejectionEffect(ledgers, payment.id);
+  await tellLandlord(context, subject, { event: 'withdrawn', shift });
+}
+
+async function reverse(context, subject, { reverseReason, expectedEffect }) {
+  const { ledgers, payment } = subject;
+  const effect = reversalEffect(ledgers, payment.id);
+  refuseStalePreview(effect, expectedEffect);
+  await updatePayment(context, payment, { status: 'reversed', reverseReason });
+  await voidDocument(context, { confirmationId: payment.id }, reverseReason);
+  await tellTenant(context, subject, {
+    event: 'reversed',
+    shift: effect,
+    values: { reason: reverseReason },
+  });
+}
+
+const DECISIONS = {
+  approved: (context, subject, typed) =>
+    approve(context, subject, parse(approvalBy(context.today), typed)),
+  rejected: reject,
+  withdrawn: withdraw,
+  reversed: reverse,
+};
+
+export const decidePayment = action(async (context, id, decision) => {
+  const known = await findPayment(context, id);
+  refuseUnlessOpen(context, known, decision.status);
+  await changePayment(context, known, (subject) => {
+    // Another decision may have come first while this one waited for the lock.
+    refuseUnlessOpen(context, subject.payment, decision.status);
+    return DECISIONS[decision.status](context, subject, decision);
+  });
+  return readPayment(context, id);
 });
+
+export { decidePayment as decideConfirmation };
+
+/** Only the first sight of a waiting payment counts. */
+export const markSeen = action(async (context, id) => {
+  const { db, user, now } = context;
+  requireParty(await findPayment(context, id), user, 'landlord');
+  await db
+    .updateTable('confirmations')
+    .set({ seenAt: now, updatedAt: now })
+    .where('id', '=', id)
+    .where('status', '=', 'under_review')
+    .where('seenAt', 'is', null)
+    .execute();
+  return findPayment(context, id);
+});
+
+/** For the landlord's side of a lease that a party is leaving. A split is withdrawn whole. */
+export async function withdrawWaitingPayments(context, lease, { tell = true } = {}) {
+  const waiting = await context.db
+    .selectFrom('paymentParts as part')
+    .innerJoin('confirmations as payment', 'payment.id', 'part.confirmationId')
+    .select(['payment.id', 'payment.leaseId'])
+    .distinct()
+    .where('part.leaseId', '=', lease.id)
+    .where('payment.status', '=', 'under_review')
+    .execute();
+  for (const known of waiting) {
+    await changePayment(context, known, async (subject) => {
+      await updatePayment(context, subject.payment, { status: 'withdrawn' });
+      // Someone who loses this lease still hears about the others that the payment was for.
+      const leases = subject.leases.filter(({ id }) => tell || id !== lease.id);
+      await tellTenant(context, { ...subject, leases }, { event: 'dropped' });
+    });
+  }
+}

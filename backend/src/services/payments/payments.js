@@ -1,95 +1,111 @@
-// New payments: a tenant's confirmation, a landlord's record, and rent paid up to a date.
-import { openBalancesThrough } from '../../../../rules/effects.js';
-import { sumOf, toDecimal, toHalalas } from '../../../../rules/money.js';
-import { confirmationBy } from '../../../../rules/schemas/confirmation.js';
-import { paidThroughBy } from '../../../../rules/schemas/ledger.js';
+// New payments: one that a tenant confirms, and one that the landlord records.
+import { shiftBetween } from '../../../../rules/effects.js';
+import { planPayment } from '../../../../rules/ledger-changes.js';
+import { toDecimal, toHalalas } from '../../../../rules/money.js';
+import { confirmationBy, namedInstallments } from '../../../../rules/schemas/confirmation.js';
+import { searchTextOf } from '../../database/filters.js';
 import { newId } from '../../database/ids.js';
-import { conflict, parse } from '../../refusal.js';
-import { readConfirmation } from './confirmations.js';
+import { conflict, found, invalid, parse } from '../../refusal.js';
+import { partyOf, showTenant } from '../common/access.js';
 import { action } from '../common/context.js';
-import { approve, noticeOfPayment } from './decisions.js';
 import { attachFile } from '../common/files.js';
-import { readLease } from '../common/lease-view.js';
-import { changeLedger } from './ledger.js';
-import { notify } from '../notices/notifications.js';
-import { leaseIdOf, partyOf, requireParty, showTenant } from '../common/access.js';
+import { approve, dueOf, storeParts } from './approval.js';
+import { changeLedgers } from './ledger.js';
+import { tellLandlord } from './payment-notices.js';
+import { readPayment } from './payment-view.js';
+import { samePeople } from './same-people.js';
+import { referenceKeyOf } from './twins.js';
 
-const paymentOn = (installment, { now }) => ({
-  id: newId(),
-  installmentId: installment.id,
-  leaseId: installment.leaseId,
-  landlordId: installment.landlordId,
-  dueAmount: installment.balance,
-  createdAt: now,
-  updatedAt: now,
-});
+export { recordPaidThrough } from './paid-through.js';
 
-export const createConfirmation = action(async (context, typed) => {
-  const { db, user, today } = context;
-  const id = await changeLedger(
-    context,
-    await leaseIdOf(context, 'installments', typed.installmentId),
-    async (lease, ledger) => {
-      const party = partyOf(lease, user);
-      const input = parse(confirmationBy({ party, today }), typed);
-      if (lease.landlordGoneAt) throw conflict('landlord_gone');
-      const installment = ledger.installments.find(
-        (candidate) => candidate.id === input.installmentId,
-      );
-      if (installment?.status !== 'unpaid')
-        throw conflict(`installment_${installment?.status ?? 'cancelled'}`);
+/** An installment never changes its lease, so this can be read before the lock. */
+async function leaseIdsOfInstallments({ db }, ids) {
+  if (ids.length === 0) throw invalid('installmentId', 'required');
+  const rows = await db
+    .selectFrom('installments')
+    .select('leaseId')
+    .where('id', 'in', ids)
+    .execute();
+  found(rows.length === ids.length);
+  return [...new Set(rows.map(({ leaseId }) => leaseId))];
+}
 
-      const receipt = input.receiptPath
-        ? await attachFile(context, input.receiptPath, { field: 'receiptPath' })
-        : null;
-      const payment = {
-        ...paymentOn(installment, context),
-        source: party,
-        tenantId: party === 'tenant' ? user.id : null,
-        amount: toHalalas(input.amount),
-        paidOn: input.paidOn,
-        method: input.method,
-        note: input.note,
-        receiptPath: receipt?.id,
-        receiptHash: receipt?.hash,
-        status: 'under_review',
-      };
-      await db.insertInto('confirmations').values(payment).execute();
+function refuseUnlessPayable(leases, ledgers, installmentIds) {
+  if (!leases.every((lease) => samePeople(leases[0], lease))) throw conflict('split_other_people');
+  if (leases[0].landlordGoneAt) throw conflict('landlord_gone');
+  const rows = new Map(ledgers.flatMap(({ installments }) => installments).map((r) => [r.id, r]));
+  for (const id of installmentIds) {
+    const { status = 'cancelled', seq } = rows.get(id) ?? {};
+    if (status === 'unpaid') continue;
+    throw conflict(`installment_${status}`, { seq: installmentIds.length > 1 ? seq : undefined });
+  }
+}
 
-      if (party === 'landlord') {
-        await approve(context, { lease, ledger, payment, installment }, input);
-      } else {
-        await showTenant(context, lease);
-        await notify(
-          context,
-          lease,
-          noticeOfPayment('landlord', 'submitted', { payment, installment }),
-        );
-      }
-      return payment.id;
-    },
-  );
-  return readConfirmation(context, id);
-});
+function refuseUnlessReached({ parts, reached }) {
+  if (reached.at(-1) === parts.at(-1)) return;
+  throw invalid('amount', 'split_short', { amount: toDecimal(dueOf(parts.slice(0, -1))) });
+}
 
-/** This is history, so it issues no vouchers. */
-export const recordPaidThrough = action(async (context, leaseId, typed) => {
-  await changeLedger(context, leaseId, async (lease, ledger) => {
-    requireParty(lease, context.user, 'landlord');
-    const { date } = parse(paidThroughBy(context.today), typed);
-    const payments = openBalancesThrough(ledger, date).map((installment) => ({
-      ...paymentOn({ ...installment, leaseId, landlordId: lease.landlordId }, context),
-      source: 'history',
-      amount: installment.balance,
-      paidOn: installment.dueDate,
-      method: 'other',
-      status: 'approved',
-      reviewedAt: context.now,
-    }));
-    if (payments.length === 0) return;
-    await context.db.insertInto('confirmations').values(payments).execute();
-    const amount = toDecimal(sumOf(payments, (payment) => payment.amount));
-    await notify(context, lease, { to: 'tenant', event: 'paid_through', values: { date, amount } });
+async function insertPayment(context, lease, parts, input) {
+  const { db, user, now } = context;
+  const { amount, paidOn, method, reference, note, receiptPath } = input;
+  const source = partyOf(lease, user);
+  const receipt = receiptPath && (await attachFile(context, receiptPath, { field: 'receiptPath' }));
+  const payment = {
+    id: newId(),
+    installmentId: parts[0].installment.id,
+    leaseId: lease.id,
+    landlordId: lease.landlordId,
+    tenantId: source === 'tenant' ? user.id : null,
+    source,
+    amount: toHalalas(amount),
+    dueAmount: dueOf(parts),
+    paidOn,
+    method,
+    reference,
+    referenceKey: reference && referenceKeyOf(reference),
+    note,
+    searchText: reference || note ? searchTextOf(reference, note) : null,
+    receiptPath: receipt?.id,
+    receiptHash: receipt?.hash,
+    status: 'under_review',
+    createdAt: now,
+    updatedAt: now,
+  };
+  await db.insertInto('confirmations').values(payment).execute();
+  return payment;
+}
+
+async function submit(context, subject, plan) {
+  const { leases, ledgers, payment } = subject;
+  await storeParts(context, payment.id, plan.parts);
+  for (const lease of leases) await showTenant(context, lease);
+  const { covers } = shiftBetween(ledgers, plan.waiting);
+  await tellLandlord(context, subject, { event: 'submitted', shift: { covers } });
+}
+
+export const createPayment = action(async (context, typed) => {
+  const { user, today } = context;
+  const installmentIds = namedInstallments(typed);
+  const leaseIds = await leaseIdsOfInstallments(context, installmentIds);
+  const id = await changeLedgers(context, leaseIds, async (anyOrder, ledgers) => {
+    const party = partyOf(anyOrder[0], user);
+    const input = parse(confirmationBy({ party, today }), typed);
+    refuseUnlessPayable(anyOrder, ledgers, installmentIds);
+    const plan = planPayment(ledgers, { installmentIds, amount: toHalalas(input.amount) });
+    refuseUnlessReached(plan);
+
+    const lines = plan.parts.map(({ installment }) => installment);
+    const leases = [...new Set(lines.map(({ leaseId }) => leaseId))].map((leaseId) =>
+      anyOrder.find((lease) => lease.id === leaseId),
+    );
+    const payment = await insertPayment(context, leases[0], plan.parts, input);
+    const subject = { leases, ledgers, payment, lines };
+    if (party === 'landlord') await approve(context, subject, input);
+    else await submit(context, subject, plan);
+    return payment.id;
   });
-  return readLease(context, leaseId);
+  return readPayment(context, id);
 });
+
+export { createPayment as createConfirmation };
