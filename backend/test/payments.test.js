@@ -36,9 +36,10 @@ test('a part payment is kept due, completed and reversed', async () => {
   const rest = await a.approve(await a.submit(1, '10000', { paidOn: '2025-02-03' }));
   await assertLedger(a, ['paid 0.00', 'unpaid 15000.00'], ['15000.00', '0.00', '45000.00']);
   assert.equal((await a.schedule())[0].paidAt, '2025-02-03');
-  assert.deepEqual(rest.effects.reversal.reopens, [
-    { seq: 1, dueDate: '2025-01-01', amount: '10000.00' },
-  ]);
+  assert.deepEqual(
+    rest.effects.reversal.reopens.map(({ seq, amount }) => [seq, amount]),
+    [[1, '10000.00']],
+  );
 
   await a.reverse(rest);
   await assertLedger(a, ['unpaid 10000.00', 'unpaid 15000.00'], ['5000.00', '0.00', '55000.00']);

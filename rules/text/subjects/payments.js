@@ -84,7 +84,7 @@ const aboutPayment = (arabic, english) => (values) => {
   const named = values.namedInstallments && '{namedInstallments}';
   return [
     arabic.replace('{for}', named ?? 'الدفعة {seq} ({unit})'),
-    english.replace('{for}', named ?? 'installment {seq} ({unit})'),
+    english.replace('{for}', named ?? 'installment {seq} of {unit}'),
   ];
 };
 
@@ -123,7 +123,7 @@ export const notices = {
     ['تم رفض السداد', 'Payment rejected'],
     aboutPayment(
       'رفض المؤجر سدادك بمبلغ {amount}: {for}. السبب: {reason}',
-      'The landlord rejected your payment of {amount} for {for}. Reason: {reason}',
+      'The landlord rejected {amount} for {for}. Reason: {reason}',
     ),
   ),
   payment_recorded: decision(

@@ -3,6 +3,7 @@ import { rejectionEffect, reversalEffect } from '../../../../rules/effects.js';
 import { installmentsOf } from '../../../../rules/ledger-changes.js';
 import { approvalBy } from '../../../../rules/schemas/confirmation.js';
 import { CONFIRMATION_MOVES } from '../../../../rules/transitions.js';
+import { filtered } from '../../database/filters.js';
 import { conflict, parse } from '../../refusal.js';
 import { requireParty, visibleFinder } from '../common/access.js';
 import { action } from '../common/context.js';
@@ -103,16 +104,21 @@ export const markSeen = action(async (context, id) => {
   return findPayment(context, id);
 });
 
-/** For the landlord's side of a lease that a party is leaving. A split is withdrawn whole. */
-export async function withdrawWaitingPayments(context, lease, { tell = true } = {}) {
-  const waiting = await context.db
-    .selectFrom('paymentParts as part')
-    .innerJoin('confirmations as payment', 'payment.id', 'part.confirmationId')
-    .select(['payment.id', 'payment.leaseId'])
-    .distinct()
-    .where('part.leaseId', '=', lease.id)
-    .where('payment.status', '=', 'under_review')
-    .execute();
+/**
+ * For the landlord's side of a lease that a party is leaving. A split is withdrawn whole.
+ * With `senderId`, only what that tenant sent.
+ */
+export async function withdrawWaitingPayments(context, lease, { tell = true, senderId } = {}) {
+  const waiting = await filtered(
+    context.db
+      .selectFrom('paymentParts as part')
+      .innerJoin('confirmations as payment', 'payment.id', 'part.confirmationId')
+      .select(['payment.id', 'payment.leaseId'])
+      .distinct()
+      .where('part.leaseId', '=', lease.id)
+      .where('payment.status', '=', 'under_review'),
+    ['payment.tenantId', '=', senderId],
+  ).execute();
   for (const known of waiting) {
     await changePayment(context, known, async (subject) => {
       await updatePayment(context, subject.payment, { status: 'withdrawn' });
