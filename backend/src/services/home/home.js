@@ -1,31 +1,27 @@
+// Home is read at every start and after every write, so each of its queries is built only once.
 import { ROLES } from '../../../../rules/enums.js';
 import { compiledOnce } from '../../database/compiled.js';
 import { countOf } from '../../database/filters.js';
-import { inOrder } from '../../database/paging.js';
-import { OLDEST_FIRST, presentInstallment, selectInstallments } from '../payments/installments.js';
-import { unreadOf } from '../notices/notifications.js';
 import { visibleAs } from '../common/access.js';
+import { unreadOf } from '../notices/notifications.js';
 import { UNFINISHED } from '../requests/requests.js';
+import { readLandlordHome } from './landlord-home.js';
+import { readTenantHome } from './tenant-home.js';
 
-const readOldestUnpaid = compiledOnce((db, { userId }) =>
-  inOrder(selectInstallments(db), OLDEST_FIRST)
-    .where(visibleAs('tenant', { id: userId }, 'installments'))
-    .where('installments.status', '=', 'unpaid')
-    .limit(1),
-);
+/** The rows of a table that count on a person's Home. */
+function counted(db, role, user, table) {
+  const rows = db.selectFrom(table).where(visibleAs(role, user, table));
+  // Without joins, a landlord's figures are read from indexes alone.
+  if (role === 'landlord') return rows;
+  return (table === 'leases' ? rows : rows.innerJoin('leases', 'leases.id', `${table}.leaseId`))
+    .innerJoin('users as landlord', 'landlord.id', 'leases.landlordId')
+    .where('landlord.deletedAt', 'is', null);
+}
 
 const figuresReader = (role) =>
   compiledOnce((db, { userId, today }) => {
     const user = { id: userId };
-    // Without the join, a landlord's figures are read from indexes alone.
-    const held = (table) => {
-      const rows = db.selectFrom(table);
-      const joined =
-        role === 'tenant' && table !== 'leases'
-          ? rows.innerJoin('leases', 'leases.id', `${table}.leaseId`)
-          : rows;
-      return joined.where(visibleAs(role, user, table));
-    };
+    const held = (table) => counted(db, role, user, table);
     return held('installments')
       .where('installments.status', '=', 'unpaid')
       .where('installments.dueDate', '<', today)
@@ -43,15 +39,17 @@ const figuresReader = (role) =>
 
 const readFigures = Object.fromEntries(ROLES.map((role) => [role, figuresReader(role)]));
 
+const readOwnPart = { tenant: readTenantHome, landlord: readLandlordHome };
+
 export async function readHome(context, { as: role = context.user.activeRole }) {
   const { user, today } = context;
   const [figures] = await readFigures[role](context, { userId: user.id, today });
-  const [oldest] = role === 'tenant' ? await readOldestUnpaid(context, { userId: user.id }) : [];
   return {
     ...figures,
     as: role,
     today,
     overdueAmount: figures.overdueAmount ?? 0,
-    nextDue: oldest ? presentInstallment(oldest, context) : null,
+    nextDue: null,
+    ...(await readOwnPart[role](context)),
   };
 }

@@ -11,6 +11,7 @@ export default ({
   tenantsMove,
 }) => ({
   'GET /home': own(),
+  'GET /arrears': own(),
   'GET /requests': own(),
   'POST /requests': tenantsMove('/requests', { ...REQUEST, unitId: unit.id, photoPaths: [] }),
   'GET /requests/:id': shared(`/requests/${request.id}`),

@@ -1,0 +1,88 @@
+// The state of a tenant's rent: what was rejected, what waits, what is late and what comes next.
+import { groupedBy } from '../../../../rules/reminders.js';
+import { compiledOnce } from '../../database/compiled.js';
+import { inOrder } from '../../database/paging.js';
+import { unitOf, visibleAs } from '../common/access.js';
+import { OLDEST_FIRST, presentInstallment, selectInstallments } from '../payments/installments.js';
+
+const toPay = (db, userId) =>
+  selectInstallments(db)
+    .where(visibleAs('tenant', { id: userId }, 'installments'))
+    .where('landlord.deletedAt', 'is', null);
+
+const oldestUnpaid = (db, userId) =>
+  inOrder(toPay(db, userId), OLDEST_FIRST).where('installments.status', '=', 'unpaid').limit(1);
+
+const readOldest = compiledOnce((db, { userId }) => oldestUnpaid(db, userId));
+
+const readUpcoming = compiledOnce((db, { userId, today }) =>
+  oldestUnpaid(db, userId).where('installments.dueDate', '>=', today),
+);
+
+/** A condition: a rejection stands while its installment is unpaid and nothing was sent since. */
+const rejectionStands = ({ and, eb, exists, not, selectFrom }) =>
+  and([
+    eb('payment.status', '=', 'rejected'),
+    eb('installments.status', '=', 'unpaid'),
+    not(
+      exists(
+        selectFrom('paymentParts as later')
+          .select('later.id')
+          .whereRef('later.installmentId', '=', 'installments.id')
+          .whereRef('later.confirmationId', '>', 'payment.id'),
+      ),
+    ),
+  ]);
+
+const readOpenLines = compiledOnce((db, { userId }) =>
+  inOrder(toPay(db, userId), OLDEST_FIRST)
+    .innerJoin('paymentParts as part', 'part.installmentId', 'installments.id')
+    .innerJoin('confirmations as payment', 'payment.id', 'part.confirmationId')
+    .select([
+      'payment.id as paymentId',
+      'payment.status as paymentStatus',
+      'payment.amount as paymentAmount',
+      'payment.rejectReason',
+      'payment.seenAt',
+      'payment.createdAt as sentAt',
+    ])
+    .where('payment.tenantId', '=', userId)
+    .where((eb) => eb.or([eb('payment.status', '=', 'under_review'), rejectionStands(eb)])),
+);
+
+const presentOpenPayment = (rows) => ({
+  id: rows[0].paymentId,
+  status: rows[0].paymentStatus,
+  amount: rows[0].paymentAmount,
+  rejectReason: rows[0].rejectReason,
+  seenAt: rows[0].seenAt,
+  createdAt: rows[0].sentAt,
+  lines: rows.map((row) => ({
+    installmentId: row.id,
+    leaseId: row.leaseId,
+    seq: row.seq,
+    label: row.label,
+    periodStart: row.periodStart,
+    periodEnd: row.periodEnd,
+    unit: unitOf(row),
+  })),
+});
+
+export async function readTenantHome(context) {
+  const { user, today } = context;
+  const userId = user.id;
+  const present = (row) => (row ? presentInstallment(row, context) : null);
+  const nextDue = present((await readOldest(context, { userId }))[0]);
+  const lines = await readOpenLines(context, { userId });
+  const payments = [...groupedBy(lines, ({ paymentId }) => paymentId).values()].map(
+    presentOpenPayment,
+  );
+  return {
+    nextDue,
+    upcoming: nextDue?.overdue
+      ? present((await readUpcoming(context, { userId, today }))[0])
+      : nextDue,
+    rejected: payments.filter(({ status }) => status === 'rejected'),
+    underReview: payments.filter(({ status }) => status === 'under_review'),
+  };
+}
