@@ -1,3 +1,41 @@
-export const ar = {};
+export const ar = {
+  title: 'كشف الحساب',
+  asOf: 'حتى %{date}',
+  closing: {
+    owed: { tenant: 'المستحق عليك', landlord: 'المستحق على المستأجر' },
+    ahead: { tenant: 'رصيد لصالحك', landlord: 'رصيد لصالح المستأجر' },
+    settled: { tenant: 'لا شيء مستحق عليك', landlord: 'لا شيء مستحق على المستأجر' },
+  },
+  aheadHint: 'يشمل ما دُفع مقدمًا عن دفعات لم يحن موعدها.',
+  debits: 'مجموع المدين',
+  credits: 'مجموع الدائن',
+  deposit: 'مبلغ الضمان %{amount}، وهو خارج هذا الحساب.',
+  depositReturned: 'أُعيد منه %{amount}.',
+  waiting: 'قيد المراجعة، ولا يدخل في الرصيد',
+  lines: 'الحركات، الأحدث أولًا',
+  after: { owed: 'المستحق %{amount}', ahead: 'دائن %{amount}', settled: 'لا مستحق' },
+  empty: 'لا حركات بعد',
+  emptyHint: 'تظهر هنا كل دفعة في تاريخ استحقاقها، وكل سداد عند اعتماده.',
+  openPdf: 'فتح الكشف ومشاركته',
+};
 
-export const en = {};
+export const en = {
+  title: 'Statement',
+  asOf: 'As of %{date}',
+  closing: {
+    owed: { tenant: 'You owe', landlord: 'The tenant owes' },
+    ahead: { tenant: 'In your favour', landlord: 'In the tenant’s favour' },
+    settled: { tenant: 'You owe nothing', landlord: 'The tenant owes nothing' },
+  },
+  aheadHint: 'This includes anything paid ahead for installments that aren’t due yet.',
+  debits: 'Total debits',
+  credits: 'Total credits',
+  deposit: 'The deposit of %{amount} is outside this account.',
+  depositReturned: '%{amount} of it was returned.',
+  waiting: 'Under review, and not counted',
+  lines: 'Entries, newest first',
+  after: { owed: 'Owed %{amount}', ahead: 'Ahead %{amount}', settled: 'Settled' },
+  empty: 'No entries yet',
+  emptyHint: 'Each installment appears here on its due date, and each payment once approved.',
+  openPdf: 'Open and share the PDF',
+};
