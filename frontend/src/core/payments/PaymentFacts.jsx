@@ -1,27 +1,27 @@
+import { isolate } from 'rental-lease-management/rules/format';
 import { Card, DetailRows } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
 import { tenantOf } from '../leases/tenantOf';
-import { isPositive } from './wording';
+import { byLease, isPositive, referenceLabel } from './wording';
 
 export function PaymentFacts({ payment }) {
   const format = useFormat();
-  const { party, installment, amount, waived } = payment;
-  const other = party === 'landlord' ? 'tenant' : 'landlord';
+  const { party, amount, method, reference, note, landlordName, lines } = payment;
   const rows = [
+    party === 'landlord'
+      ? { label: format.label('role', 'tenant'), value: tenantOf(payment) }
+      : { label: format.label('role', 'landlord'), value: landlordName && isolate(landlordName) },
     {
-      label: format.label('role', other),
-      value: other === 'tenant' ? tenantOf(payment) : payment.landlordName,
+      label: t('payments.unit'),
+      value: byLease(lines)
+        .map(([{ unit }]) => format.unit(unit))
+        .join('\n'),
     },
-    { label: t('payments.dueDate'), date: installment.dueDate },
     { label: t('payments.paidOn'), date: payment.paidOn },
-    isPositive(amount) && {
-      label: t('payments.method'),
-      value: format.label('method', payment.method),
-    },
-    isPositive(waived) && { label: t('payments.waived'), amount: waived },
-    { label: t('payments.installmentBalance'), amount: installment.balance },
-    { label: t('payments.note'), value: payment.note },
+    isPositive(amount) && { label: t('payments.method'), value: format.label('method', method) },
+    reference && { label: referenceLabel(method), value: isolate(reference) },
+    note && { label: t('payments.note'), value: isolate(note) },
   ];
   return (
     <Card>

@@ -1,10 +1,13 @@
+import { isolate } from 'rental-lease-management/rules/format';
 import { Card, Section, Timeline } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
+import { correctionsIn } from './notices';
 import { isPositive } from './wording';
 
 const LOOKS = {
   submitted: { icon: 'tray-arrow-up', tone: 'blue' },
+  seen: { icon: 'eye-outline', tone: 'blue' },
   recorded: { icon: 'cash-check', tone: 'green' },
   written_off: { icon: 'eraser', tone: 'purple' },
   approved: { icon: 'check', tone: 'green' },
@@ -13,22 +16,27 @@ const LOOKS = {
   reversed: { icon: 'restore', tone: 'red' },
 };
 
-function stepOf({ event, at, amount, waived, reason }, format) {
+function stepOf(entry, party, format) {
+  const { event, at, amount, waived, reason } = entry;
+  const corrections = event === 'approved' ? correctionsIn(entry, format) : [];
   const text = [
-    isPositive(amount) && format.money(amount),
+    event !== 'seen' && corrections.length === 0 && isPositive(amount) && format.money(amount),
+    ...corrections,
     isPositive(waived) && `${t('payments.waived')}: ${format.money(waived)}`,
-    reason,
+    reason && isolate(reason),
   ];
-  const title = t(`payments.events.${event}`);
+  const title = t(`payments.events.${party}.${event}`);
   return { ...LOOKS[event], title, at, text: text.filter(Boolean).join('\n') };
 }
 
-/** Every attempt on an installment, the same for both sides. */
-export function PaymentTimeline({ timeline, waiting }) {
+/** What happened to a payment or an installment, and when. Both sides see the same steps. */
+export function PaymentTimeline({ record: { timeline = [], party, status } }) {
   const format = useFormat();
-  const steps = timeline.map((entry) => stepOf(entry, format));
-  if (waiting) steps.push({ title: t('payments.awaiting'), icon: 'timer-sand', tone: 'amber' });
+  const steps = timeline.map((entry) => stepOf(entry, party, format));
   if (steps.length === 0) return null;
+  if (status === 'under_review' || status === 'pending_review') {
+    steps.push({ title: t(`payments.awaiting.${party}`), icon: 'timer-sand', tone: 'amber' });
+  }
   return (
     <Section title={t('payments.timeline')}>
       <Card>

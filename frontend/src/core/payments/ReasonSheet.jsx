@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { FormSubmit, Segmented, Sheet, TextField, useServerForm } from '../../components';
 import { t } from '../../locales';
-import { isConflict } from '../../services/api/confirmations';
+import { isConflict } from '../../services/api/payments';
 
 /**
  * Asks why, then sends `request` (`useServerForm`'s options) with `fixed` and the answer under

@@ -2,14 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components';
 import { t } from '../../locales';
 
-export function ScheduleLink({ leaseId }) {
+export function ScheduleLink({ leaseId, onLeave }) {
   const navigation = useNavigation();
   return (
     <Button
       variant="tinted"
       icon="calendar-month-outline"
       title={t('payments.scheduleTitle')}
-      onPress={() => navigation.navigate('Schedule', { leaseId }, { pop: true })}
+      onPress={() => {
+        onLeave?.();
+        navigation.navigate('Schedule', { leaseId });
+      }}
     />
   );
 }

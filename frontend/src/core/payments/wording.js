@@ -1,3 +1,4 @@
+import { isolate } from 'rental-lease-management/rules/format';
 import { toHalalas } from 'rental-lease-management/rules/money';
 import {
   installmentNumbers,
@@ -24,43 +25,44 @@ export const installmentNames = (rows) =>
     currentLocale(),
   );
 
-/** The installments that a payment names, oldest first. */
-export const linesOf = (payment) => payment.lines ?? [payment.installment];
+const capitalised = (text) => text.replace(/^./, (letter) => letter.toUpperCase());
 
-/** What a payment is for: one installment with its period, or several by number or count. */
-export function paymentName(payment) {
-  const lines = linesOf(payment);
+/** Rows with a `leaseId`, as one list for each lease. */
+export const byLease = (rows) =>
+  [...new Set(rows.map(({ leaseId }) => leaseId))].map((id) =>
+    rows.filter(({ leaseId }) => leaseId === id),
+  );
+
+/** The units of a payment's lines, each once, without their buildings. */
+export const unitsOf = ({ lines }) =>
+  byLease(lines)
+    .map(([{ unit }]) => isolate(unit.name))
+    .join(' + ');
+
+/** What a payment is for: one installment, with its period, or several. */
+export function paymentName({ lines }) {
   if (lines.length === 1) return installmentTitle(lines[0]);
-  if (lines.some(({ leaseId }) => leaseId !== lines[0].leaseId)) {
+  if (byLease(lines).length > 1) {
     return t('payments.installmentCount', { count: lines.length });
   }
-  return installmentNames(lines).replace(/^./, (letter) => letter.toUpperCase());
+  return capitalised(installmentNames(lines));
 }
 
 export const lateness = ({ daysLate }) => t('payments.late', { count: daysLate });
 
 export const dueOn = ({ dueDate }, format) => t('payments.dueOn', { date: format.date(dueDate) });
 
-const amountLine = (key, decimal, format) =>
-  isPositive(decimal) && t(key, { amount: format.money(decimal) });
+/** "October 2025". */
+export const monthOf = (date, format) => format.date(date).replace(/^\d+ /, '');
 
-/** What approving a payment does, in the same sentences for both sides. */
-export function effectLines({ staysDue, waived, covers, credit }, format) {
-  const whole = covers.filter(({ inFull }) => inFull);
-  const parts = covers.filter(({ inFull }) => !inFull);
-  return [
-    amountLine('payments.effect.staysDue', staysDue, format),
-    amountLine('payments.effect.waived', waived, format),
-    whole.length > 0 && t('payments.effect.covers', { installments: installmentNames(whole) }),
-    ...parts.map(({ seq, amount }) =>
-      t('payments.effect.coversPart', { seq, amount: format.money(amount) }),
-    ),
-    amountLine('payments.effect.credit', credit, format),
-  ].filter(Boolean);
+export const referenceLabel = (method) =>
+  t(method === 'cheque' ? 'payments.chequeNumber' : 'payments.reference');
+
+/** A payment's headline figure. A write-off has its `waiver` for one, until it is reversed. */
+export function shownAmount({ amount, waived }) {
+  if (isPositive(amount)) return { amount, waiver: false };
+  return { amount: isPositive(waived) ? waived : null, waiver: true };
 }
 
-export const reversalLines = ({ reopens, credit }, format) =>
-  [
-    reopens.length > 0 && t('payments.effect.reopens', { installments: installmentNames(reopens) }),
-    amountLine('payments.effect.creditGoes', credit, format),
-  ].filter(Boolean);
+/** Whether a payment counts, or still may. */
+export const stands = ({ status }) => status === 'approved' || status === 'under_review';

@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { todayInRiyadh } from 'rental-lease-management/rules/dates';
 import { confirmationBy } from 'rental-lease-management/rules/schemas/confirmation';
 import { Button, Notice, Row, SubmitButton } from '../../components';
 import { t } from '../../locales';
-import { failureText } from '../../services/api/client';
 import { useFormat } from '../../locales/format';
+import { failureText } from '../../services/api/client';
+import { paymentCreation } from '../../services/api/payments';
+import { useToday } from '../../services/device/today';
 import { showToast } from '../../utils/toast';
+import { ConfirmButton } from '../payments/ConfirmButton';
 import { ReasonSheet } from '../payments/ReasonSheet';
 
-function WriteOffSheet({ installment: { id, balance, attempts }, onClose }) {
-  const today = todayInRiyadh();
+function WriteOffSheet({ installment: { id, balance, attempts: payments }, onClose }) {
+  const today = useToday();
   const amount = useFormat().money(balance);
   return (
     <ReasonSheet
@@ -26,9 +28,9 @@ function WriteOffSheet({ installment: { id, balance, attempts }, onClose }) {
         expectedBalance: balance,
       }}
       request={{
+        ...paymentCreation,
         schema: confirmationBy({ party: 'landlord', today }),
-        url: '/confirmations',
-        draft: `write-off:${id}:${attempts.length}`,
+        draft: `write-off:${id}:${payments.length}`,
         doneText: t('review.writtenOff'),
       }}
       submit={{ title: t('review.writeOffSubmit', { amount }) }}
@@ -44,26 +46,36 @@ function WriteOffSheet({ installment: { id, balance, attempts }, onClose }) {
   );
 }
 
-/** What either side can do about an unpaid installment. */
-export function InstallmentActions({ installment }) {
+function Collect({ installment }) {
   const navigation = useNavigation();
   const [writingOff, setWritingOff] = useState(false);
-  const open = (screen) => () => navigation.navigate(screen, { id: installment.id }, { pop: true });
-  if (installment.party === 'tenant') {
-    return <Button title={t('payments.confirmTitle')} onPress={open('ConfirmPayment')} />;
-  }
   return (
     <Row gap={12} align="stretch">
-      <Button grow title={t('review.recordTitle')} onPress={open('RecordPayment')} />
+      <SubmitButton
+        grow
+        title={t('review.recordTitle')}
+        onPress={() => navigation.navigate('RecordPayment', { id: installment.id })}
+      />
       <SubmitButton
         grow
         variant="outline"
         title={t('review.writeOff')}
         onPress={() => setWritingOff(true)}
       />
-      {writingOff && (
+      {writingOff && installment.attempts && (
         <WriteOffSheet installment={installment} onClose={() => setWritingOff(false)} />
       )}
     </Row>
   );
+}
+
+function Review({ installment: { waitingId: id } }) {
+  const navigation = useNavigation();
+  return <Button title={t('review.title')} onPress={() => navigation.navigate('Review', { id })} />;
+}
+
+/** The component that holds what its reader can do about an installment, if anything. */
+export function actionsOn({ party, payable, waitingId }) {
+  if (payable) return party === 'tenant' ? ConfirmButton : Collect;
+  return party === 'landlord' && waitingId ? Review : null;
 }

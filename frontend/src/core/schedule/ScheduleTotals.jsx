@@ -26,7 +26,11 @@ export function ScheduleTotals({ schedule: { lease, items } }) {
           { label: t('payments.totalPaid'), amount: paid, color: 'accent' },
           { label: t('payments.totalRemaining'), amount: remaining },
           isPositive(waived) && { label: t('payments.waived'), amount: waived },
-          isPositive(credit) && { label: t('payments.credit'), amount: credit, color: 'accent' },
+          isPositive(credit) && {
+            label: t(`payments.credit.${lease.party}`),
+            amount: credit,
+            color: 'accent',
+          },
         ]}
       />
       <Stack gap={4}>

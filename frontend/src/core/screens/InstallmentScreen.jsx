@@ -1,13 +1,14 @@
-import { Screen, Section } from '../../components';
+import { Screen } from '../../components';
+import { Figures } from '../../components/Figures';
 import { t } from '../../locales';
 import { useInstallment } from '../../services/api/installments';
-import { Figures } from '../../components/Figures';
 import { InstallmentCard } from '../payments/InstallmentCard';
-import { PaymentCard } from '../payments/PaymentCard';
+import { ReasonNotice } from '../payments/notices';
 import { PaymentTimeline } from '../payments/PaymentTimeline';
 import { ScheduleLink } from '../payments/ScheduleLink';
 import { isPositive } from '../payments/wording';
-import { InstallmentActions } from '../schedule/InstallmentActions';
+import { actionsOn } from '../schedule/InstallmentActions';
+import { OtherPayments, PaidBy } from '../schedule/InstallmentPayments';
 
 const figuresOf = ({ amount, paid, waived, balance, overdue }) => [
   { label: t('payments.installmentAmount'), amount },
@@ -16,22 +17,13 @@ const figuresOf = ({ amount, paid, waived, balance, overdue }) => [
   isPositive(waived) && { label: t('payments.waived'), amount: waived },
 ];
 
-export default function InstallmentScreen({ navigation, route }) {
+function footer(installment) {
+  const Actions = actionsOn(installment);
+  return Actions && <Actions installment={installment} />;
+}
+
+export default function InstallmentScreen({ route }) {
   const query = useInstallment(route.params.id);
-  const footer = (data) => data.payable && <InstallmentActions installment={data} />;
-
-  function renderAttempt(attempt, installment) {
-    const reviews = installment.party === 'landlord' && attempt.status === 'under_review';
-    return (
-      <PaymentCard
-        key={attempt.id}
-        payment={{ ...installment, ...attempt, installment }}
-        {...(reviews && { action: t('review.review') })}
-        onPress={() => navigation.navigate(reviews ? 'Review' : 'Payment', { id: attempt.id })}
-      />
-    );
-  }
-
   return (
     <Screen title={t('payments.installmentTitle')} query={query} footer={footer}>
       {(installment) => (
@@ -39,15 +31,10 @@ export default function InstallmentScreen({ navigation, route }) {
           <InstallmentCard installment={installment} amount={null}>
             <Figures figures={figuresOf(installment)} />
           </InstallmentCard>
-          {installment.attempts.length > 0 && (
-            <Section title={t('payments.attempts')}>
-              {installment.attempts.map((each) => renderAttempt(each, installment)).reverse()}
-            </Section>
-          )}
-          <PaymentTimeline
-            timeline={installment.timeline}
-            waiting={installment.status === 'pending_review'}
-          />
+          <ReasonNotice rejectReason={installment.rejection?.reason} />
+          <PaidBy installment={installment} />
+          <OtherPayments installment={installment} />
+          <PaymentTimeline record={installment} />
           <ScheduleLink leaseId={installment.leaseId} />
         </>
       )}

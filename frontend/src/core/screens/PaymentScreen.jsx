@@ -1,16 +1,19 @@
 import { Amount, Card, IconTile, Screen, Stack, Text, toneOf } from '../../components';
 import { t } from '../../locales';
-import { useConfirmation } from '../../services/api/confirmations';
 import { useFormat } from '../../locales/format';
+import { usePayment } from '../../services/api/payments';
+import { Allocations } from '../payments/Allocations';
 import { PaymentBadge } from '../payments/badges';
-import { DifferenceNotice, ReasonNotice, ReusedNotice } from '../payments/notices';
-import { usePaymentFooter } from '../payments/PaymentActions';
+import { NextStep } from '../payments/NextStep';
+import { CorrectionNotice, ReasonNotice, Warnings } from '../payments/notices';
 import { PaymentFacts } from '../payments/PaymentFacts';
 import { ReceiptCard, VoucherCard } from '../payments/PaymentFiles';
 import { usePaymentStyles } from '../payments/payments.styles';
 import { PaymentTimeline } from '../payments/PaymentTimeline';
 import { ScheduleLink } from '../payments/ScheduleLink';
-import { installmentName, isPositive } from '../payments/wording';
+import { Undoing } from '../payments/Undoing';
+import { useSeen } from '../payments/useSeen';
+import { byLease, paymentName, shownAmount, unitsOf } from '../payments/wording';
 
 const ICONS = {
   under_review: 'timer-sand',
@@ -23,16 +26,18 @@ const ICONS = {
 function Outcome({ payment }) {
   const styles = usePaymentStyles();
   const format = useFormat();
-  const { status, amount, waived, installment, unit } = payment;
-  const writeOff = !isPositive(amount);
+  const { amount, waiver } = shownAmount(payment);
   return (
     <Card style={styles.centred}>
-      <IconTile icon={ICONS[status]} tone={toneOf(status)} size={56} />
+      <IconTile icon={ICONS[payment.status]} tone={toneOf(payment.status)} size={56} />
       <Stack gap={0} style={styles.centred}>
-        {writeOff && <Text color="secondary">{t('payments.waived')}</Text>}
-        <Amount value={writeOff ? waived : amount} variant="display" color="text" />
+        {waiver && <Text variant="heading">{t('payments.exempted')}</Text>}
+        {amount && <Amount value={amount} variant="display" color="text" />}
         <Text color="secondary" align="center">
-          {`${installmentName(installment)} · ${format.unit(unit)}`}
+          {paymentName(payment)}
+        </Text>
+        <Text color="secondary" align="center">
+          {byLease(payment.lines).length > 1 ? unitsOf(payment) : format.unit(payment.unit)}
         </Text>
       </Stack>
       <PaymentBadge payment={payment} />
@@ -41,30 +46,24 @@ function Outcome({ payment }) {
 }
 
 export default function PaymentScreen({ route }) {
-  const query = useConfirmation(route.params.id);
-  const footer = usePaymentFooter();
+  const query = usePayment(route.params.id);
+  useSeen(query.data);
+  const footer = (payment) => <NextStep key={payment.status} payment={payment} />;
   return (
     <Screen title={t('payments.paymentTitle')} query={query} footer={footer}>
       {(payment) => (
         <>
           <Outcome payment={payment} />
-          <ReasonNotice payment={payment} />
-          {payment.status === 'under_review' && (
-            <DifferenceNotice
-              amount={payment.amount}
-              due={payment.dueAmount}
-              effect={payment.effects.keep}
-            />
-          )}
-          <ReusedNotice payment={payment} />
+          <ReasonNotice rejectReason={payment.rejectReason} reverseReason={payment.reverseReason} />
+          <CorrectionNotice payment={payment} />
+          <Warnings payment={payment} />
           {payment.documentId && <VoucherCard payment={payment} />}
-          <PaymentTimeline
-            timeline={payment.timeline}
-            waiting={payment.installment.status === 'pending_review'}
-          />
+          <PaymentTimeline record={payment} />
+          <Allocations payment={payment} />
           {payment.receiptPath && <ReceiptCard payment={payment} />}
           <PaymentFacts payment={payment} />
           <ScheduleLink leaseId={payment.leaseId} />
+          <Undoing payment={payment} />
         </>
       )}
     </Screen>

@@ -1,68 +1,42 @@
-import { useMemo, useState } from 'react';
-import { todayInRiyadh } from 'rental-lease-management/rules/dates';
-import { PagedList, Screen, SubmitButton, Text } from '../../components';
+import { useMemo } from 'react';
+import { PagedList, Screen } from '../../components';
 import { t } from '../../locales';
 import { useSchedule } from '../../services/api/installments';
-import { ListHeading } from '../../components/ListHeading';
-import { groupedRows } from '../schedule/groups';
-import { PaidThroughSheet } from '../schedule/PaidThroughSheet';
-import { ScheduleRow } from '../schedule/ScheduleRow';
+import { ConfirmButton } from '../payments/ConfirmButton';
+import { InstallmentRow } from '../payments/InstallmentRow';
+import { groupOf, inGroups } from '../schedule/groups';
+import { ScheduleActions } from '../schedule/ScheduleActions';
 import { ScheduleTotals } from '../schedule/ScheduleTotals';
 
-function Summary({ schedule }) {
-  const [recording, setRecording] = useState(false);
-  const today = todayInRiyadh();
-  const canCatchUp =
-    schedule.lease.party === 'landlord' &&
-    schedule.items.some(({ payable, dueDate }) => payable && dueDate <= today);
-  return (
-    <>
-      <ScheduleTotals schedule={schedule} />
-      {schedule.lease.party === 'tenant' && schedule.items.some(({ payable }) => payable) && (
-        <Text variant="caption" color="secondary" align="center">
-          {t('payments.tapToPay')}
-        </Text>
-      )}
-      {canCatchUp && (
-        <SubmitButton
-          compact
-          variant="tinted"
-          icon="calendar-check-outline"
-          title={t('review.paidThrough')}
-          onPress={() => setRecording(true)}
-        />
-      )}
-      {recording && <PaidThroughSheet schedule={schedule} onClose={() => setRecording(false)} />}
-    </>
-  );
+function footer({ lease, items }) {
+  const oldest = lease.party === 'tenant' && items.find(({ payable }) => payable);
+  return oldest && <ConfirmButton installment={oldest} />;
 }
 
 export default function ScheduleScreen({ navigation, route }) {
-  const query = useSchedule(route.params.leaseId);
-  const items = useMemo(() => groupedRows(query.data?.items ?? []), [query.data]);
-
-  function renderRow({ id, group, count, installment }) {
-    if (!installment) {
-      const title = t(`payments.groups.${group.name}`);
-      return <ListHeading title={title} count={count} tone={group.tone} />;
-    }
-    const pays = installment.party === 'tenant' && installment.payable;
-    const open = () => navigation.navigate(pays ? 'ConfirmPayment' : 'Installment', { id });
-    return <ScheduleRow installment={installment} group={group} onPress={open} />;
-  }
-
-  const contract = {
+  const { leaseId } = route.params;
+  const query = useSchedule(leaseId);
+  const items = useMemo(() => inGroups(query.data?.items ?? []), [query.data]);
+  const openLease = {
     icon: 'file-document-outline',
     label: t('payments.openContract'),
-    onPress: () => navigation.navigate('Contract', { id: route.params.leaseId }, { pop: true }),
+    onPress: () => navigation.navigate('Contract', { id: leaseId }),
   };
+  const title = t('payments.scheduleTitle');
   return (
-    <Screen title={t('payments.scheduleTitle')} actions={[contract]} query={query} scroll={false}>
+    <Screen {...{ title, query, footer }} actions={[openLease]} scroll={false}>
       {(schedule) => (
         <PagedList
+          flush
           list={{ ...query, items }}
-          header={<Summary schedule={schedule} />}
-          renderItem={renderRow}
+          header={
+            <>
+              <ScheduleTotals schedule={schedule} />
+              <ScheduleActions schedule={schedule} />
+            </>
+          }
+          groupOf={(installment) => t(`payments.groups.${groupOf(installment)}`)}
+          renderItem={(installment) => <InstallmentRow inSchedule installment={installment} />}
         />
       )}
     </Screen>

@@ -1,24 +1,32 @@
 import { useEffect, useState } from 'react';
+import { riyadhClock } from 'rental-lease-management/rules/dates';
 import { CONFIRMATION_STATUSES } from 'rental-lease-management/rules/enums';
 import { FilterChips, PagedList, Screen, SearchField } from '../../components';
-import { PaymentCard } from '../../core/payments/PaymentCard';
+import { PaymentRow } from '../../core/payments/PaymentRow';
+import { monthOf } from '../../core/payments/wording';
 import { t } from '../../locales';
-import { useConfirmations } from '../../services/api/confirmations';
 import { useFormat } from '../../locales/format';
+import { useAgreementWithBadge, usePayments } from '../../services/api/payments';
+import { fileUrl, prefetchPreview } from '../../services/files';
 
 const WAITING = 'under_review';
 
-export default function ReviewQueueScreen({ navigation, route }) {
+function Queue() {
   const format = useFormat();
-  const [status, setStatus] = useState(WAITING);
+  const [chip, setChip] = useState();
   const [q, setQ] = useState('');
-  const list = useConfirmations({ status, q });
-  // Home's tile counts the waiting ones, so it opens those, whichever filter was left on.
-  useEffect(() => setStatus(WAITING), [route.params?.openedAt]);
+  // Until a chip is chosen the list is the queue, and a search covers every status.
+  const status = chip === undefined ? (q ? null : WAITING) : chip;
+  const list = usePayments({ status, q });
+  const isQueue = status === WAITING;
+  useAgreementWithBadge(isQueue && !q ? list : null);
+
+  const head = isQueue && list.items?.[0]?.receiptPath;
+  useEffect(() => void (head && prefetchPreview(fileUrl(head))), [head]);
 
   const statuses = [
-    ...format.options('confirmationStatus', CONFIRMATION_STATUSES),
     { value: null, label: t('common.all') },
+    ...format.options('confirmationStatus', CONFIRMATION_STATUSES),
   ];
   const header = (
     <>
@@ -27,29 +35,29 @@ export default function ReviewQueueScreen({ navigation, route }) {
         label={t('review.status')}
         options={statuses}
         value={status}
-        onChange={setStatus}
+        onChange={setChip}
       />
     </>
   );
-
-  function renderPayment(payment) {
-    const { id } = payment;
-    const props =
-      payment.status === WAITING
-        ? { action: t('review.review'), onPress: () => navigation.navigate('Review', { id, q }) }
-        : { onPress: () => navigation.navigate('Payment', { id }) };
-    return <PaymentCard payment={payment} {...props} />;
-  }
-
+  const reviewParams = { via: 'queue', ...(q && { q }) };
   return (
     <Screen title={t('review.queueTitle')} query={list} scroll={false}>
       <PagedList
+        flush
         list={list}
         header={header}
-        renderItem={renderPayment}
-        filtered={Boolean(q) || status !== WAITING}
+        groupOf={({ createdAt }) =>
+          t('payments.sentIn', { month: monthOf(riyadhClock(createdAt).date, format) })
+        }
+        renderItem={(payment) => <PaymentRow {...{ payment, reviewParams }} />}
+        filtered={Boolean(q) || !isQueue}
         empty={{ icon: 'check-all', title: t('review.empty'), text: t('review.emptyHint') }}
       />
     </Screen>
   );
+}
+
+// Home's tile counts the waiting ones, so it opens those, whatever search or chip was left on.
+export default function ReviewQueueScreen({ route }) {
+  return <Queue key={route.params?.openedAt} />;
 }

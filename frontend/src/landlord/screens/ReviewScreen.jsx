@@ -1,76 +1,77 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { Button, Notice, Screen } from '../../components';
+import { CommitButton, Notice, Screen } from '../../components';
 import { tenantOf } from '../../core/leases/tenantOf';
+import { useSeen } from '../../core/payments/useSeen';
 import { t } from '../../locales';
-import { failureText } from '../../services/api/client';
-import { useConfirmation } from '../../services/api/confirmations';
-import { useCounts } from '../../services/api/home';
 import { useFormat } from '../../locales/format';
+import { failureText } from '../../services/api/client';
+import { useCounts } from '../../services/api/home';
+import { usePayment } from '../../services/api/payments';
+import { fileUrl, prefetchPreview } from '../../services/files';
 import { showToast } from '../../utils/toast';
-import { Claim } from '../components/review/Claim';
 import { Decision } from '../components/review/Decision';
+import { ReceiptDesk } from '../components/review/ReceiptDesk';
 import { useNextInQueue } from '../components/review/useNextInQueue';
 
 /** One receipt. `news` says what became of the one before, when this one took its place. */
-function ReceiptReview({ id, news, hasNext, onDecided, onNext }) {
-  const query = useConfirmation(id);
+function ReceiptReview({ id, inQueue, next, news, onDecided, onNext }) {
+  const query = usePayment(id);
   const { pendingReviews } = useCounts();
   const [conflict, setConflict] = useState(null);
+  const [shown, setShown] = useState(false);
+  useSeen(query.data);
+
+  // The next receipt waits until this one is drawn, so that they don't share a slow connection.
+  const ahead = shown && next?.receiptPath;
+  useEffect(() => void (ahead && prefetchPreview(fileUrl(ahead))), [ahead]);
 
   function footer(payment) {
     if (payment.status !== 'under_review') {
       return (
         <>
           <Notice tone="amber" text={t(`review.overtaken.${payment.status}`)} />
-          <Button title={t(hasNext ? 'review.next' : 'review.backToQueue')} onPress={onNext} />
+          <CommitButton title={t(next ? 'review.next' : 'common.done')} onPress={onNext} />
         </>
       );
     }
     return (
       <>
         {conflict && <Notice tone="red" text={failureText(conflict)} />}
-        <Decision
-          payment={payment}
-          arrived={Boolean(news)}
-          onDone={onDecided}
-          onConflict={setConflict}
-        />
+        <Decision payment={payment} onDone={onDecided} onConflict={setConflict} />
       </>
     );
   }
 
-  const title =
-    pendingReviews > 1 ? t('review.titleOf', { waiting: pendingReviews }) : t('review.title');
-  const skip = hasNext && { icon: 'chevron-right', label: t('review.skip'), onPress: onNext };
+  const counts = inQueue && pendingReviews > 1;
+  const title = counts ? t('review.titleOf', { waiting: pendingReviews }) : t('review.title');
+  const skip = next && { icon: 'chevron-right', label: t('review.skip'), onPress: onNext };
   return (
-    <Screen title={title} actions={[skip]} query={query} footer={footer}>
-      {(payment) => (
-        <>
-          {news && (
-            <Notice icon="receipt-text-plus-outline" title={t('review.newReceipt')} text={news} />
-          )}
-          <Claim payment={payment} />
-        </>
-      )}
+    <Screen {...{ title, query, footer }} actions={[skip]} scroll={false}>
+      {(payment) => <ReceiptDesk {...{ payment, news }} onShown={() => setShown(true)} />}
     </Screen>
   );
 }
 
+/** Opened from the queue, a decision brings the next receipt. From elsewhere, it leads back there. */
 export default function ReviewScreen({ navigation, route }) {
   const format = useFormat();
-  const { id, q, news } = route.params;
+  const { id, via, q } = route.params;
+  const inQueue = via === 'queue';
   const [decided, setDecided] = useState([]);
-  const next = useNextInQueue({ id, q, decided });
+  const [news, setNews] = useState(null);
+  const next = useNextInQueue({ id, q, decided, inQueue });
 
   function moveOn(outcome) {
     if (next) {
-      navigation.setParams({ id: next.id, news: outcome });
-      AccessibilityInfo.announceForAccessibility(t('review.newReceipt'));
+      setNews(outcome);
+      navigation.setParams({ id: next.id });
+      AccessibilityInfo.announceForAccessibility([outcome, t('review.next')].join(' ').trim());
       return;
     }
     if (outcome) showToast(outcome);
-    navigation.popTo('Tabs', { screen: 'ReviewQueue' });
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.replace('Tabs', { screen: 'ReviewQueue' });
   }
 
   function onDecided(payment) {
@@ -80,17 +81,12 @@ export default function ReviewScreen({ navigation, route }) {
       tenant: tenantOf(payment),
     });
     // The landlord may have left, or skipped ahead, while the reply was on its way.
-    const shown = navigation.getState().routes.at(-1);
-    if (shown.key === route.key && shown.params.id === payment.id) moveOn(outcome);
+    const top = navigation.getState().routes.at(-1);
+    if (top.key === route.key && top.params.id === payment.id) moveOn(outcome);
     else showToast(outcome);
   }
 
   return (
-    <ReceiptReview
-      key={id}
-      {...{ id, news, onDecided }}
-      hasNext={Boolean(next)}
-      onNext={() => moveOn()}
-    />
+    <ReceiptReview key={id} {...{ id, inQueue, next, news, onDecided }} onNext={() => moveOn()} />
   );
 }

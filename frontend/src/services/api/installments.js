@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useOnline } from './connection';
 import { newestCopy } from './newestCopy';
 import { usePagedList, useRecord } from './queries';
@@ -14,15 +14,31 @@ export const useArrears = (q) => usePagedList('/installments', { overdue: true, 
 export const useInstallment = (id) => useRecord(`/installments/${id}`);
 
 /**
+ * The schedules that one payment can reach: this lease's first, then those of the same two
+ * people's other leases. Until they are fetched, the lease's own stands in if it is held.
+ */
+export function useSchedulesToPay(leaseId) {
+  const query = useRecord(leaseId && `/leases/${leaseId}/schedules`);
+  const own = useRecord('/installments', { leaseId }, { enabled: false }).data;
+  const schedules = useMemo(() => query.data?.items ?? (own ? [own] : []), [query.data, own]);
+  return { query, schedules };
+}
+
+export const paidThroughRecording = (leaseId) => ({ url: `/leases/${leaseId}/paid-through` });
+
+/**
  * An installment for a form to start from. Online, that waits for the server's present word.
- * Offline it is the newest copy in any cached list, without `attempts`, which may be out of date.
+ * Offline it is the newest copy held, without `attempts`, which may be out of date. That copy stays
+ * through a reconnection, so that the form isn't taken from under its user.
  */
 export function useInstallmentToPay(id) {
-  const query = useInstallment(id);
+  const query = useRecord(`/installments/${id}`, null, { staleTime: 0 });
   const cache = useQueryClient();
   const online = useOnline();
   const [openedAt] = useState(Date.now);
+  const [wasOffline, setWasOffline] = useState(false);
+  if (!online && !wasOffline) setWasOffline(true);
   if (query.dataUpdatedAt >= openedAt) return query;
-  const copy = online ? null : newestCopy(cache, id);
+  const copy = wasOffline ? newestCopy(cache, id) : null;
   return { ...query, ...copy, data: copy ? { ...copy.data, attempts: null } : undefined };
 }

@@ -1,49 +1,71 @@
+import { View } from 'react-native';
+import { riyadhClock } from 'rental-lease-management/rules/dates';
 import { Notice, PagedList, QueryState, Screen } from '../../components';
+import { Figures } from '../../components/Figures';
+import { ConfirmButton } from '../../core/payments/ConfirmButton';
 import { InstallmentCard } from '../../core/payments/InstallmentCard';
-import { ListHeading } from '../../components/ListHeading';
-import { PaymentCard } from '../../core/payments/PaymentCard';
+import { InstallmentRow } from '../../core/payments/InstallmentRow';
+import { ReasonNotice } from '../../core/payments/notices';
+import { PaymentRow } from '../../core/payments/PaymentRow';
+import { usePaymentStyles } from '../../core/payments/payments.styles';
+import { monthOf } from '../../core/payments/wording';
 import { t } from '../../locales';
-import { useConfirmations } from '../../services/api/confirmations';
+import { useFormat } from '../../locales/format';
 import { usePayable } from '../../services/api/installments';
+import { usePayments } from '../../services/api/payments';
 
-/** One list: all that can be paid now and, after its last page, the past confirmations. */
-function rowsOf(payable, past) {
-  if (!payable.items || (payable.items.length === 0 && past.items?.length === 0)) return [];
-  const due = [
-    { id: 'due', heading: t('payments.toPay') },
-    ...payable.items.map((installment) => ({ id: installment.id, installment })),
-    ...(payable.items.length === 0 ? [{ id: 'none', note: t('payments.nothingDue') }] : []),
-  ];
-  if (payable.hasNextPage || past.items?.length === 0) return due;
-  return [
-    ...due,
-    { id: 'past', heading: t('payments.past') },
-    ...(past.items?.map((payment) => ({ id: payment.id, payment })) ?? [{ id: 'unfetched' }]),
-  ];
+function First({ installment }) {
+  if (!installment) return <Notice tone="green" text={t('payments.nothingDue')} />;
+  const { balance, overdue, rejection } = installment;
+  return (
+    <InstallmentCard installment={installment} amount={null}>
+      <Figures
+        figures={[{ label: t('payments.due'), amount: balance, color: overdue ? 'red' : 'text' }]}
+      />
+      <ReasonNotice rejectReason={rejection?.reason} />
+      <ConfirmButton installment={installment} />
+    </InstallmentCard>
+  );
 }
 
-export default function PayScreen({ navigation }) {
+/** One list: the oldest installment to pay, the others and, after their last page, the payments. */
+function rowsOf(payable, past) {
+  if (!payable.items || (payable.items.length === 0 && past.items?.length === 0)) return [];
+  const [first, ...others] = payable.items;
+  const due = [
+    { id: 'first', first },
+    ...others.map((installment) => ({ id: installment.id, installment })),
+  ];
+  if (payable.hasNextPage) return due;
+  const payments = past.items?.map((payment) => ({ id: payment.id, payment }));
+  return [...due, ...(payments ?? [{ id: 'unfetched' }])];
+}
+
+export default function PayScreen() {
+  const styles = usePaymentStyles();
+  const format = useFormat();
   const payable = usePayable();
-  const past = useConfirmations();
+  const past = usePayments();
   const paging = !payable.items || payable.hasNextPage ? payable : past;
   const list = { ...paging, data: payable.data, items: rowsOf(payable, past) };
 
-  function renderRow({ id, heading, note, installment, payment }) {
-    if (heading) return <ListHeading title={heading} />;
-    if (note) return <Notice tone="green" text={note} />;
-    if (payment) {
-      return (
-        <PaymentCard payment={payment} onPress={() => navigation.navigate('Payment', { id })} />
-      );
-    }
-    if (!installment) return <QueryState query={past}>{() => null}</QueryState>;
+  function renderRow({ id, first, installment, payment }) {
+    if (payment) return <PaymentRow payment={payment} />;
+    if (installment) return <InstallmentRow installment={installment} />;
     return (
-      <InstallmentCard
-        installment={installment}
-        action={t('payments.confirmTitle')}
-        onPress={() => navigation.navigate('ConfirmPayment', { id })}
-      />
+      <View style={styles.padded}>
+        {id === 'first' ? (
+          <First installment={first} />
+        ) : (
+          <QueryState query={past}>{() => null}</QueryState>
+        )}
+      </View>
     );
+  }
+
+  function groupOf({ installment, payment }) {
+    if (!payment) return installment && t('payments.toPay');
+    return t('payments.sentIn', { month: monthOf(riyadhClock(payment.createdAt).date, format) });
   }
 
   const empty = {
@@ -53,7 +75,7 @@ export default function PayScreen({ navigation }) {
   };
   return (
     <Screen title={t('payments.payTitle')} query={payable} scroll={false}>
-      <PagedList list={list} renderItem={renderRow} empty={empty} />
+      <PagedList flush {...{ list, groupOf, empty }} renderItem={renderRow} />
     </Screen>
   );
 }

@@ -1,16 +1,16 @@
-import { useEffect, useState } from 'react';
-import { decision } from 'rental-lease-management/rules/schemas/confirmation';
-import { Row, SubmitButton } from '../../../components';
+import { useState } from 'react';
+import { Notice, Row, SubmitButton } from '../../../components';
+import { rejectionText } from '../../../core/payments/effectLines';
 import { ReasonSheet } from '../../../core/payments/ReasonSheet';
 import { t } from '../../../locales';
-import { confirmationUrl } from '../../../services/api/confirmations';
+import { useFormat } from '../../../locales/format';
+import { paymentDecision } from '../../../services/api/payments';
 import { ApproveSheet } from './ApproveSheet';
 
 const COMMON_REASONS = ['unreadable', 'notReceived', 'wrongAmount', 'reused'];
-// Longer than a double tap, and shorter than reading a name and an amount.
-export const ARRIVAL_PAUSE_MS = 700;
 
-function RejectSheet({ payment: { id }, ...sheet }) {
+function RejectSheet({ payment: { id, party, lines, effects }, ...sheet }) {
+  const shift = rejectionText(effects.rejection, { party, lines, format: useFormat() });
   return (
     <ReasonSheet
       title={t('review.rejectTitle')}
@@ -18,27 +18,19 @@ function RejectSheet({ payment: { id }, ...sheet }) {
       name="rejectReason"
       presets={COMMON_REASONS.map((key) => t(`review.reasons.${key}`))}
       fixed={{ status: 'rejected' }}
-      request={{
-        schema: decision,
-        method: 'patch',
-        url: confirmationUrl(id),
-        draft: `reject:${id}`,
-      }}
+      request={{ ...paymentDecision(id), draft: `reject:${id}` }}
       submit={{ title: t('review.confirmRejection') }}
       {...sheet}
-    />
+    >
+      {shift ? <Notice tone="amber" text={shift} /> : null}
+    </ReasonSheet>
   );
 }
 
-/** Approve and Reject. On a receipt that `arrived` by itself, they wait a moment first. */
-export function Decision({ payment, arrived, onDone, onConflict }) {
+/** Approve and Reject. They wait for the payment's effects, which its row in a list lacks. */
+export function Decision({ payment, onDone, onConflict }) {
   const [asking, setAsking] = useState(null);
-  const [paused, setPaused] = useState(arrived);
-  useEffect(() => {
-    const timer = setTimeout(() => setPaused(false), ARRIVAL_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const known = Boolean(payment.effects?.keep);
   const sheet = {
     payment,
     onDone,
@@ -54,7 +46,7 @@ export function Decision({ payment, arrived, onDone, onConflict }) {
         grow
         icon="check"
         title={t('review.approve')}
-        disabled={paused}
+        disabled={!known}
         onPress={() => setAsking('approve')}
       />
       <SubmitButton
@@ -62,11 +54,11 @@ export function Decision({ payment, arrived, onDone, onConflict }) {
         icon="close"
         variant="dangerTinted"
         title={t('review.reject')}
-        disabled={paused}
+        disabled={!known}
         onPress={() => setAsking('reject')}
       />
-      {asking === 'approve' && <ApproveSheet {...sheet} />}
-      {asking === 'reject' && <RejectSheet {...sheet} />}
+      {known && asking === 'approve' && <ApproveSheet {...sheet} />}
+      {known && asking === 'reject' && <RejectSheet {...sheet} />}
     </Row>
   );
 }
