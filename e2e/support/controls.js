@@ -21,10 +21,16 @@ export async function returnToApp(page) {
 }
 
 /** Scrolls a paged list until it has loaded and drawn `row`. */
-export async function scrollTo(page, row) {
+export async function scrollTo(page, row, step = 4000) {
   await page.mouse.move(195, 420);
   await expect(async () => {
-    await page.mouse.wheel(0, 4000);
+    await page.mouse.wheel(0, step);
     await expect(row).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [50], timeout: 45_000 });
 }
+
+/** Starts the app again at Home. A reload would stay on the screen in view. */
+export const reopen = (page) => page.goto(new URL('/', page.url()).href);
+
+/** Loads a screen by its address, such as `tenant/leases`. */
+export const visit = (page, address) => page.goto(new URL(`/app/${address}`, page.url()).href);

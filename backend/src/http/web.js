@@ -20,4 +20,6 @@ export async function serveWebApp(app) {
         HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
       ),
   });
+  // The app's own screens, which it tells apart by itself.
+  app.get('/app/*', { schema: { hide: true } }, (_, reply) => reply.sendFile('index.html'));
 }

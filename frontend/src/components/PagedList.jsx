@@ -1,6 +1,8 @@
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { t } from '../locales';
 import { useOnline } from '../services/api/connection';
+import { rowKey } from '../services/api/pages';
 import { createStyles } from '../styles';
 import { Button } from './Button';
 import { Spinner } from './gluestack';
@@ -25,6 +27,18 @@ function MoreRows({ list }) {
   return <Button variant="plain" compact title={t('common.retry')} onPress={list.fetchNextPage} />;
 }
 
+/** Tells the list which rows are in view. FlatList wants one handler for its whole life. */
+function useRowsInView({ showRows }) {
+  const report = useRef(null);
+  useLayoutEffect(() => void (report.current = showRows));
+  useEffect(() => void report.current?.([]), []);
+  const [onChange] = useState(() => ({ viewableItems }) => {
+    // A covered list reports no rows, but comes back to the same ones.
+    if (viewableItems.length > 0) report.current?.(viewableItems.map(({ item }) => item));
+  });
+  return onChange;
+}
+
 /**
  * A virtualised list over `usePagedList`. `empty` is an EmptyState's props; while `filtered`, an
  * empty list says "No results" instead. `flush` rows run from edge to edge. Where
@@ -38,8 +52,7 @@ export function PagedList({ list, renderItem, header, empty, filtered, flush, gr
     title: t('common.noResults'),
     text: t('common.noResultsHint'),
   };
-  // Waiting for a refetch to end keeps a later page from cancelling it.
-  const loadMore = () => list.hasNextPage && list.fetchNextPage({ cancelRefetch: false });
+  const loadMore = () => list.hasNextPage && list.fetchNextPage();
   function renderRow({ item, index }) {
     const title = groupOf?.(item);
     const opensGroup = Boolean(title) && (index === 0 || title !== groupOf(list.items[index - 1]));
@@ -59,6 +72,8 @@ export function PagedList({ list, renderItem, header, empty, filtered, flush, gr
       maxToRenderPerBatch={4}
       data={hasData(list) ? list.items : []}
       renderItem={renderRow}
+      keyExtractor={(row, index) => row.key ?? rowKey(row) ?? String(index)}
+      onViewableItemsChanged={useRowsInView(list)}
       contentContainerStyle={[styles.content, !flush && styles.spaced]}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { guardScreen } from './ErrorBoundary';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -8,6 +9,7 @@ export function RoleTabs({ tabs }) {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={guardScreen}
       tabBar={(props) => <TabBar {...props} tabs={tabs} />}
     >
       {tabs.map(({ name, component }) => (

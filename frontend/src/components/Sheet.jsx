@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { currentDirection, t } from '../locales';
 import { noteArrival, useJustArrived } from '../navigation/arrival';
-import { createStyles } from '../styles';
+import { COLUMN_WIDTH, createStyles } from '../styles';
 import { Button, CommitButton, IconButton, SubmitButton } from './Button';
 import { Direction } from './Direction';
 import { Row } from './layout';
@@ -93,7 +93,7 @@ const useStyles = createStyles(({ colors }) => ({
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 600,
+    maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',
     borderTopStartRadius: 20,
     borderTopEndRadius: 20,

@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { currentDirection } from '../locales';
 import { createStyles, useTheme } from '../styles';
 import { fonts } from '../styles/typography';
+import { FocusCover } from './FocusCover';
 import { Input, InputField } from './gluestack';
 import { useLocked } from './Locked';
 
@@ -10,6 +12,8 @@ export function TextBox({ label, invalid, ltr, start, end, inputRef, onBlur, ...
   const styles = useBoxStyles();
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
+  const field = useRef(null);
+  useImperativeHandle(inputRef, () => field.current, []);
   const locked = useLocked();
   const direction = currentDirection();
   // Unlike text, an input's alignment isn't mirrored for it.
@@ -24,20 +28,27 @@ export function TextBox({ label, invalid, ltr, start, end, inputRef, onBlur, ...
       style={[styles.box, focused && styles.focused, invalid && styles.invalid]}
     >
       {start}
-      <InputField
-        ref={inputRef}
-        aria-label={label}
-        placeholderTextColor={colors.muted}
-        keyboardAppearance={dark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={1.6}
-        onFocus={() => setFocused(true)}
-        onBlur={() => {
-          setFocused(false);
-          onBlur?.();
-        }}
-        style={[styles.input, flow, input.multiline && styles.multiline]}
-        {...input}
-      />
+      <View style={styles.entry}>
+        <InputField
+          ref={field}
+          aria-label={label}
+          placeholderTextColor={colors.muted}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={1.6}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          style={[styles.input, flow, input.multiline && styles.multiline]}
+          // An iPhone lifts a field above the keyboard only if the field itself doesn't scroll.
+          scrollEnabled={input.multiline ? false : undefined}
+          {...input}
+        />
+        {direction === 'rtl' && !focused && !input.multiline && (
+          <FocusCover onPress={() => field.current.focus()} />
+        )}
+      </View>
       {end}
     </Input>
   );
@@ -57,6 +68,7 @@ export const useBoxStyles = createStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+  entry: { flex: 1, minWidth: 0, flexDirection: 'row' },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,21 +1,28 @@
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { createStyles } from '../styles';
 import { Notice } from './Notice';
 
 function ToastNotice({ text, tone }) {
-  return <Notice text={text} tone={tone} style={useStyles().toast} />;
+  const styles = useStyles();
+  return (
+    <View pointerEvents="none" style={styles.slot}>
+      <Notice text={text} tone={tone} style={styles.toast} />
+    </View>
+  );
 }
 
 const config = {
   notice: ({ text1, props, isVisible }) => isVisible && <ToastNotice text={text1} {...props} />,
 };
 
+/** A toast takes the place of the header's title, clear of Back, the bell and what is being read. */
 export function ToastHost() {
-  // Below the header, so that it never covers Back.
-  return <Toast config={config} type="notice" topOffset={useSafeAreaInsets().top + 64} />;
+  return <Toast config={config} type="notice" topOffset={useSafeAreaInsets().top} />;
 }
 
 const useStyles = createStyles(({ raisedShadow }) => ({
-  toast: { width: '92%', maxWidth: 480, boxShadow: raisedShadow },
+  slot: { width: '100%', minHeight: 56, paddingHorizontal: 56, justifyContent: 'center' },
+  toast: { paddingVertical: 5, paddingHorizontal: 10, boxShadow: raisedShadow },
 }));

@@ -7,8 +7,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { Amount } from './values';
 
-/** A title over a line of `text` and a `caption`; a `date` is a caption in both calendars. */
-function Wording({ title, text, textColor = 'secondary', caption, date }) {
+/** A title over `text`, a `caption` that ends in a `date` in both calendars, and a `remark`. */
+function Wording({ title, text, textColor = 'secondary', caption, date, remark, remarkColor }) {
   const format = useFormat();
   const small = [caption, date && format.dated(date)].filter(Boolean).join(' ');
   return (
@@ -24,6 +24,11 @@ function Wording({ title, text, textColor = 'secondary', caption, date }) {
       {small ? (
         <Text variant="note" color="muted">
           {small}
+        </Text>
+      ) : null}
+      {remark ? (
+        <Text variant="note" color={remarkColor ?? 'secondary'} numberOfLines={2}>
+          {remark}
         </Text>
       ) : null}
     </Stack>

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { t } from '../locales';
 import { failureText } from '../services/api/client';
@@ -6,12 +7,21 @@ import { isRefused } from '../services/api/storedCache';
 import { createStyles } from '../styles';
 import { Button } from './Button';
 import { Card } from './Card';
+import { Spinner } from './gluestack';
 import { IconTile } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 
+const SLOW_MS = 1000;
+
+/** Grey cards, and a spinner on them once the wait is long enough to be noticed. */
 export function Skeleton({ cards = 3 }) {
   const styles = useStyles();
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Stack accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: cards }, (_, index) => (
@@ -24,6 +34,7 @@ export function Skeleton({ cards = 3 }) {
           <View style={[styles.bone, { width: '55%' }]} />
         </Card>
       ))}
+      {slow && <Spinner aria-hidden testID="slow-load" size="large" style={styles.spinner} />}
     </Stack>
   );
 }
@@ -74,5 +85,6 @@ export function QueryState({ query, children }) {
 
 const useStyles = createStyles(({ colors }) => ({
   bone: { height: 14, borderRadius: 11, backgroundColor: colors.well },
+  spinner: { position: 'absolute', top: 40, alignSelf: 'center' },
   empty: { alignItems: 'center', paddingHorizontal: 16, paddingVertical: 40 },
 }));

@@ -1,8 +1,9 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { isUnreachable } from '../services/api/client';
 import { storedCacheOptions } from '../services/api/storedCache';
+import { useToday } from '../services/device/today';
 
 const defaultOptions = {
   // The retry waits until the server is back, because a failed request marks the app offline.
@@ -15,6 +16,13 @@ const defaultOptions = {
 export function ServerData({ userId, children }) {
   const [client] = useState(() => new QueryClient({ defaultOptions }));
   const [stored] = useState(() => userId && storedCacheOptions(userId));
+  // What is overdue, and every count of days, changes at midnight.
+  const today = useToday();
+  const [firstDay] = useState(today);
+  useEffect(
+    () => void (today !== firstDay && client.invalidateQueries()),
+    [client, today, firstDay],
+  );
   if (!stored) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
   return (
     <PersistQueryClientProvider client={client} persistOptions={stored}>

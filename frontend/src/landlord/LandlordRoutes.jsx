@@ -3,7 +3,7 @@ import ProfileScreen from '../core/screens/ProfileScreen';
 import { sharedScreens } from '../core/sharedScreens';
 import { t } from '../locales';
 import { RoleTabs } from '../components/RoleTabs';
-import { ScreenStack } from '../navigation/ScreenStack';
+import { ScreenStack } from '../components/ScreenStack';
 import { useCounts } from '../services/api/home';
 import ArrearsScreen from './screens/ArrearsScreen';
 import DocumentEditorScreen from './screens/DocumentEditorScreen';

@@ -2,6 +2,9 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { darkTheme, lightTheme } from './themes';
 
+/** On a wide window the app is a centred column. */
+export const COLUMN_WIDTH = 600;
+
 export const ActiveTheme = createContext(lightTheme);
 
 export const useTheme = () => useContext(ActiveTheme);

@@ -3,7 +3,8 @@ import ProfileScreen from '../core/screens/ProfileScreen';
 import { sharedScreens } from '../core/sharedScreens';
 import { t } from '../locales';
 import { RoleTabs } from '../components/RoleTabs';
-import { ScreenStack } from '../navigation/ScreenStack';
+import { ScreenStack } from '../components/ScreenStack';
+import { useTenantSync } from '../services/api/tenantSync';
 import ConfirmPaymentScreen from './screens/ConfirmPaymentScreen';
 import MaintenanceScreen from './screens/MaintenanceScreen';
 import NewRequestScreen from './screens/NewRequestScreen';
@@ -12,6 +13,7 @@ import TenantHomeScreen from './screens/TenantHomeScreen';
 import OpenRequestsScreen from './screens/OpenRequestsScreen';
 
 function TenantTabs() {
+  useTenantSync();
   const tabs = [
     { name: 'TenantHome', component: TenantHomeScreen, label: t('common.tabs.home'), icon: 'home' },
     {

@@ -7,3 +7,5 @@ export function showToast(text, tone = 'green') {
   AccessibilityInfo.announceForAccessibility(text);
   Toast.show({ type: 'notice', text1: text, props: { tone }, visibilityTime });
 }
+
+export const hideToast = () => Toast.hide();

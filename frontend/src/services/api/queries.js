@@ -1,12 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo, useRef, useState } from 'react';
-import { useSession } from '../session/useSession';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { showToast } from '../../utils/toast';
-import { client, failureText } from './client';
+import { useSession } from '../session/useSession';
+import { failureText } from './client';
+import { useOnline } from './connection';
+import { newestRow, pageFromHeldRows, patchCopies } from './heldRows';
+import { fillPages, markStale, pagesHolding, read, rowsOfPages } from './pages';
 import { createSender } from './writes';
 
-const get = async (path, params, signal) => (await client.get(path, { params, signal })).data;
+// The rows of these lists are enough to draw their records' screens.
+const ROW_IS_ENOUGH = ['/leases', '/requests', '/units', '/documents'];
 
 // A covered screen doesn't fetch. It catches up when it comes back into view.
 function useRequest(path, params) {
@@ -15,37 +19,99 @@ function useRequest(path, params) {
   return { queryKey: [path, query], enabled: Boolean(path), subscribed: useIsFocused() };
 }
 
-/** One GET. A falsy `path` waits; `options` go to react-query. */
+/**
+ * One GET. A falsy `path` waits; `options` go to react-query. A record is never older than its row
+ * in a list. Until it is fetched its row may stand in, and `isPartial` then says so.
+ */
 export function useRecord(path, params, options) {
-  return useQuery({
+  const cache = useQueryClient();
+  const { role } = useSession();
+  const query = useQuery({
     ...useRequest(path, params),
-    queryFn: ({ queryKey, signal }) => get(...queryKey, signal),
+    queryFn: ({ queryKey, signal }) => read(...queryKey, signal),
     ...options,
   });
+  const [, list, id] = (path || '').match(/^(\/\w+)\/([\da-f-]{36})$/) ?? [];
+  const listed = list && newestRow(cache, list, id, role);
+  const isNewer = listed?.fetchedAt > query.dataUpdatedAt;
+  const row = isNewer && (query.data || ROW_IS_ENOUGH.includes(list)) ? listed.row : null;
+  const own = row && query.data;
+  const data = useMemo(() => row && { ...own, ...row }, [own, row]);
+  if (!data) return query;
+  return { ...query, data, isPartial: !own, dataUpdatedAt: listed.fetchedAt };
 }
 
-/** A list that pages by cursor. `items` holds the rows of all the pages fetched so far. */
+/**
+ * A list that pages by cursor. `items` holds the rows of all the pages fetched so far. Offline, a
+ * filter is applied to the rows held. Whoever draws it tells `showRows` which rows are in view.
+ */
 export function usePagedList(path, params, options) {
-  const query = useInfiniteQuery({
-    ...useRequest(path, params),
-    queryFn: ({ queryKey: [, filters], pageParam, signal }) =>
-      get(path, { ...filters, cursor: pageParam ?? undefined }, signal),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    ...options,
+  const cache = useQueryClient();
+  const online = useOnline();
+  const inView = useRef(null);
+  // The pages being added or caught up. Any other fetch is a refresh.
+  const wanted = useRef(null);
+  const [failedAt, setFailedAt] = useState(null);
+  const request = { ...useRequest(path, params), ...options };
+  const query = useQuery({
+    ...request,
+    queryFn(context) {
+      const { data, isInvalidated } = cache.getQueryState(context.queryKey);
+      const pages = data?.pages ?? [];
+      const adds = wanted.current?.pages === pages && !isInvalidated;
+      if (adds) return fillPages(context, pages, wanted.current.range);
+      return fillPages(context, markStale(pages), pagesHolding(pages, inView.current));
+    },
   });
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
-  return { ...query, items };
+  const pages = query.data?.pages;
+
+  async function fetchPages(range) {
+    wanted.current = { pages, range };
+    const { isError, errorUpdatedAt } = await query.refetch({ cancelRefetch: false });
+    wanted.current = null;
+    setFailedAt(isError && range[0] === pages.length ? errorUpdatedAt : null);
+  }
+
+  function catchUp() {
+    if (!pages || !request.subscribed || query.fetchStatus !== 'idle' || query.isError) return;
+    const [first, last] = pagesHolding(pages, inView.current);
+    if (pages.slice(first, last + 1).some((page) => page.stale)) fetchPages([first, last]);
+  }
+  const onSettled = useEffectEvent(catchUp);
+  useEffect(() => onSettled(), [query.fetchStatus]);
+
+  const held = !online && path ? pageFromHeldRows(cache, request.queryKey) : null;
+  const standsIn = held && (!pages || (!held.nextCursor && held.fetchedAt > pages[0].fetchedAt));
+  const ownItems = useMemo(() => pages && rowsOfPages(pages), [pages]);
+  const isFetchNextPageError = query.isError && failedAt === query.errorUpdatedAt;
+  const list = {
+    ...query,
+    items: ownItems,
+    hasNextPage: Boolean(pages?.at(-1).nextCursor),
+    isFetchNextPageError,
+    isRefetchError: query.isRefetchError && !isFetchNextPageError,
+    fetchNextPage: () => pages && fetchPages([pages.length, pages.length]),
+    showRows(rows) {
+      inView.current = rows;
+      catchUp();
+    },
+  };
+  if (!standsIn) return list;
+  const { items, nextCursor, fetchedAt: dataUpdatedAt } = held;
+  return {
+    ...list,
+    data: { pages: [held] },
+    items,
+    dataUpdatedAt,
+    hasNextPage: Boolean(nextCursor),
+  };
 }
 
-/** Returns a function that shows a written record at once and refetches what is on screen. */
+/** Returns a function that shows a written record at once and refetches what is in view. */
 export function useRefresh() {
   const cache = useQueryClient();
   return (record) => {
-    if (record?.id) {
-      const predicate = (query) => query.state.data?.id === record.id;
-      cache.setQueriesData({ predicate }, (held) => ({ ...held, ...record }));
-    }
+    if (record?.id) patchCopies(cache, record);
     cache.invalidateQueries();
   };
 }

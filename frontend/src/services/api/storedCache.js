@@ -1,9 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { version } from '../../../package.json';
 import { accountStorage } from '../session/accountData';
 
 const STORED_PATHS =
-  /^\/(home|leases|installments|confirmations|requests|notifications|units|offers|documents)(\/|$)/;
-const MAX_PAGES = 2;
+  /^\/(home|arrears|leases|installments|confirmations|requests|notifications|units|offers|documents)(\/|$)/;
+export const STORED_PAGES = 2;
 // Android's AsyncStorage reads about 2 MB a key, and an Arabic letter takes two bytes.
 const MAX_CHARACTERS = 900_000;
 
@@ -17,10 +18,8 @@ function isStored({ queryKey: [path, params], state }) {
 }
 
 function trimmed({ state, ...query }) {
-  const { pages, pageParams } = state.data;
-  const data = pages
-    ? { pages: pages.slice(0, MAX_PAGES), pageParams: pageParams.slice(0, MAX_PAGES) }
-    : state.data;
+  const { pages } = state.data;
+  const data = pages ? { pages: pages.slice(0, STORED_PAGES) } : state.data;
   const settled = { status: 'success', error: null, fetchFailureReason: null, fetchMeta: null };
   return { ...query, state: { ...state, ...settled, data } };
 }
@@ -48,5 +47,7 @@ export const storedCacheOptions = (userId) => ({
     serialize: serializeCache,
   }),
   maxAge: Infinity,
+  // Another version's replies may lack fields that this one reads. Drafts have keys of their own.
+  buster: version,
   dehydrateOptions: { shouldDehydrateQuery: isStored },
 });
