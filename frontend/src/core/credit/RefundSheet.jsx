@@ -25,7 +25,6 @@ export function RefundSheet({ lease, of, available, onClose }) {
     ...newRefund(lease.id),
     schema: refundBy(today),
     defaults: { of, amount: available, paidOn: today, method: 'bank_transfer', note: '' },
-    draft: `refund:${lease.id}:${of}`,
     doneText: t(`credit.refundDone.${of}`),
     onDone: onClose,
   });
