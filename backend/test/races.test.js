@@ -2,13 +2,23 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { addDays, riyadhMoment, todayInRiyadh } from '../../rules/dates.js';
 import { termEnd } from '../../rules/schedule.js';
 import { assertBooksBalance, listAll } from './support/books.js';
-import { assertRefused, clientFor, newPhone, signUp } from './support/client.js';
+import { assertRefused, clientFor, newPhone, signUp, verifiedSession } from './support/client.js';
 import { spawnServer } from './support/process.js';
 import { emptyStore, startServer } from './support/server.js';
-import { LEASE_A, newTenancy, UNIT } from './support/tenancy.js';
+import {
+  LEASE_A,
+  naming,
+  newTenancy,
+  OFFER,
+  REFUND,
+  REVERSAL,
+  twoTenancies,
+  UNIT,
+} from './support/tenancy.js';
 
 let store, servers;
 before(async () => {
@@ -81,6 +91,90 @@ test('50 rounds of simultaneous submits and decisions lose and double nothing', 
   assert.equal((await listAll(a.landlord, '/documents')).length, 50 + approvals);
   const notices = await listAll(a.tenant, '/notifications');
   assert.equal(notices.filter(({ event }) => event === 'payment_approved').length, approvals);
+});
+
+test('of two overlapping splits sent at one moment, one wins, 50 times', async () => {
+  const { a, flat } = await twoTenancies(servers[0]);
+  const receiptPath = await a.receipt();
+  // They share only the later installment, so no index on a payment's first one parts them.
+  const split = (person, first, more) => [
+    person,
+    'POST',
+    '/confirmations',
+    a.paymentOf(1, '24000', { ...naming(first, [flat, 3]), ...more }),
+  ];
+  for (let round = 0; round < 50; round++) {
+    const rival = round % 2 ? split(a.landlord, [a, 2]) : split(a.tenant, [a, 2], { receiptPath });
+    const replies = await race([split(a.tenant, [a, 1], { receiptPath }), rival]);
+    assert.deepEqual(statuses(replies), [201, 409]);
+    const winner = replies.find(({ status }) => status === 201).body;
+    await (winner.status === 'approved' ? a.reverse(winner) : a.withdraw(winner));
+  }
+  assert.equal((await assertBooksBalance(a, flat)).payments.length, 50);
+});
+
+test('of a refund and a move of the same credit, one wins, 50 times', async () => {
+  const { a, flat } = await twoTenancies(servers[0]);
+  await a.record(1, '61000');
+  const path = `/leases/${a.lease.id}`;
+  const rivals = [
+    [a.landlord, 'POST', `${path}/refunds`, { ...REFUND, amount: '1000' }],
+    [a.landlord, 'POST', `${path}/credit-moves`, { toLeaseId: flat.lease.id, amount: '1000' }],
+  ];
+  for (let round = 0; round < 50; round++) {
+    const replies = await race(rivals.reverse());
+    assert.deepEqual(statuses(replies), [201, 409]);
+    const { id, kind } = replies.find(({ status }) => status === 201).body;
+    const undo = `/${kind === 'move' ? 'credit-moves' : 'refunds'}/${id}`;
+    assert.deepEqual(
+      statuses(await race(repeated(2, [a.landlord, 'PATCH', undo, REVERSAL]))),
+      [200, 409],
+    );
+  }
+  await assertBooksBalance(a, flat);
+  assert.equal((await a.totals()).credit, '1000.00');
+});
+
+test('a lease that gets a number while its owner signs up is linked all the same', async () => {
+  const landlord = await signUp(servers[0], 'landlord');
+  for (let round = 0; round < 24; round++) {
+    const phone = newPhone();
+    const newcomer = await verifiedSession(servers[0], phone);
+    const lease = { ...LEASE_A, unitId: (await landlord.post('/units', UNIT)).id };
+    const mistyped =
+      round % 2 && (await landlord.post('/leases', { ...lease, tenantPhone: newPhone() }));
+    const giving = mistyped
+      ? ['PATCH', `/leases/${mistyped.id}`, { tenantPhone: phone }]
+      : ['POST', '/leases', { ...lease, tenantPhone: phone }];
+    // Signing up is the quicker of the two, so it starts a little later each round.
+    const [given, signedUp] = await Promise.all([
+      landlord.call(...giving),
+      setTimeout(round).then(() =>
+        clientFor(servers.at(-1), newcomer.accessToken).call('POST', '/me', {
+          fullName: 'مستأجر جديد',
+          role: 'tenant',
+        }),
+      ),
+    ]);
+    assert.ok(given.status < 300 && signedUp.status < 300);
+    assert.equal((await clientFor(servers[0], newcomer.accessToken).list('/leases')).length, 1);
+  }
+});
+
+test('of answers to an offer sent at one moment, one stands', async () => {
+  const landlord = await signUp(servers[0], 'landlord');
+  const pdfPath = await landlord.upload();
+  for (let round = 0; round < 10; round++) {
+    const { id: unitId } = await landlord.post('/units', UNIT);
+    const { id } = await landlord.post('/offers', { ...OFFER, unitId, pdfPath, status: 'sent' });
+    const answer = (status) => [landlord, 'PATCH', `/offers/${id}`, { status }];
+    const replies = await race([answer('accepted'), answer('declined')]);
+    assert.deepEqual(statuses(replies), [200, 409]);
+    assert.equal(
+      (await landlord.get(`/offers/${id}`)).status,
+      replies.find(({ status }) => status === 200).body.status,
+    );
+  }
 });
 
 test('of overlapping leases sent at one moment, one is made', async () => {

@@ -1,3 +1,4 @@
+import { withoutInvisibles } from '../../../rules/typing.js';
 import { signUp } from './client.js';
 
 export const UNIT = {
@@ -24,6 +25,10 @@ export const OFFER = {
 };
 
 export const REQUEST = { category: 'ac', description: 'المكيف لا يبرّد أبدًا', priority: 'normal' };
+
+export const REFUND = { of: 'credit', paidOn: '2025-01-01', method: 'cash' };
+
+export const REVERSAL = { status: 'reversed', reverseReason: 'سُجل خطأً' };
 
 /** A landlord, a tenant, a unit and a lease, with the moves that tests make on them. */
 export async function newTenancy(server, { landlord, tenant, ...terms } = {}) {
@@ -77,8 +82,35 @@ export async function newTenancy(server, { landlord, tenant, ...terms } = {}) {
     terminate: (terminatedOn) =>
       landlord.patch(`/leases/${lease.id}`, { status: 'terminated', terminatedOn }),
     openRequest: (more) => tenant.post('/requests', { ...REQUEST, unitId: unit.id, ...more }),
+    refund: (amount, more) =>
+      landlord.post(`/leases/${lease.id}/refunds`, { ...REFUND, amount, ...more }),
+    moveCredit: (to, amount) =>
+      landlord.post(`/leases/${lease.id}/credit-moves`, { toLeaseId: to.lease.id, amount }),
+    statement: () => landlord.get(`/leases/${lease.id}/statement`),
     totals: async () => (await landlord.get(`/leases/${lease.id}`)).totals,
     /** Each installment as its status and balance. */
     states: async () => (await schedule()).map(({ status, balance }) => `${status} ${balance}`),
   };
+}
+
+/** Lease A, and a flat at 36,000 a year between the same two people. */
+export async function twoTenancies(server, people) {
+  const a = await newTenancy(server, people);
+  const { landlord, tenant } = a;
+  const flat = await newTenancy(server, { landlord, tenant, rentAmount: '36000' });
+  await landlord.patch(`/units/${flat.unit.id}`, { name: 'Flat 9' });
+  return { a, flat };
+}
+
+/** The fields that make a payment name several installments, each given as `[tenancy, seq]`. */
+export const naming = (...rows) => ({
+  installmentId: undefined,
+  installmentIds: rows.map(([tenancy, seq]) => tenancy.installments[seq - 1].id),
+});
+
+/** A person's notices in English, newest first, without their direction marks. */
+export async function noticesOf(person) {
+  const { items } = await person.get('/notifications', undefined, { 'accept-language': 'en' });
+  const plain = (text) => withoutInvisibles(text).replace(/\u00a0/g, ' ');
+  return items.map((notice) => ({ ...notice, body: plain(notice.body) }));
 }

@@ -1,7 +1,6 @@
-import { newTenancy } from '../tenancy.js';
+import { newTenancy, REFUND, REVERSAL } from '../tenancy.js';
 
-const REFUND = { of: 'credit', amount: '100', paidOn: '2025-01-01', method: 'cash', note: 'فائض' };
-const REVERSAL = { status: 'reversed', reverseReason: 'سُجل خطأً' };
+const refund = { ...REFUND, amount: '100', note: 'فائض' };
 
 export default async (scene) => {
   const { server, a, landlord, tenant, lease, spare, waiting } = scene;
@@ -13,7 +12,7 @@ export default async (scene) => {
     toLeaseId: (await newTenancy(server, { landlord, tenant })).lease.id,
     amount: '1',
   };
-  const refunded = await landlord.post(`${ofOverpaid}/refunds`, REFUND);
+  const refunded = await landlord.post(`${ofOverpaid}/refunds`, refund);
   const moved = await landlord.post(`${ofOverpaid}/credit-moves`, move);
 
   return {
@@ -22,7 +21,7 @@ export default async (scene) => {
       expectedAmount: '15000',
     }),
     'GET /leases/:id/credit': shared(`${ofOverpaid}/credit`),
-    'POST /leases/:id/refunds': landlordsMove(`${ofOverpaid}/refunds`, REFUND),
+    'POST /leases/:id/refunds': landlordsMove(`${ofOverpaid}/refunds`, refund),
     'PATCH /refunds/:id': landlordsMove(`/refunds/${refunded.id}`, REVERSAL),
     'POST /leases/:id/credit-moves': landlordsMove(`${ofOverpaid}/credit-moves`, move),
     'PATCH /credit-moves/:id': landlordsMove(`/credit-moves/${moved.id}`, REVERSAL),
