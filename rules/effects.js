@@ -41,7 +41,7 @@ export const paidLine = (installment, halalas) => ({
 });
 
 // A checksum against a stale screen. It guards nothing from a caller, who may leave it out.
-function keyed(effect) {
+export function keyed(effect) {
   const shown = JSON.stringify(effect);
   let sum = 0;
   for (let at = 0; at < shown.length; at++) sum = (Math.imul(sum, 31) + shown.charCodeAt(at)) >>> 0;
