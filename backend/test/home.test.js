@@ -48,6 +48,16 @@ test("a payment is on the tenant's Home while it waits, and a rejection until it
   assert.deepEqual((await home()).rejected, []);
 });
 
+test('a rejection of the oldest overdue installment leaves the next overdue one in sight', async () => {
+  const a = await newTenancy(server);
+  const overdue = async () => (await a.tenant.get('/home')).overdue?.seq;
+  assert.equal(await overdue(), 1);
+  await a.reject(await a.submit(1, '15000'));
+  assert.equal(await overdue(), 2);
+  await a.reject(await a.submit(2, '15000'));
+  assert.equal(await overdue(), undefined);
+});
+
 test("the right tenant's Home shows nothing that the wrong one sent", async () => {
   const a = await newTenancy(server);
   await a.reject(await a.submit(1, '15000'));

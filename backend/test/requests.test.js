@@ -154,6 +154,11 @@ test('a notice says when a request is urgent or reopened, and names its comment'
     await move(a[party], request, step);
   const comment = await a.tenant.post(`/requests/${request.id}/comments`, { body: 'ما زال' });
   await a.openRequest();
+  await a.landlord.post(`/requests/${request.id}/comments`, { body: 'غدًا' });
+  const later = await a.landlord.post(`/requests/${request.id}/comments`, { body: 'صباحًا' });
+  assert.deepEqual(await a.tenant.list(`/requests/${request.id}/comments?from=${later.id}`), [
+    later,
+  ]);
   assert.deepEqual(
     (await inbox(a.landlord)).map(({ title, commentId }) => [title, commentId]),
     [

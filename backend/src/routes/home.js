@@ -23,6 +23,9 @@ const openPayment = z.object({
 });
 
 const forTenant = z.object({
+  overdue: installmentReply
+    .nullable()
+    .describe("A tenant's oldest overdue that is not in rejected"),
   upcoming: installmentReply.nullable().describe("A tenant's first that is not yet late"),
   rejected: z.array(openPayment).describe("A tenant's, with the lines still to be sent again"),
   underReview: z.array(openPayment).describe("A tenant's"),

@@ -97,7 +97,7 @@ export default [
     url: '/requests/:id/comments',
     summary: "A request's comments, oldest first",
     params: byId,
-    query: pageQuery(),
+    query: pageQuery({ from: recordId.describe('The comment to start at') }),
     reply: listOf(commentReply),
     handle: (context, { params, query }) => listComments(context, params.id, query),
   },

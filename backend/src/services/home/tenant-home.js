@@ -50,6 +50,23 @@ const readOpenLines = compiledOnce((db, { userId }) =>
     .where((eb) => eb.or([eb('payment.status', '=', 'under_review'), rejectionStands(eb)])),
 );
 
+const readOverdueUnsent = compiledOnce((db, { userId, today }) =>
+  oldestUnpaid(db, userId)
+    .where('installments.dueDate', '<', today)
+    .where(({ exists, not, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('paymentParts as part')
+            .innerJoin('confirmations as payment', 'payment.id', 'part.confirmationId')
+            .select('part.id')
+            .whereRef('part.installmentId', '=', 'installments.id')
+            .where('payment.tenantId', '=', userId)
+            .where(rejectionStands),
+        ),
+      ),
+    ),
+);
+
 const presentOpenPayment = (rows) => ({
   id: rows[0].paymentId,
   status: rows[0].paymentStatus,
@@ -69,20 +86,23 @@ const presentOpenPayment = (rows) => ({
 });
 
 export async function readTenantHome(context) {
-  const { user, today } = context;
-  const userId = user.id;
-  const present = (row) => (row ? presentInstallment(row, context) : null);
-  const nextDue = present((await readOldest(context, { userId }))[0]);
-  const lines = await readOpenLines(context, { userId });
+  const values = { userId: context.user.id, today: context.today };
+  async function installmentFrom(read) {
+    const [row] = await read(context, values);
+    return row ? presentInstallment(row, context) : null;
+  }
+  const lines = await readOpenLines(context, values);
   const payments = [...groupedBy(lines, ({ paymentId }) => paymentId).values()].map(
     presentOpenPayment,
   );
+  const rejected = payments.filter(({ status }) => status === 'rejected');
+  const nextDue = await installmentFrom(readOldest);
+  const oldestOverdue = nextDue?.overdue ? nextDue : null;
   return {
     nextDue,
-    upcoming: nextDue?.overdue
-      ? present((await readUpcoming(context, { userId, today }))[0])
-      : nextDue,
-    rejected: payments.filter(({ status }) => status === 'rejected'),
+    rejected,
     underReview: payments.filter(({ status }) => status === 'under_review'),
+    overdue: rejected.length > 0 ? await installmentFrom(readOverdueUnsent) : oldestOverdue,
+    upcoming: oldestOverdue ? await installmentFrom(readUpcoming) : nextDue,
   };
 }

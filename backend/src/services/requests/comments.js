@@ -1,3 +1,4 @@
+import { filtered } from '../../database/filters.js';
 import { newId } from '../../database/ids.js';
 import { mapPage, page } from '../../database/paging.js';
 import { action } from '../common/context.js';
@@ -11,9 +12,12 @@ const presentComment = (comment, request) => ({
   by: partyOf(request, { id: comment.authorId }),
 });
 
-export async function listComments(context, requestId, paging) {
+export async function listComments(context, requestId, { from, ...paging }) {
   const request = await findRequest(context, requestId);
-  const query = context.db.selectFrom('comments').selectAll().where('requestId', '=', requestId);
+  const query = filtered(
+    context.db.selectFrom('comments').selectAll().where('requestId', '=', requestId),
+    ['id', '>=', from],
+  );
   return mapPage(await page(query, { by: ['id'], direction: 'asc' }, paging), (comment) =>
     presentComment(comment, request),
   );

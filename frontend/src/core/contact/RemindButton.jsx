@@ -9,7 +9,7 @@ import { reminder } from './messages';
 export function RemindButton({ arrears, iconOnly, ...button }) {
   const format = useFormat();
   const shared = {
-    icon: 'message-text-clock-outline',
+    icon: 'bell-ring-outline',
     label: t('arrears.remindName', { name: tenantOf(arrears) }),
     onPress: () => shareText(reminder(arrears, format)),
     ...button,

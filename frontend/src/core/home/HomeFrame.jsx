@@ -17,7 +17,7 @@ export function HomeFrame({ children }) {
           <Stack gap={0}>
             <Text variant="title">{t('home.greeting', { name: isolate(user.fullName) })}</Text>
             <Text variant="caption" color="secondary">
-              {[format.date(home.today), format.hijri(home.today)].filter(Boolean).join(' · ')}
+              {format.dated(home.today)}
             </Text>
           </Stack>
           <PermissionBanner />

@@ -1,93 +1,37 @@
 import { useState } from 'react';
-import { Linking } from 'react-native';
-import {
-  Amount,
-  Badge,
-  Button,
-  Divider,
-  ListCard,
-  PagedList,
-  Row,
-  Screen,
-  SearchField,
-} from '../../components';
+import { PagedList, Screen, SearchField } from '../../components';
 import { Figures } from '../../components/Figures';
-import { tenantOf } from '../../core/leases/tenantOf';
-import { dueOn, installmentName, lateness } from '../../core/payments/wording';
 import { t } from '../../locales';
-import { useHome } from '../../services/api/home';
-import { useArrears } from '../../services/api/installments';
-import { useFormat } from '../../locales/format';
-import { showToast } from '../../utils/toast';
+import { useArrears } from '../../services/api/arrears';
+import { ArrearsRow } from '../components/home/ArrearsRow';
 
-function ArrearsCard({ installment, onOpen }) {
-  const format = useFormat();
-  const { tenantPhone, unit, balance } = installment;
-  const tenant = tenantOf(installment);
-  const call = () =>
-    Linking.openURL(`tel:${tenantPhone}`).catch(() =>
-      showToast(t('review.cannotCall', { phone: format.phone(tenantPhone) }), 'amber'),
-    );
-  return (
-    <ListCard
-      title={tenant}
-      badge={<Badge label={lateness(installment)} tone="red" />}
-      lines={[
-        { icon: 'office-building-outline', text: format.unit(unit) },
-        {
-          icon: 'calendar-outline',
-          text: `${installmentName(installment)} · ${dueOn(installment, format)}`,
-        },
-      ]}
-    >
-      <Divider />
-      <Row spread wrap>
-        <Amount value={balance} variant="title" color="red" />
-        <Row>
-          {tenantPhone && (
-            <Button
-              compact
-              variant="tinted"
-              icon="phone"
-              title={t('review.call')}
-              label={t('review.callTenant', { tenant })}
-              onPress={call}
-            />
-          )}
-          <Button compact variant="outline" title={t('common.details')} onPress={onOpen} />
-        </Row>
-      </Row>
-    </ListCard>
-  );
+function ageOf({ daysLate }) {
+  if (daysLate > 90) return t('arrears.ages.overQuarter');
+  return t(daysLate > 30 ? 'arrears.ages.overMonth' : 'arrears.ages.withinMonth');
 }
 
-export default function ArrearsScreen({ navigation }) {
+export default function ArrearsScreen() {
   const [q, setQ] = useState('');
   const list = useArrears(q);
-  const home = useHome().data;
+  const label = t(q ? 'arrears.totalFound' : 'arrears.total');
   const header = (
     <>
-      {home?.overdueCount > 0 && (
-        <Figures
-          figures={[{ label: t('review.arrearsTotal'), amount: home.overdueAmount, color: 'red' }]}
-        />
+      <SearchField placeholder={t('arrears.search')} onSearch={setQ} />
+      {list.items?.length > 0 && (
+        <Figures figures={[{ label, amount: list.total, color: 'red' }]} />
       )}
-      <SearchField placeholder={t('review.search')} onSearch={setQ} />
     </>
   );
   return (
-    <Screen title={t('review.arrearsTitle')} query={list} scroll={false}>
+    <Screen title={t('arrears.title')} query={list} scroll={false}>
       <PagedList
+        flush
         list={list}
         header={header}
+        groupOf={ageOf}
         filtered={Boolean(q)}
-        empty={{ icon: 'check-all', title: t('review.noArrears'), text: t('review.noArrearsHint') }}
-        renderItem={(installment) => (
-          <ArrearsCard
-            installment={installment}
-            onOpen={() => navigation.navigate('Installment', { id: installment.id })}
-          />
-        )}
+        empty={{ icon: 'check-all', title: t('arrears.empty'), text: t('arrears.emptyHint') }}
+        renderItem={(arrears) => <ArrearsRow arrears={arrears} />}
       />
     </Screen>
   );

@@ -2,6 +2,9 @@ import { QuickAction, Section, StatTile, TileGrid } from '../../components';
 import { HomeFrame } from '../../core/home/HomeFrame';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
+import { Activity } from '../components/home/Activity';
+import { FirstSteps } from '../components/home/FirstSteps';
+import { Outlook } from '../components/home/Outlook';
 
 const ACTIONS = [
   { screen: 'UnitEditor', icon: 'home-plus-outline', tone: 'green', text: 'home.addUnit' },
@@ -26,7 +29,7 @@ export default function LandlordHomeScreen({ navigation }) {
   const format = useFormat();
   return (
     <HomeFrame>
-      {({ pendingReviews, openRequests, overdueAmount, overdueCount }) => (
+      {({ pendingReviews, openRequests, overdueAmount, overdueCount, ...home }) => (
         <>
           <TileGrid>
             <StatTile
@@ -40,7 +43,7 @@ export default function LandlordHomeScreen({ navigation }) {
               icon="wrench-outline"
               tone="blue"
               value={openRequests}
-              label={t('home.openRequests')}
+              label={t('home.openRequests', { count: openRequests })}
               onPress={() => navigation.navigate('Requests')}
             />
             <StatTile
@@ -49,10 +52,12 @@ export default function LandlordHomeScreen({ navigation }) {
               tone={overdueCount > 0 ? 'red' : 'green'}
               value={format.money(overdueAmount)}
               label={t('home.overdueAmount')}
-              caption={overdueCount > 0 && t('home.installments', { count: overdueCount })}
+              caption={overdueCount > 0 && t('arrears.installments', { count: overdueCount })}
               onPress={() => navigation.navigate('Arrears')}
             />
           </TileGrid>
+          <FirstSteps home={home} />
+          <Outlook home={home} />
           <Section title={t('home.quickActions')}>
             <TileGrid>
               {ACTIONS.map(({ screen, text, ...look }) => (
@@ -65,6 +70,7 @@ export default function LandlordHomeScreen({ navigation }) {
               ))}
             </TileGrid>
           </Section>
+          <Activity activity={home.activity} />
         </>
       )}
     </HomeFrame>

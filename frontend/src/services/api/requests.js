@@ -13,24 +13,21 @@ export const commenting = (id) => ({ url: `/requests/${id}/comments`, repeatable
 export const useMoveRequest = (id, options) =>
   useWrite((status) => ({ method: 'patch', url: `/requests/${id}`, data: { status } }), options);
 
-/** Fetches a list's further pages by itself, for as long as they are `wanted`. */
-function usePagingOn({ hasNextPage, isFetching, isError, fetchNextPage }, wanted) {
-  useEffect(() => {
-    if (wanted && hasNextPage && !isFetching && !isError) fetchNextPage();
-  }, [wanted, hasNextPage, isFetching, isError, fetchNextPage]);
-}
-
-/** A request's comments, with `sought`: the one with this id, on whichever page it is. */
+/** A request's comments, with `sought`: the one with this id, however far down it is. */
 export function useComments(id, soughtId) {
-  const list = usePagedList(`/requests/${id}/comments`);
-  const sought = list.items?.find((comment) => comment.id === soughtId);
-  usePagingOn(list, Boolean(soughtId) && !sought);
+  const path = `/requests/${id}/comments`;
+  const list = usePagedList(path);
+  const alone = useRecord(soughtId && path, { from: soughtId, limit: 1 }).data?.items;
+  const sought = (alone ?? list.items)?.find((comment) => comment.id === soughtId);
   return { ...list, sought };
 }
 
 /** The tenant's leases as a query, with `open`: those that take a request, one for each unit. */
 export function useRequestLeases() {
   const list = useLeases();
-  usePagingOn(list, true);
-  return { ...list, open: list.items?.filter((lease) => lease.takesRequests) ?? [] };
+  const { items = [], hasNextPage, isFetching, isError, fetchNextPage } = list;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  return { ...list, open: items.filter((lease) => lease.takesRequests) };
 }

@@ -1,18 +1,9 @@
-import {
-  Card,
-  EmptyState,
-  Notice,
-  QuickAction,
-  Section,
-  StatTile,
-  Text,
-  TileGrid,
-} from '../../components';
+import { Card, EmptyState, QuickAction, Section, StatTile, Text, TileGrid } from '../../components';
 import { useSession } from '../../services/session/useSession';
 import { HomeFrame } from '../../core/home/HomeFrame';
-import { dueOn, installmentName, lateness } from '../../core/payments/wording';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
+import { RentState } from '../components/home/RentState';
 
 function NoLease() {
   const { user } = useSession();
@@ -27,65 +18,38 @@ function NoLease() {
   );
 }
 
-function NextDue({ installment, navigation }) {
-  const format = useFormat();
-  if (!installment) return <Notice tone="green" text={t('payments.nothingDue')} />;
-  const { id, balance, overdue, payable, unit } = installment;
-  const when = [dueOn(installment, format), overdue && lateness(installment)].filter(Boolean);
-  return (
-    <TileGrid>
-      <StatTile
-        wide
-        icon="wallet-outline"
-        tone={overdue ? 'red' : 'green'}
-        value={format.money(balance)}
-        label={t('home.nextDue')}
-        caption={`${installmentName(installment)} · ${format.unit(unit)}\n${when.join(' · ')}`}
-        onPress={() => navigation.navigate(payable ? 'ConfirmPayment' : 'Installment', { id })}
-      />
-    </TileGrid>
-  );
-}
-
 function Overview({ home, navigation }) {
   const format = useFormat();
-  const { nextDue, overdueCount, overdueAmount, openRequests, pendingReviews } = home;
+  const { overdueCount, overdueAmount, openRequests } = home;
+  const leaseId = (home.nextDue ?? home.underReview[0]?.lines[0])?.leaseId;
   const open = (screen, params) => () => navigation.navigate(screen, params);
   return (
     <>
-      <NextDue installment={nextDue} navigation={navigation} />
-      {pendingReviews > 0 && (
-        <Notice
-          tone="amber"
-          icon="timer-sand"
-          text={t('home.awaitingReview', { count: pendingReviews })}
-          action={{ title: t('home.follow'), onPress: open('Pay') }}
-        />
-      )}
+      <RentState home={home} />
       <TileGrid>
         <StatTile
           icon="calendar-alert"
-          tone={overdueCount > 0 ? 'amber' : 'purple'}
+          tone={overdueCount > 0 ? 'red' : 'purple'}
           value={overdueCount}
-          label={t('home.overdueCount')}
+          label={t('home.overdueCount', { count: overdueCount })}
           caption={overdueCount > 0 && format.money(overdueAmount)}
-          onPress={open('Pay')}
+          onPress={open('Installments')}
         />
         <StatTile
           icon="wrench-outline"
           tone="blue"
           value={openRequests}
-          label={t('home.openRequests')}
-          onPress={open('Maintenance')}
+          label={t('home.openRequests', { count: openRequests })}
+          onPress={open('OpenRequests')}
         />
       </TileGrid>
       <Section title={t('home.quickActions')}>
         <TileGrid>
-          {nextDue && (
+          {leaseId && (
             <QuickAction
               icon="calendar-month-outline"
               label={t('home.schedule')}
-              onPress={open('Schedule', { leaseId: nextDue.leaseId })}
+              onPress={open('Schedule', { leaseId })}
             />
           )}
           <QuickAction
