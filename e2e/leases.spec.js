@@ -2,7 +2,14 @@ import { addDays, todayInRiyadh } from '../rules/dates.js';
 import { localPhone } from '../rules/phone.js';
 import { button } from './support/controls.js';
 import { expect, expectAccessible, see, shown, test } from './support/fixtures.js';
-import { confirmWith, fillIn, input, openUnit, tableRows } from './support/landlord.js';
+import {
+  confirmWith,
+  fillIn,
+  input,
+  openContract,
+  openUnit,
+  tableRows,
+} from './support/landlord.js';
 import { CODE, newPhone } from './support/seed.js';
 
 const QUARTERS = ['يناير', 'أبريل', 'يوليو', 'أكتوبر'].map((month) => `1 ${month} 2025`);
@@ -17,11 +24,6 @@ async function typeLease(page, { phone = newPhone(), start, end }) {
     'الإيجار السنوي': '٦٠٬٠٠٠',
   });
   await page.getByRole('radio', { name: 'ربع سنوي' }).click();
-}
-
-async function openContract(page) {
-  await openUnit(page);
-  await button(page, /الإيجار السنوي/).click();
 }
 
 async function expectQuarters(page) {
@@ -83,7 +85,7 @@ test('an uneven term shows both amounts, and needs a choice', async ({ openApp, 
   await prorated.click();
   await see(page, '35,000.00');
   await button(page, 'حفظ العقد').click();
-  await see(page, 'حُفظ العقد');
+  await see(page, 'تم حفظ العقد');
   const { items } = await landlord.api.get('/installments');
   expect(items.map(({ amount }) => amount)).toEqual(['15000.00', '15000.00', '5000.00']);
 });
@@ -96,12 +98,13 @@ test('an overlap is refused, and nothing typed is lost', async ({ openApp, seed 
   await see(page, 'للوحدة عقد آخر');
 
   await page.reload();
-  await openUnit(page);
-  await button(page, 'عقد جديد').click();
   await expect(input(page, 'الإيجار السنوي')).toHaveValue('٦٠٬٠٠٠');
-  await fillIn(page, { 'تاريخ البداية': '2026-01-01' });
   await button(page, 'حفظ العقد').click();
-  await see(page, 'حُفظ العقد');
+  await see(page, 'للوحدة عقد آخر');
+  await fillIn(page, { 'تاريخ البداية': '2026-01-01' });
+  await expect(shown(page, 'للوحدة عقد آخر')).toBeHidden();
+  await button(page, 'حفظ العقد').click();
+  await see(page, 'تم حفظ العقد');
   const { items } = await landlord.api.get('/leases');
   expect(items[0]).toMatchObject({ startDate: '2026-01-01', endDate: '2026-12-31' });
 });
@@ -133,7 +136,7 @@ test('a paid lease says what is locked, and is terminated', async ({ openApp, se
   }
   const page = await openApp(landlord);
   await openContract(page);
-  await see(page, 'لا يُحذف عقد له تأكيدات سداد');
+  await see(page, 'لا يُحذف عقد له سداد');
   await button(page, 'تعديل العقد').click();
   await see(page, 'لا يمكن تغيير الرقم');
   await see(page, 'لا يمكن تعديل التواريخ والإيجار');
@@ -143,22 +146,131 @@ test('a paid lease says what is locked, and is terminated', async ({ openApp, se
 
   await button(page, 'إنهاء العقد').click();
   await fillIn(page, { 'تاريخ الإنهاء': '2025-05-15' });
-  await expect(tableRows(page, 'دفعات تبقى مستحقة')).toContainText(['1 أبريل 2025']);
-  await expect(tableRows(page, 'دفعات تُلغى')).toContainText(['1 يوليو 2025']);
-  await expect(shown(page, 'مدفوع مقدمًا').locator('..')).toContainText('15,000.00');
+  await expect(tableRows(page, 'دفعات تُلغى')).toContainText(['1 يوليو 2025', '1 أكتوبر 2025']);
+  await see(page, /15,000\.00.* مما سُدّد على: الدفعة 2/);
+  await expect(shown(page, 'مبلغ الضمان لديك').locator('..')).toContainText('2,500.00');
   await expectAccessible(page);
   await button(page, 'إنهاء العقد').click();
   await see(page, 'تم إنهاؤه');
+  await see(page, 'من 1 يناير 2025 إلى 15 مايو 2025');
 
-  await button(page, 'تصحيح تاريخ الإنهاء').click();
+  await button(page, 'تعديل الإنهاء').click();
   await fillIn(page, { 'تاريخ الإنهاء': '2025-07-01' });
-  await expect(tableRows(page, 'دفعات تبقى مستحقة')).toHaveCount(2);
+  await expect(tableRows(page, 'دفعات تبقى مستحقة')).toContainText(['1 يوليو 2025']);
   await button(page, 'حفظ').click();
   await see(page, 'تم الحفظ');
   expect(await landlord.api.get(`/leases/${lease.id}`)).toMatchObject({
     terminatedOn: '2025-07-01',
-    totals: { remaining: '30000.00' },
+    totals: { remaining: '15000.00' },
   });
+});
+
+test('notice is given for a later day, and taken back', async ({ openApp, seed }) => {
+  const { landlord, lease } = await seed.tenancy();
+  const page = await openApp(landlord);
+  await openContract(page);
+  await button(page, 'إنهاء العقد').click();
+  await fillIn(page, { 'تاريخ الإنهاء': addDays(todayInRiyadh(), 30) });
+  await see(page, 'يبقى العقد قائمًا');
+  await button(page, 'إنهاء العقد').click();
+  await see(page, 'تحدّد موعد إنهائه');
+  await see(page, '30 يومًا');
+
+  await button(page, 'تعديل الإنهاء').click();
+  await button(page, 'التراجع عن الإنهاء').click();
+  await confirmWith(page, 'نعم، إعادة العقد');
+  await expect(button(page, 'تجديد العقد')).toBeVisible();
+  expect((await landlord.api.get(`/leases/${lease.id}`)).terminatedOn).toBeNull();
+});
+
+test('the preview follows a start that changes after the rent, and is what is saved', async ({
+  openApp,
+  seed,
+}) => {
+  const landlord = await seed.landlord();
+  await seed.unit(landlord);
+  const page = await openApp(landlord);
+  await openUnit(page);
+  await button(page, 'عقد جديد').click();
+  await fillIn(page, {
+    'جوال المستأجر': newPhone(),
+    'الإيجار السنوي': '60000',
+    'تاريخ البداية': '2025-01-01',
+  });
+  await expect(tableRows(page, 'معاينة الدفعات')).toContainText(QUARTERS);
+
+  const overdue = shown(page, 'يظهر للمستأجر متأخرًا').locator('..');
+  await expect(overdue).toContainText('60,000.00');
+  await fillIn(page, { 'مسدد حتى تاريخ': '2025-09-30' });
+  await expect(overdue).toContainText('15,000.00');
+  await button(page, 'حفظ العقد').click();
+  await button(page, 'إضافة بيانات السداد').click();
+  await expect(input(page, 'رقم الآيبان')).toBeVisible();
+  expect((await landlord.api.get('/leases')).items).toMatchObject([
+    { endDate: '2025-12-31', overdueAmount: '15000.00', totals: { paid: '45000.00' } },
+  ]);
+});
+
+test('an edit sends only what changed, from a draft too', async ({ openApp, seed }) => {
+  const { landlord, lease } = await seed.tenancy();
+  const page = await openApp(landlord);
+  await openContract(page);
+  await button(page, 'تعديل العقد').click();
+  await fillIn(page, { 'مبلغ الضمان': '700' });
+  await button(page, 'رجوع').click();
+  await button(page, 'تعديل العقد').click();
+  await expect(input(page, 'مبلغ الضمان')).toHaveValue('700');
+
+  const elsewhere = { tenantPhone: newPhone(), rentAmount: '48000.00' };
+  await landlord.api.patch(`/leases/${lease.id}`, elsewhere);
+  await button(page, 'حفظ العقد').click();
+  await see(page, 'تم حفظ العقد');
+  expect(await landlord.api.get(`/leases/${lease.id}`)).toMatchObject({
+    ...elsewhere,
+    deposit: '700.00',
+  });
+});
+
+test('a lease with a history asks whether its new number is the same person', async ({
+  openApp,
+  seed,
+}) => {
+  const { landlord, lease } = await seed.tenancy();
+  await landlord.api.post(`/leases/${lease.id}/paid-through`, { date: todayInRiyadh() });
+  const right = await seed.tenant();
+  const page = await openApp(landlord);
+  await openContract(page);
+  await button(page, 'تعديل العقد').click();
+  await fillIn(page, { 'جوال المستأجر': right.phone });
+  await button(page, 'حفظ العقد').click();
+  await see(page, 'أكّد أنه المستأجر نفسه');
+  await page.getByRole('checkbox', { name: 'للمستأجر نفسه' }).click();
+  await button(page, 'حفظ العقد').click();
+  await see(page, 'تم حفظ العقد');
+  expect((await right.api.get('/leases')).items).toHaveLength(1);
+});
+
+test('a lease that ends soon is renewed from Home, and its credit follows', async ({
+  openApp,
+  seed,
+}) => {
+  const { landlord, tenant, lease, installments } = await seed.tenancy({
+    startDate: addDays(todayInRiyadh(), -330),
+  });
+  const { id } = await seed.confirmation(tenant, installments[0], { amount: '61000' });
+  await landlord.api.patch(`/confirmations/${id}`, { status: 'approved' });
+  const page = await openApp(landlord);
+  await button(page, /60 يومًا/).click();
+  await button(page, /الإيجار السنوي/).click();
+  await button(page, 'تجديد العقد').click();
+  await see(page, /ينتقل الرصيد الدائن.*1,000\.00/);
+  await fillIn(page, { 'الإيجار السنوي': '64000' });
+  await button(page, 'حفظ العقد').click();
+  await see(page, 'تم حفظ العقد');
+  expect((await tenant.api.get('/leases')).items).toMatchObject([
+    { startDate: addDays(lease.endDate, 1), totals: { remaining: '63000.00' } },
+    { totals: { credit: '0.00' } },
+  ]);
 });
 
 test('"Not my lease" unlinks it, and the landlord corrects the number', async ({

@@ -1,5 +1,7 @@
 // Editing a lease's payment table. Amounts are halalas.
-import { toHalalas } from './money.js';
+import { keyed, shiftBetween } from './effects.js';
+import { settle } from './ledger.js';
+import { toDecimal, toHalalas } from './money.js';
 import { withPeriods } from './schedule.js';
 
 /** A row as it is sent or shown, in the form in which it is stored. */
@@ -8,6 +10,13 @@ export const storedRow = ({ id, dueDate, amount, label }) => ({
   dueDate,
   amount: toHalalas(amount),
   label: label ?? null,
+});
+
+export const sentRow = ({ id, dueDate, amount, label }) => ({
+  id,
+  dueDate,
+  amount: toDecimal(amount),
+  label,
 });
 
 export const isSameRow = (first, second) =>
@@ -44,4 +53,21 @@ export function editTable({ present, wanted, term, lastSeq }) {
     changed: rows.filter((row) => !isNew(row) && !isSameRow(row, presentById.get(row.id))),
     removed: present.filter(({ id }) => !keptIds.has(id)),
   };
+}
+
+/** Where the result of `editTable` moves money that is already paid, and the credit that it leaves. */
+export function tableEffect(ledger, { rows }) {
+  const { leaseId } = ledger.installments[0];
+  const installments = rows.map((row) => ({ ...row, id: row.id ?? `new ${row.seq}`, leaseId }));
+  const present = new Set(ledger.installments.map(({ id }) => id));
+  // A new row starts from nothing, so that what it takes shows as a move.
+  const added = installments
+    .filter(({ id }) => !present.has(id))
+    .map((row) => ({ ...row, amount: 0 }));
+  const before = { ...ledger, installments: [...ledger.installments, ...added] };
+  const after = { ...ledger, installments };
+  return keyed({
+    ...shiftBetween([before], [after]),
+    credit: toDecimal(settle(after).totals.credit),
+  });
 }

@@ -1,6 +1,6 @@
 // States that follow from today's date at the time of reading.
 import { addDays, daysBetween, earlierOf, laterOf } from './dates.js';
-import { lastDayLet } from './schedule.js';
+import { lastDayLet, termEnd, termMonths } from './schedule.js';
 
 export const ENDING_SOON_DAYS = 60;
 
@@ -25,6 +25,17 @@ const lastDayHeld = (lease) => earlierOf(lastDayOf(lease), lastDayLet(lease));
 
 /** The first day on which the unit's next lease can start. */
 export const freeFrom = (lease) => addDays(lastDayHeld(lease), 1);
+
+/** The dates of a lease's renewal: as long as it, and from the first day that the unit is free. */
+export function renewalTerm(lease) {
+  const startDate = freeFrom(lease);
+  const months = termMonths(lease.startDate, lease.endDate);
+  const daysOver = daysBetween(termEnd(lease.startDate, months), lease.endDate);
+  return {
+    startDate,
+    endDate: laterOf(addDays(termEnd(startDate, months), daysOver), termEnd(startDate, 1)),
+  };
+}
 
 /** Whether two leases would hold a unit on the same day. One terminated before it began holds none. */
 export function leasesOverlap(first, second) {

@@ -54,9 +54,9 @@ test('rows keep their numbers for life, and the tenant gets one notice of what c
       .split('\n')
       .slice(1),
     [
-      'Added installment 5 (مياه): SAR 300.00, due 10 February 2025.',
-      'Changed installment 2: SAR 30,000.00, due 1 April 2025.',
-      'Removed installment 4: SAR 15,000.00, due 1 October 2025.',
+      'Added installment 5 (مياه): SAR 300.00, due 10 Feb 2025.',
+      'Changed installment 2: SAR 30,000.00, due 1 Apr 2025.',
+      'Removed installment 4: SAR 15,000.00, due 1 Oct 2025.',
       'They now total SAR 60,300.00.',
     ],
   );

@@ -89,6 +89,17 @@ test("an approved payment of the tenant's fixes the number, even once it is reve
   assert.equal((await a.tenant.get(`/confirmations/${payment.id}`)).status, 'reversed');
 });
 
+test('a payment for two leases fixes the number and the terms of both', async () => {
+  const a = await newTenancy(server);
+  const b = await newTenancy(server, { landlord: a.landlord, tenant: a.tenant });
+  const installmentIds = [a.installments[0].id, b.installments[1].id];
+  await a.approve(await a.submit(1, '30000', { installmentId: undefined, installmentIds }));
+  const { canChangeTenant, canEditTerms, canDelete } = await a.landlord.get(
+    `/leases/${b.lease.id}`,
+  );
+  assert.deepEqual([canChangeTenant, canEditTerms, canDelete], [false, false, false]);
+});
+
 test("a deleted tenant's lease is given a number again, and what waited still waits", async () => {
   const a = await newTenancy(server);
   const approved = await a.approve(await a.submit(1, '15000'));

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { ledgerOfSchedule, terminationEffect } from '../../rules/effects.js';
 import { assertRefused, newPhone, signUp } from './support/client.js';
 import { startServer } from './support/server.js';
-import { LEASE_A, newTenancy } from './support/tenancy.js';
+import { LEASE_A, newTenancy, OFFER, UNIT } from './support/tenancy.js';
 
 let server;
 before(async () => (server = await startServer({ now: '2025-05-15T09:00:00Z' })));
@@ -287,6 +288,107 @@ test('leases that end soon are listed by their real last day, until they are ren
   assert.equal((await landlord.get(`/leases/${a.lease.id}`)).renewalId, id);
   assert.deepEqual(idsOf(await landlord.list('/leases?endsSoon=true')), [noticed.lease.id]);
   assertRefused(await landlord.call('POST', '/leases', renewal), 409, 'already_renewed');
+});
+
+test('a renewal takes the credit of the same tenant, and leaves arrears behind', async () => {
+  const renew = (a, tenantPhone) =>
+    a.landlord.post('/leases', {
+      ...LEASE_A,
+      unitId: a.unit.id,
+      tenantPhone,
+      startDate: '2026-01-01',
+      endDate: '2026-12-31',
+      renewsLeaseId: a.lease.id,
+    });
+  const [same, other, owing] = [
+    await newTenancy(server),
+    await newTenancy(server),
+    await newTenancy(server),
+  ];
+  for (const a of [same, other]) await a.record(1, '61000');
+  const renewal = await renew(same, same.tenant.phone);
+  assert.deepEqual(
+    [renewal.totals.remaining, renewal.canDelete, (await same.totals()).credit],
+    ['59000.00', false, '0.00'],
+  );
+  assert.deepEqual(
+    [(await renew(other, newPhone())).totals.remaining, (await other.totals()).credit],
+    ['60000.00', '1000.00'],
+  );
+  assert.deepEqual(
+    [(await renew(owing, owing.tenant.phone)).totals.remaining, (await owing.totals()).remaining],
+    ['60000.00', '60000.00'],
+  );
+});
+
+test('a lease entered with what is paid shows its tenant no false arrears', async () => {
+  const a = await newTenancy(server, { paidThrough: '2025-04-30' });
+  assert.deepEqual([a.lease.totals.paid, a.lease.overdueAmount], ['30000.00', '0.00']);
+  assert.deepEqual(
+    [await kindsOf(a.tenant), await a.landlord.list('/documents')],
+    [['lease_linked'], []],
+  );
+  const { body } = await a.landlord.call('POST', '/leases', {
+    ...LEASE_A,
+    unitId: a.unit.id,
+    tenantPhone: newPhone(),
+    paidThrough: '2025-05-16',
+  });
+  assert.deepEqual([body.code, Object.keys(body.fields)], ['date_in_future', ['paidThrough']]);
+});
+
+test("an accepted offer's deposit and terms carry into its lease", async () => {
+  const landlord = await signUp(server, 'landlord');
+  const tenant = await signUp(server, 'tenant');
+  const { id: unitId } = await landlord.post('/units', UNIT);
+  const agreed = { deposit: '3000.00', terms: 'الصيانة على المؤجر' };
+  const { id: offerId } = await landlord.post('/offers', {
+    ...OFFER,
+    ...agreed,
+    unitId,
+    status: 'sent',
+  });
+  await landlord.patch(`/offers/${offerId}`, { status: 'accepted' });
+  const { id } = await landlord.post('/leases', {
+    ...LEASE_A,
+    unitId,
+    offerId,
+    tenantPhone: tenant.phone,
+  });
+  const { deposit, terms } = await tenant.get(`/leases/${id}`);
+  assert.deepEqual({ deposit, terms }, agreed);
+});
+
+test('a termination does only what its preview showed, and tells where the money went', async () => {
+  const a = await newTenancy(server);
+  const preview = async () =>
+    terminationEffect(
+      ledgerOfSchedule(await a.landlord.get(`/installments?leaseId=${a.lease.id}`)),
+      '2025-05-15',
+    ).key;
+  const stale = await preview();
+  await a.record(1, '15000');
+  await a.record(3, '15000');
+  assertRefused(
+    await change(a, { status: 'terminated', expectedEffect: stale }),
+    409,
+    'preview_changed',
+  );
+  const { body } = await change(a, { status: 'terminated', expectedEffect: await preview() });
+  assert.equal(body.totals.remaining, '0.00');
+  assert.match((await a.tenant.list('/notifications'))[0].body, /الفائض على: الدفعة 2/);
+});
+
+test('a deposit is not lowered below what was returned of it', async () => {
+  const a = await newTenancy(server, { deposit: '3000' });
+  await a.landlord.post(`/leases/${a.lease.id}/refunds`, {
+    of: 'deposit',
+    amount: '2000',
+    paidOn: '2025-05-15',
+    method: 'cash',
+  });
+  assertRefused(await change(a, { deposit: '1999' }), 409, 'deposit_below_returned');
+  assert.equal((await change(a, { deposit: '2000' })).status, 200);
 });
 
 test('of the leases on a unit, only the one that a request would go under takes requests', async () => {

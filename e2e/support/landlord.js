@@ -21,3 +21,8 @@ export async function openUnit(page, tab = 'العقود') {
   await button(page, /شقة 12/).click();
   await page.getByRole('tab', { name: tab }).click();
 }
+
+export async function openContract(page) {
+  await openUnit(page);
+  await button(page, /الإيجار السنوي/).click();
+}

@@ -33,11 +33,49 @@ test('a lease whose tenant deleted their account can still be corrected', async 
   await tenant.api.delete('/me');
   await openApp(landlord);
   await goTo('Contract', { id: lease.id });
-  await screen.findByText('حساب محذوف');
+  await screen.findAllByText('حساب محذوف');
   await press('تعديل العقد');
   await type('مبلغ الضمان', '500');
   await press('حفظ العقد');
-  await screen.findByText(/^500\.00/);
+  await screen.findAllByText(/^500\.00/);
+});
+
+test("a table's row is edited with the native date picker, over its sheet", async () => {
+  const { landlord, lease } = await seed.tenancy({ startDate: '2025-01-01' });
+  await openApp(landlord);
+  await goTo('TableEditor', { leaseId: lease.id });
+  await press(/1 أبريل 2025/);
+  await pickDate('تاريخ الاستحقاق', '2025-04-20');
+  await type('المبلغ', '16000');
+  await press('تم');
+  await screen.findByText('معدَّلة');
+  await press('حفظ الدفعات');
+  await screen.findByText('تم حفظ الدفعات');
+  const { items } = await landlord.api.get('/installments');
+  expect(items[1]).toMatchObject({ seq: 2, dueDate: '2025-04-20', amount: '16000.00' });
+});
+
+test("an accepted offer's start, deposit and terms fill the lease form", async () => {
+  const landlord = await seed.landlord();
+  const agreed = { startDate: '2099-03-01', deposit: '3000.00', terms: 'الصيانة على المؤجر' };
+  const offer = await landlord.api.post('/offers', {
+    ...agreed,
+    unitId: (await seed.unit(landlord)).id,
+    prospectName: 'ريم',
+    proposedRent: '60000',
+    frequency: 'quarterly',
+    durationMonths: 12,
+    validUntil: '2099-01-01',
+    status: 'sent',
+  });
+  await landlord.api.patch(`/offers/${offer.id}`, { status: 'accepted' });
+  await openApp(landlord);
+  await goTo('LeaseEditor', { offerId: offer.id });
+  await type('جوال المستأجر', newPhone());
+  await press('حفظ العقد');
+  await screen.findByRole('heading', { name: 'جدول سداد الدفعات' });
+  const { leaseId } = await landlord.api.get(`/offers/${offer.id}`);
+  expect(await landlord.api.get(`/leases/${leaseId}`)).toMatchObject(agreed);
 });
 
 test('offline, a termination is previewed but cannot be sent', async () => {

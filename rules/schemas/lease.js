@@ -3,6 +3,7 @@ import { FREQUENCIES, LAST_PERIODS } from '../enums.js';
 import { limits } from '../limits.js';
 import { toHalalas } from '../money.js';
 import { isEvenTerm, leaseSchedule, termProblem } from '../schedule.js';
+import { expectedEffect } from './confirmation.js';
 import {
   amount,
   amountOrZero,
@@ -10,6 +11,7 @@ import {
   id,
   line,
   optional,
+  paragraphs,
   personName,
   phone,
   reason,
@@ -31,6 +33,7 @@ const leaseFields = {
   tenantName: optional(personName),
   ...termFields,
   deposit: optional(amountOrZero),
+  terms: optional(paragraphs(1, limits.termsLength)).describe('Free text, for both parties'),
   paymentNote: optional(reason).describe(
     'Shown to the tenant where they pay, such as an Ejar number',
   ),
@@ -64,7 +67,7 @@ const tableOf = (row) => z.array(row).min(1, 'table_empty').max(limits.tableRows
 export const newLease = z
   .object({
     ...leaseFields,
-    offerId: optional(id),
+    offerId: optional(id).describe('An accepted offer. Its deposit and terms are the defaults'),
     installments: optional(tableOf(tableRow)).describe('In place of those of the formula'),
     paidThrough: optional(date).describe('Records what fell due by this day as paid'),
     renewsLeaseId: optional(id).describe('With the same tenant, its credit moves to the new lease'),
@@ -82,6 +85,7 @@ export const leaseChange = z
     ...leaseFields,
     sameTenant: z.boolean().describe('The new number is that of the same person'),
     replaceTable: z.boolean().describe('New dates or rent may replace an edited table'),
+    expectedEffect,
     status: z.literal('terminated'),
     terminatedOn: optional(date).describe('May be in the future. Null takes a termination back'),
   })
@@ -96,6 +100,7 @@ export const tableChange = z.object({
   items: tableOf(tableRow.extend({ id: optional(id).describe('Left out for a new row') }))
     .refine(namesEachOnce, 'table_row_twice')
     .describe('The whole table. A row that is left out is removed'),
+  expectedEffect,
   tableVersion: optional(wholeNumber(0, Number.MAX_SAFE_INTEGER)).describe(
     "The lease's, when the table was read: 409 if it has changed since",
   ),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { leaseSchedule, withPeriods } from '../schedule.js';
+import { renewalTerm } from '../status.js';
 
 const TERM = { startDate: '2025-01-31', endDate: '2025-04-29' };
 const periodsOf = (rows) =>
@@ -33,4 +34,12 @@ test('rows due together or outside the term share a period, and none runs backwa
     periodsOf(dueOn('2025-02-10', '2025-02-10')),
     Array(2).fill('2025-01-31 2025-04-29'),
   );
+});
+
+test('a renewal starts where its lease ends, and is as long', () => {
+  const renewalOf = (startDate, endDate) => Object.values(renewalTerm({ startDate, endDate }));
+  assert.deepEqual(renewalOf('2027-01-01', '2027-12-31'), ['2028-01-01', '2028-12-31']);
+  assert.deepEqual(renewalOf('2027-01-01', '2028-01-01'), ['2028-01-01', '2029-01-01']);
+  assert.deepEqual(renewalOf('2027-02-01', '2027-02-28'), ['2027-03-01', '2027-03-31']);
+  assert.deepEqual(renewalOf('2027-01-15', '2027-03-31'), ['2027-04-01', '2027-06-16']);
 });

@@ -53,15 +53,18 @@ export const leaseSummary = z.object({
   payTo: payToReply,
   tableEdited: z.boolean().describe('Its installments no longer come from the formula alone'),
   tableVersion: count.describe('Grows whenever its installments are rewritten'),
+  lastSeq: count.describe('The highest number that an installment of it has had'),
   createdAt: moment,
 });
 
 const leaseRow = leaseSummary.extend({
   overdueAmount: money,
+  terms: text.nullable().optional().describe('In a list, only for the tenant'),
   takesRequests: z.boolean().describe('The caller can open a maintenance request under it'),
 });
 
 export const leaseReply = leaseRow.extend({
+  terms: text.nullable(),
   canEditTerms: z.boolean(),
   canChangeTenant: z.boolean(),
   needsSameTenant: z.boolean().describe('A new tenantPhone must come with sameTenant'),

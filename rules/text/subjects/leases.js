@@ -1,4 +1,5 @@
 import { tableNoticeLines } from '../table-changes.js';
+import { shiftAdditions } from './payments.js';
 
 export const errors = {
   own_number: ['هذا رقم جوالك. أدخل رقم المستأجر.', "This is your own number. Enter the tenant's."],
@@ -52,6 +53,10 @@ export const errors = {
   unit_let_again: [
     'أُجّرت الوحدة بعقد آخر من {startDate} إلى {endDate}، فلا يمكن أن يمتد هذا العقد إلى مدته.',
     "The unit is rented again from {startDate} to {endDate}, so this lease can't run into that time.",
+  ],
+  deposit_below_returned: [
+    'سبق أن أعدتَ {amount} من مبلغ الضمان، فلا يمكن أن يقل عن ذلك.',
+    "You already returned {amount} of the deposit, so it can't be less.",
   ],
   already_renewed: ['سبق تجديد هذا العقد.', 'This lease was already renewed.'],
   table_empty: ['أبقِ في الجدول دفعة واحدة على الأقل.', 'Keep at least one installment.'],
@@ -144,4 +149,9 @@ export const notices = {
       'The owner of the number says that the lease of {unit} is not theirs.',
     ],
   },
+};
+
+export const additions = {
+  ...shiftAdditions,
+  creditAmount: ['رصيدك الدائن: {creditAmount}.', 'Your credit: {creditAmount}.'],
 };

@@ -9,8 +9,10 @@ const newColumns = ({ id, date, moment }) => ({
   installments: { label: 'text', periodStart: date, periodEnd: date },
   leases: {
     paymentNote: 'text',
+    terms: 'text',
     renewsLeaseId: id,
     tableVersion: 'integer not null default 0',
+    lastSeq: 'integer not null default 0',
     tableEditedAt: moment,
   },
   units: { sortKey: "text not null default ''" },
@@ -52,6 +54,8 @@ export async function addPaymentTables(db, columnTypes) {
     }
   }
   await fillPeriods(db, columnTypes);
+  await sql`update leases set "lastSeq" = coalesce(
+    (select max(seq) from installments where "leaseId" = leases.id), 0)`.execute(db);
 
   const searchText = (row) => searchTextOf(row.searchText);
   await recompute(db, 'users', { searchText });

@@ -90,18 +90,6 @@ export function partiesOf(lease, user) {
   };
 }
 
-/**
- * Fills in the row itself, from any row that has its lease's parties. Presenters of long lists
- * assign by name, since a spread or Object.assign turns a wide row into a slow dictionary.
- */
-export function addParties(row, user, lease = row) {
-  row.party = partyOf(lease, user);
-  row.unit = lease.unitId && unitOf(lease);
-  row.landlordName = lease.landlordName;
-  row.tenantName = row.party === 'tenant' ? user.fullName : tenantNameForLandlord(lease);
-  row.tenantPhone = lease.tenantPhone;
-}
-
 export const selectLeases = (db) =>
   withParties(db.selectFrom('leases')).selectAll('leases').select(payToColumns);
 

@@ -83,6 +83,7 @@ export function presentLease(row, context) {
     payTo: presentPayTo(row, context),
     tableEdited: row.tableEditedAt !== null,
     tableVersion: row.tableVersion,
+    lastSeq: row.lastSeq,
     createdAt: row.createdAt,
   };
 }
@@ -139,6 +140,8 @@ async function presentLeases(context, rows) {
     const onUnit = neighbours.filter(({ unitId }) => unitId === row.unitId);
     lease.overdueAmount = overdue.get(row.id) ?? 0;
     lease.takesRequests = lease.party === 'tenant' && takesRequests(row, onUnit, today);
+    // A tenant's few leases are read offline from their list. A landlord's list stays light.
+    if (lease.party === 'tenant') lease.terms = row.terms;
     return lease;
   });
 }
@@ -148,7 +151,12 @@ export async function readLease(context, id) {
   const [lease] = await presentLeases(context, [row]);
   const renewal =
     lease.party === 'landlord' && (await renewalsOf(context.db, id).executeTakeFirst());
-  return { ...lease, ...(await allowedChanges(context, row)), renewalId: renewal?.id ?? null };
+  return {
+    ...lease,
+    ...(await allowedChanges(context, row)),
+    renewalId: renewal?.id ?? null,
+    terms: row.terms,
+  };
 }
 
 const LATEST_START = { by: ['leases.startDate', 'leases.id'], direction: 'desc' };

@@ -1,5 +1,5 @@
 // Creating, declining and deleting a lease.
-import { toHalalas } from '../../../../rules/money.js';
+import { toDecimal, toHalalas } from '../../../../rules/money.js';
 import { newLeaseBy } from '../../../../rules/schemas/lease.js';
 import { newId } from '../../database/ids.js';
 import { conflict, parse } from '../../refusal.js';
@@ -9,8 +9,10 @@ import { allowedChanges } from '../common/lease-allowances.js';
 import { readLease } from '../common/lease-view.js';
 import { lockLease, lockPhones, lockUnit } from '../common/locks.js';
 import { notify } from '../notices/notifications.js';
-import { linkOfferToLease } from '../offers/offers.js';
+import { findOffer, linkOfferToLease } from '../offers/offers.js';
+import { carryCredit } from '../payments/credit.js';
 import { changeLedger } from '../payments/ledger.js';
+import { payThrough } from '../payments/paid-through.js';
 import { linkLeases, refuseOwnNumber, tenantColumns, unlinkTenant } from './lease-links.js';
 import { refuseOverlap, termColumns } from './lease-terms.js';
 import { writeSchedule } from './payment-table.js';
@@ -31,13 +33,16 @@ export const createLease = action(async (context, typed) => {
   await lockUnit(context, input.unitId);
   refuseOwnNumber(context, input.tenantPhone);
   const renewed = input.renewsLeaseId && (await leaseToRenew(context, input.renewsLeaseId));
+  const offer = input.offerId && (await findOffer(context, input.offerId));
+  const { terms = offer?.terms, deposit = offer && toDecimal(offer.deposit) } = input;
   const lease = {
     id: newId(),
     unitId: input.unitId,
     landlordId: user.id,
     ...tenantColumns(input.tenantPhone, input.tenantName ?? null),
     ...termColumns(input),
-    deposit: toHalalas(input.deposit ?? '0.00'),
+    deposit: toHalalas(deposit ?? '0.00'),
+    terms,
     paymentNote: input.paymentNote,
     renewsLeaseId: renewed?.id,
     createdAt: now,
@@ -46,7 +51,10 @@ export const createLease = action(async (context, typed) => {
   await db.insertInto('leases').values(lease).execute();
   await changeLedger(context, lease.id, () => writeSchedule(context, lease, input.installments));
   if (input.offerId) await linkOfferToLease(context, input.offerId, lease);
+  // Before the link, so that the tenant's first sight of the lease is its true balance.
+  if (input.paidThrough) await payThrough(context, lease.id, input.paidThrough);
   await linkLeases(context, input.tenantPhone, lease.id);
+  if (renewed) await carryCredit(context, renewed.id, lease.id);
   return readLease(context, lease.id);
 });
 

@@ -8,6 +8,7 @@ import { allowedChanges } from '../common/lease-allowances.js';
 import { readLease } from '../common/lease-view.js';
 import { lockPhones } from '../common/locks.js';
 import { notify } from '../notices/notifications.js';
+import { depositReturned } from '../payments/credit.js';
 import { changeLedger } from '../payments/ledger.js';
 import { linkLeases, refuseOwnNumber, tenantColumns } from './lease-links.js';
 import { refuseDeletedUnit, refuseOverlap, termColumns, updateLease } from './lease-terms.js';
@@ -20,19 +21,21 @@ const differs = (columns, lease) =>
 
 /** Returns whether anything that the tenant should hear of changed. */
 async function correctTerms(context, lease, change, allowed) {
-  const terms = termColumns(
+  const term = termColumns(
     parse(leaseTerms, { ...lease, rentAmount: toDecimal(lease.rentAmount), ...change }),
   );
-  const { unitId = lease.unitId, paymentNote = lease.paymentNote } = change;
+  const { unitId = lease.unitId, paymentNote = lease.paymentNote, terms = lease.terms } = change;
   const deposit =
     change.deposit === undefined ? lease.deposit : toHalalas(change.deposit ?? '0.00');
-  const columns = { ...terms, unitId, deposit, paymentNote };
+  const columns = { ...term, unitId, deposit, paymentNote, terms };
   if (!differs(columns, lease)) return false;
 
-  const termsChanged = differs(terms, lease);
+  const termsChanged = differs(term, lease);
   if (termsChanged && !allowed.canEditTerms)
     throw conflict(lease.terminatedOn ? 'terms_terminated' : 'lease_has_payments');
   if (termsChanged && lease.tableEditedAt && !change.replaceTable) throw conflict('table_edited');
+  const returned = deposit < lease.deposit ? await depositReturned(context, lease.id) : 0;
+  if (deposit < returned) throw conflict('deposit_below_returned', { amount: toDecimal(returned) });
   if (unitId !== lease.unitId) {
     await findUnit(context, unitId);
     if (!allowed.canDelete) throw conflict('lease_unit_fixed');
@@ -73,7 +76,7 @@ export const changeLease = action(async (context, id, { status, terminatedOn, ..
     if (termsChanged && !tenantChanged)
       await notify(context, corrected, { to: 'tenant', event: 'lease_changed' });
     const date = status ? (terminatedOn ?? lease.terminatedOn ?? context.today) : terminatedOn;
-    if (date !== undefined) await terminate(context, corrected, date);
+    if (date !== undefined) await terminate(context, corrected, date, change.expectedEffect);
   });
   return readLease(context, id);
 });

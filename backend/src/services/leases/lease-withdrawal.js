@@ -1,17 +1,13 @@
 // What happens to waiting business when one party leaves a lease. Both run inside changeLedger.
-import { filtered } from '../../database/filters.js';
+import { withdrawWaitingPayments } from '../payments/decisions.js';
 import { cancelUnfinishedRequests } from '../requests/requests.js';
 import { unlinkTenant } from './lease-links.js';
 
 /** With `senderId`, only what that tenant sent, and nobody is told. */
 export async function withdrawWaiting(context, lease, senderId) {
-  const { db, now } = context;
-  await filtered(db.updateTable('confirmations'), ['tenantId', '=', senderId])
-    .set({ status: 'withdrawn', updatedAt: now })
-    .where('leaseId', '=', lease.id)
-    .where('status', '=', 'under_review')
-    .execute();
-  await cancelUnfinishedRequests(context, lease, { tell: !senderId, senderId });
+  const options = { tell: !senderId, senderId };
+  await withdrawWaitingPayments(context, lease, options);
+  await cancelUnfinishedRequests(context, lease, options);
 }
 
 /**

@@ -1,6 +1,12 @@
 // Writing a lease's installments: from the formula, or as the landlord edited them.
 import { sumOf, toDecimal } from '../../../../rules/money.js';
-import { editTable, isSameRow, pinnedIds, storedRow } from '../../../../rules/payment-table.js';
+import {
+  editTable,
+  isSameRow,
+  pinnedIds,
+  storedRow,
+  tableEffect,
+} from '../../../../rules/payment-table.js';
 import { leaseSchedule } from '../../../../rules/schedule.js';
 import { tableNoticeValues } from '../../../../rules/text/table-changes.js';
 import { newId } from '../../database/ids.js';
@@ -9,7 +15,8 @@ import { requireParty } from '../common/access.js';
 import { action } from '../common/context.js';
 import { readLease } from '../common/lease-view.js';
 import { notify } from '../notices/notifications.js';
-import { changeLedger } from '../payments/ledger.js';
+import { changeLedger, refuseStalePreview } from '../payments/ledger.js';
+import { shiftValues, unlessZero } from '../payments/payment-notices.js';
 import { updateLease } from './lease-terms.js';
 
 const ROW_COLUMNS = ['dueDate', 'amount', 'label', 'periodStart', 'periodEnd'];
@@ -54,6 +61,7 @@ async function storeTable(context, lease, rows, { edited }) {
     .execute();
   await updateLease(context, leaseId, (eb) => ({
     tableVersion: eb('tableVersion', '+', 1),
+    lastSeq: Math.max(lease.lastSeq ?? 0, ...rows.map(({ seq }) => seq)),
     tableEditedAt: edited ? now : null,
   }));
 }
@@ -66,15 +74,6 @@ export async function writeSchedule(context, lease, installments) {
   const edited =
     rows.length !== formula.length || rows.some((row, index) => !isSameRow(row, formula[index]));
   await storeTable(context, lease, rows, { edited });
-}
-
-async function lastSeqOf({ db }, leaseId) {
-  const { seq } = await db
-    .selectFrom('installments')
-    .select(({ fn }) => fn.max('seq').as('seq'))
-    .where('leaseId', '=', leaseId)
-    .executeTakeFirst();
-  return seq;
 }
 
 function refuseStaleTable(lease, present, { items, tableVersion }) {
@@ -92,7 +91,7 @@ export const changeTable = action(async (context, leaseId, input) => {
       present,
       wanted: input.items.map(storedRow),
       term: lease,
-      lastSeq: await lastSeqOf(context, leaseId),
+      lastSeq: lease.lastSeq,
     });
     const pinned = pinnedIds(ledger);
     const touched = [...edit.changed, ...edit.removed];
@@ -100,9 +99,16 @@ export const changeTable = action(async (context, leaseId, input) => {
     if (seqs.length > 0) throw conflict('installment_has_payment', { seqs });
     if (touched.length + edit.added.length === 0) return;
 
+    const effect = tableEffect(ledger, edit);
+    refuseStalePreview(effect, input.expectedEffect);
     await storeTable(context, lease, edit.rows, { edited: true });
     const totalAmount = toDecimal(sumOf(edit.rows, ({ amount }) => amount));
-    const values = { ...tableNoticeValues(edit), totalAmount };
+    const values = {
+      ...tableNoticeValues(edit),
+      totalAmount,
+      ...shiftValues([lease], effect),
+      creditAmount: unlessZero(effect.credit),
+    };
     await notify(context, lease, { to: 'tenant', event: 'table_changed', values });
   });
   return readLease(context, leaseId);

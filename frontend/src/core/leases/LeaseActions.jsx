@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { RemovalRow, SettingsGroup, SettingsRow } from '../../components';
+import { QuickAction, RemovalRow, SettingsGroup, TileGrid } from '../../components';
 import { t } from '../../locales';
 import { leaseDecline, leaseRemoval } from '../../services/api/leases';
 
@@ -10,22 +10,63 @@ function leave(navigation, id) {
   navigation.pop(routes.length - first);
 }
 
-export function LandlordActions({ lease }) {
+function landlordsActions(lease) {
+  const { id, terminatedOn, renewalId } = lease;
+  return [
+    { icon: 'pencil-outline', label: t('leases.editTitle'), to: ['LeaseEditor', { id }] },
+    { icon: 'table-edit', label: t('tables.edit'), to: ['TableEditor', { leaseId: id }] },
+    renewalId && {
+      icon: 'autorenew',
+      label: t('leases.openRenewal'),
+      to: ['Contract', { id: renewalId }],
+    },
+    !renewalId &&
+      !terminatedOn && {
+        icon: 'autorenew',
+        label: t('leases.renewTitle'),
+        to: ['LeaseEditor', { renewsId: id }],
+      },
+    {
+      icon: 'calendar-remove-outline',
+      tone: 'amber',
+      label: t(terminatedOn ? 'leases.correctTermination' : 'leases.terminateTitle'),
+      to: ['TerminateLease', { id }],
+    },
+  ];
+}
+
+export function LeaseActions({ lease }) {
+  const navigation = useNavigation();
+  const leaseId = lease.id;
+  const actions = [
+    {
+      icon: 'file-table-outline',
+      tone: 'blue',
+      label: t('leases.statement'),
+      to: ['Statement', { leaseId }],
+    },
+    {
+      icon: 'receipt-text-outline',
+      tone: 'blue',
+      label: t('leases.documents'),
+      to: ['LeaseDocuments', { leaseId }],
+    },
+    ...(lease.party === 'landlord' ? landlordsActions(lease) : []),
+  ];
+  return (
+    <TileGrid>
+      {actions.filter(Boolean).map(({ to, ...action }) => (
+        <QuickAction key={action.label} {...action} onPress={() => navigation.navigate(...to)} />
+      ))}
+    </TileGrid>
+  );
+}
+
+export function LeaseDeletion({ lease }) {
   const navigation = useNavigation();
   const { id } = lease;
   return (
-    <SettingsGroup title={t('leases.manage')}>
-      <SettingsRow
-        icon="pencil-outline"
-        title={t('leases.editTitle')}
-        onPress={() => navigation.navigate('LeaseEditor', { id })}
-      />
-      <SettingsRow
-        icon="calendar-remove-outline"
-        tone="amber"
-        title={t(lease.terminatedOn ? 'leases.correctTermination' : 'leases.terminateTitle')}
-        onPress={() => navigation.navigate('TerminateLease', { id })}
-      />
+    <SettingsGroup>
       <RemovalRow
         title={t('leases.delete')}
         text={t('leases.deleteText')}
@@ -39,7 +80,7 @@ export function LandlordActions({ lease }) {
   );
 }
 
-export function TenantActions({ lease }) {
+export function LeaseDecline({ lease }) {
   const navigation = useNavigation();
   if (!lease.canDecline) return null;
   return (

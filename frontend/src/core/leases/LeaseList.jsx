@@ -3,25 +3,29 @@ import { ListCard, PagedList } from '../../components';
 import { useSession } from '../../services/session/useSession';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
-import { EndsSoonBadge, StatusBadge } from './LeaseBadges';
-import { tenantOf } from './tenantOf';
+import { isPositive } from '../payments/wording';
+import { EndingBadges, StatusBadge } from './LeaseBadges';
+import { daysLeftLine, termLine } from './leaseLines';
+import { otherPartyOf } from './tenantOf';
 
 function LeaseCard({ lease, ofUnit }) {
   const navigation = useNavigation();
   const format = useFormat();
-  const isLandlord = lease.party === 'landlord';
-  const person = isLandlord ? tenantOf(lease) : lease.landlordName || t('leases.deletedAccount');
-  const term = { start: format.date(lease.startDate), end: format.date(lease.endDate) };
-  const days = t('common.days', { count: lease.daysLeft });
+  const person = otherPartyOf(lease);
   return (
     <ListCard
       title={ofUnit ? person : format.unit(lease.unit)}
       badge={<StatusBadge lease={lease} />}
       lines={[
         !ofUnit && { icon: 'account-outline', text: person },
-        { icon: 'calendar-range', text: t('leases.term', term) },
+        termLine(lease, format),
         { icon: 'repeat', text: format.label('frequency', lease.frequency) },
-        lease.status === 'active' && { icon: 'timer-sand', text: t('leases.left', { days }) },
+        daysLeftLine(lease),
+        isPositive(lease.overdueAmount) && {
+          icon: 'alert-circle-outline',
+          color: 'error',
+          text: t('leases.overdueSum', { amount: format.money(lease.overdueAmount) }),
+        },
         lease.declinedAt && { icon: 'alert-outline', color: 'error', text: t('leases.declined') },
       ]}
       amount={lease.rentAmount}
@@ -29,7 +33,7 @@ function LeaseCard({ lease, ofUnit }) {
       action={t('common.details')}
       onPress={() => navigation.navigate('Contract', { id: lease.id })}
     >
-      <EndsSoonBadge lease={lease} />
+      <EndingBadges lease={lease} />
     </ListCard>
   );
 }
@@ -44,8 +48,8 @@ export function LeaseList({ ofUnit, ...list }) {
       : { title: t('leases.empty'), text: t('leases.emptyHint') };
   return (
     <PagedList
-      {...list}
       empty={{ icon: 'file-document-outline', ...empty }}
+      {...list}
       renderItem={(lease) => <LeaseCard {...{ lease, ofUnit }} />}
     />
   );

@@ -1,49 +1,51 @@
-import { toHalalas } from 'rental-lease-management/rules/money';
-import { Button, Card, DetailRows, ListCard, Notice, Screen } from '../../components';
+import { isolate } from 'rental-lease-management/rules/format';
+import { Button, ListCard, Notice, Row, Screen } from '../../components';
 import { t } from '../../locales';
-import { useContract } from '../../services/api/leases';
 import { useFormat } from '../../locales/format';
-import { LandlordActions, TenantActions } from '../leases/LeaseActions';
-import { EndsSoonBadge, StatusBadge } from '../leases/LeaseBadges';
+import { useLease } from '../../services/api/leases';
+import { CallButton } from '../contact/CallButton';
+import { InviteButton } from '../contact/InviteButton';
+import { CreditActions } from '../credit/CreditActions';
+import { LeaseActions, LeaseDecline, LeaseDeletion } from '../leases/LeaseActions';
+import { EndingBadges, StatusBadge } from '../leases/LeaseBadges';
+import { LeaseBalance } from '../leases/LeaseBalance';
+import { termLine } from '../leases/leaseLines';
+import { LeaseTerms } from '../leases/LeaseTerms';
+import { otherPartyOf } from '../leases/tenantOf';
+import { PayToCard } from '../payTo/PayToCard';
 
-function Terms({ lease }) {
+function Summary({ lease }) {
   const format = useFormat();
-  const hasDeposit = toHalalas(lease.deposit) > 0;
-  const rows = [
-    {
-      label: format.label('role', 'landlord'),
-      value: lease.landlordName || t('leases.deletedAccount'),
-    },
-    {
-      label: format.label('role', 'tenant'),
-      value: lease.tenantPhone ? lease.tenantName : t('leases.deletedAccount'),
-    },
-    { label: t('leases.tenantPhone'), value: lease.tenantPhone && format.phone(lease.tenantPhone) },
-    { label: t('leases.startDate'), date: lease.startDate },
-    { label: t('leases.endDate'), date: lease.endDate },
-    { label: t('leases.terminatedOn'), date: lease.terminatedOn, color: 'error' },
-    { label: t('leases.daysLeft'), value: t('common.days', { count: lease.daysLeft }) },
-    { label: t('leases.rent'), amount: lease.rentAmount, color: 'accent' },
-    { label: t('leases.frequency'), value: format.label('frequency', lease.frequency) },
-    {
-      label: t('leases.lastPeriod'),
-      value: lease.lastPeriod && t(`leases.lastPeriods.${lease.lastPeriod}`),
-    },
-    {
-      label: t('leases.deposit'),
-      value: hasDeposit ? format.money(lease.deposit) : t('leases.noDeposit'),
-    },
-  ];
+  const { unit } = lease;
+  const canReachTenant = lease.party === 'landlord' && lease.tenantPhone && !lease.declinedAt;
   return (
-    <Card>
-      <DetailRows rows={rows} />
-    </Card>
+    <ListCard
+      title={format.unit(unit)}
+      badge={<StatusBadge lease={lease} />}
+      lines={[
+        {
+          icon: 'map-marker-outline',
+          text: `${format.label('unitType', unit.type)} · ${isolate(unit.city)}`,
+        },
+        { icon: 'account-outline', text: otherPartyOf(lease) },
+        termLine(lease, format),
+      ]}
+    >
+      <EndingBadges lease={lease} />
+      <LeaseBalance lease={lease} />
+      {canReachTenant ? (
+        <Row align="stretch">
+          <CallButton grow phone={lease.tenantPhone} name={lease.tenantName} />
+          <InviteButton grow lease={lease} />
+        </Row>
+      ) : null}
+    </ListCard>
   );
 }
 
 export default function ContractScreen({ navigation, route }) {
   const { id } = route.params;
-  const query = useContract(id);
+  const query = useLease(id);
   const format = useFormat();
   const footer = () => (
     <Button
@@ -69,23 +71,15 @@ export default function ContractScreen({ navigation, route }) {
             />
           )}
           {lease.landlordGone && <Notice tone="amber" text={t('leases.landlordGone')} />}
-          <ListCard
-            title={format.unit(lease.unit)}
-            badge={<StatusBadge lease={lease} />}
-            lines={[
-              {
-                icon: 'map-marker-outline',
-                text: `${format.label('unitType', lease.unit.type)} · ${lease.unit.city}`,
-              },
-            ]}
-          >
-            <EndsSoonBadge lease={lease} />
-          </ListCard>
-          <Terms lease={lease} />
+          <Summary lease={lease} />
+          <LeaseActions lease={lease} />
+          <CreditActions withDeposit lease={lease} />
+          <LeaseTerms lease={lease} />
+          <PayToCard lease={lease} />
           {lease.party === 'landlord' ? (
-            <LandlordActions lease={lease} />
+            <LeaseDeletion lease={lease} />
           ) : (
-            <TenantActions lease={lease} />
+            <LeaseDecline lease={lease} />
           )}
         </>
       )}

@@ -9,14 +9,13 @@ export default function ContractsScreen({ navigation }) {
   const isLandlord = useSession().role === 'landlord';
   const [q, setQ] = useState('');
   const list = useLeases({ q });
-  const add = isLandlord && {
-    icon: 'plus',
-    label: t('leases.newTitle'),
+  const create = isLandlord && {
+    title: t('leases.newTitle'),
     onPress: () => navigation.navigate('LeaseEditor'),
   };
   const search = isLandlord && <SearchField placeholder={t('leases.search')} onSearch={setQ} />;
   return (
-    <Screen title={t('leases.contractsTitle')} query={list} actions={[add]} scroll={false}>
+    <Screen title={t('leases.contractsTitle')} query={list} create={create} scroll={false}>
       <LeaseList list={list} header={search} filtered={Boolean(q)} />
     </Screen>
   );

@@ -1,76 +1,96 @@
-import { leaseChange, newLease } from 'rental-lease-management/rules/schemas/lease';
-import { AmountField, FormScreen, IconLine, Notice, useServerForm } from '../../components';
+import { termMonths } from 'rental-lease-management/rules/schedule';
+import { newLeaseBy } from 'rental-lease-management/rules/schemas/lease';
+import { FormScreen, IconLine, Notice, useServerForm } from '../../components';
+import { EditorGate } from '../../components/form/EditorGate';
 import { t } from '../../locales';
+import { useFormat } from '../../locales/format';
 import { leaseSaving, useLease } from '../../services/api/leases';
 import { useOffer } from '../../services/api/offers';
-import { useFormat } from '../../locales/format';
-import { EditorGate } from '../../components/form/EditorGate';
-import { TenantFields, TermFields } from '../components/leases/LeaseFields';
+import { useToday } from '../../services/device/today';
+import { ExtraFields, TenantFields, TermFields } from '../components/leases/LeaseFields';
 import {
   blankValues,
   canMove,
   correctionOf,
-  USUAL_MONTHS,
+  correctionSchema,
+  newLeaseOf,
   valuesOfLease,
   valuesOfOffer,
+  valuesOfRenewal,
 } from '../components/leases/leaseValues';
+import { RenewalNotice } from '../components/leases/RenewalNotice';
 import { SchedulePreview } from '../components/leases/SchedulePreview';
-import { useFollowingEnd } from '../components/leases/useFollowingEnd';
 import { UnitField } from '../components/units/UnitField';
 
-function optionsFor({ lease, offer, unitId }) {
-  const draft = `lease:${lease?.id ?? offer?.id ?? unitId ?? 'new'}`;
-  if (!lease) {
-    const defaults = offer ? valuesOfOffer(offer) : blankValues(unitId);
-    return { draft, defaults, schema: newLease };
+function optionsFor({ lease, renewed, offer, unitId }, today) {
+  if (lease) {
+    return {
+      draft: `lease:${lease.id}`,
+      defaults: valuesOfLease(lease),
+      schema: correctionSchema(lease),
+      toInput: (values) => correctionOf(lease, values),
+    };
   }
-  const toInput = (values) => correctionOf(lease, values);
-  return { draft, defaults: valuesOfLease(lease), schema: leaseChange, toInput };
+  const prefilled = (renewed && valuesOfRenewal(renewed)) || (offer && valuesOfOffer(offer, today));
+  return {
+    draft: renewed ? `renewal:${renewed.id}` : `lease:${offer?.id ?? unitId ?? 'new'}`,
+    defaults: prefilled || blankValues(unitId, today),
+    schema: newLeaseBy(today),
+    toInput: (values) => newLeaseOf(values, today),
+  };
 }
 
-function LeaseForm({ title, lease, offer, unitId, onDone }) {
+function LeaseForm({ title, onDone, ...origin }) {
+  const { lease, renewed, offer } = origin;
   const format = useFormat();
+  const options = optionsFor(origin, useToday());
   const form = useServerForm({
     ...leaseSaving(lease?.id),
-    ...optionsFor({ lease, offer, unitId }),
+    ...options,
     doneText: t('leases.saved'),
     onDone,
   });
-  useFollowingEnd(form, lease ? null : (offer?.durationMonths ?? USUAL_MONTHS));
-  const fixedUnit = lease && !canMove(lease) ? lease.unit : offer?.unit;
+  const months = !lease && termMonths(options.defaults.startDate, options.defaults.endDate);
+  const fixedUnit = lease && !canMove(lease) ? lease.unit : (renewed ?? offer)?.unit;
   return (
     <FormScreen title={title} form={form} submit={{ title: t('leases.save') }}>
       {offer && <Notice icon="tag-outline" text={t('leases.fromOffer')} />}
+      {renewed && <RenewalNotice form={form} lease={renewed} />}
       {fixedUnit ? (
         <IconLine icon="office-building-outline" color="text" text={format.unit(fixedUnit)} />
       ) : (
         <UnitField form={form} />
       )}
       <TenantFields {...{ form, lease }} />
-      <TermFields {...{ form, lease }} />
-      <AmountField
-        optional
-        form={form}
-        name="deposit"
-        label={t('leases.deposit')}
-        hint={t('leases.depositHint')}
-      />
-      {(!lease || lease.canEditTerms) && <SchedulePreview form={form} />}
+      <TermFields {...{ form, lease, months }} />
+      {(!lease || lease.canEditTerms) && <SchedulePreview {...{ form, lease }} />}
+      <ExtraFields form={form} />
     </FormScreen>
   );
 }
 
-/** With `id` it corrects a lease. A new one may start from `unitId` or an accepted `offerId`. */
-export default function LeaseEditorScreen({ navigation, route }) {
-  const { id, offerId, unitId } = route.params ?? {};
-  const lease = useLease(id);
+function titleOf({ id, renewsId }) {
+  if (renewsId) return t('leases.renewTitle');
+  return t(id ? 'leases.editTitle' : 'leases.newTitle');
+}
+
+/**
+ * With `id` it corrects a lease. A new one may start from `unitId`, from an accepted `offerId`, or
+ * from the lease that it renews, `renewsId`.
+ */
+export default function LeaseEditorScreen({ navigation, route: { params = {} } }) {
+  const { id, renewsId, offerId, unitId } = params;
+  const lease = useLease(id ?? renewsId);
   const offer = useOffer(offerId);
-  const title = t(id ? 'leases.editTitle' : 'leases.newTitle');
+  const title = titleOf(params);
+  const origin = { unitId, offer: offer.data, [id ? 'lease' : 'renewed']: lease.data };
   const onDone = (saved) =>
-    id ? navigation.goBack() : navigation.replace('Schedule', { leaseId: saved.id });
+    id
+      ? navigation.goBack()
+      : navigation.replace('Schedule', { leaseId: saved.id, created: 'yes' });
   return (
-    <EditorGate title={title} query={id ? lease : offerId && offer}>
-      {() => <LeaseForm {...{ title, unitId, onDone }} lease={lease.data} offer={offer.data} />}
+    <EditorGate title={title} query={id || renewsId ? lease : offerId && offer}>
+      {() => <LeaseForm {...{ title, onDone }} {...origin} />}
     </EditorGate>
   );
 }

@@ -5,8 +5,9 @@ import { t } from '../../locales';
 import { unitSaving, useUnit } from '../../services/api/units';
 import { useFormat } from '../../locales/format';
 import { EditorGate } from '../../components/form/EditorGate';
+import { addedUnitId, useLastPlace } from '../components/units/lastAdded';
 
-function UnitForm({ title, unit = {}, onDone }) {
+function UnitForm({ title, unit, onDone }) {
   const { id, name = '', buildingName = '', city = '', type = 'apartment' } = unit;
   const types = useFormat().options('unitType', UNIT_TYPES);
   const form = useServerForm({
@@ -31,12 +32,18 @@ function UnitForm({ title, unit = {}, onDone }) {
 export default function UnitEditorScreen({ navigation, route }) {
   const { id, returns } = route.params ?? {};
   const query = useUnit(id);
+  const { place, remember } = useLastPlace();
   const title = t(id ? 'units.editTitle' : 'units.newTitle');
-  const onDone = (unit) =>
-    id || returns ? navigation.goBack() : navigation.replace('Unit', { id: unit.id });
+  async function onAdded(unit) {
+    await remember(unit);
+    if (!returns) return navigation.replace('Unit', { id: unit.id });
+    addedUnitId.set(unit.id);
+    navigation.goBack();
+  }
+  if (!id) return place && <UnitForm title={title} unit={place} onDone={onAdded} />;
   return (
-    <EditorGate title={title} query={id && query}>
-      {(unit) => <UnitForm {...{ title, unit, onDone }} />}
+    <EditorGate title={title} query={query}>
+      {(unit) => <UnitForm {...{ title, unit }} onDone={() => navigation.goBack()} />}
     </EditorGate>
   );
 }

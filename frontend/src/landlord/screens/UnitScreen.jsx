@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Screen, Tabs, WriteDialog } from '../../components';
+import { Notice, Screen, Tabs, WriteDialog } from '../../components';
 import { LeaseList } from '../../core/leases/LeaseList';
 import { RequestList } from '../../core/requests/RequestList';
 import { t } from '../../locales';
@@ -41,14 +41,11 @@ export default function UnitScreen({ navigation, route }) {
     },
     { icon: 'trash-can-outline', label: t('units.delete'), onPress: () => setDeleting(true) },
   ];
-  const footer = () =>
-    adds && (
-      <Button
-        icon="plus"
-        title={t(adds.title)}
-        onPress={() => navigation.navigate(adds.route, { unitId: id })}
-      />
-    );
+  const create = query.data &&
+    adds && {
+      title: t(adds.title),
+      onPress: () => navigation.navigate(adds.route, { unitId: id }),
+    };
   const headerOf = (unit) => (
     <>
       <UnitCard unit={unit} />
@@ -57,7 +54,7 @@ export default function UnitScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title={t('units.unitTitle')} {...{ query, actions, footer }} scroll={false}>
+    <Screen title={t('units.unitTitle')} {...{ query, actions, create }} scroll={false}>
       {(unit) => (
         <>
           <List unitId={id} header={headerOf(unit)} />
@@ -71,7 +68,11 @@ export default function UnitScreen({ navigation, route }) {
               doneText={t('units.deleted')}
               onDone={navigation.goBack}
               onClose={() => setDeleting(false)}
-            />
+            >
+              {unit.liveOffers > 0 && (
+                <Notice tone="amber" text={t('units.liveOffers', { count: unit.liveOffers })} />
+              )}
+            </WriteDialog>
           )}
         </>
       )}

@@ -1,27 +1,34 @@
-import { useState } from 'react';
-import { Button, PagedList, Row, Screen, SearchField } from '../../components';
+import { useMemo, useState } from 'react';
+import { Button, FilterChips, PagedList, Row, Screen, SearchField, Stack } from '../../components';
 import { t } from '../../locales';
 import { useUnits } from '../../services/api/units';
-import { UnitCard } from '../components/units/UnitCard';
+import { UnitRow } from '../components/units/UnitRow';
+import { buildingHeadings } from '../components/units/unitText';
 
 export default function UnitsScreen({ navigation }) {
   const [q, setQ] = useState('');
-  const list = useUnits({ q });
+  const [vacant, setVacant] = useState(null);
+  const list = useUnits({ q, vacant });
+  const groupOf = useMemo(() => buildingHeadings(list.items ?? []), [list.items]);
+  const filters = [
+    { value: null, label: t('common.all') },
+    { value: true, label: t('units.vacantOnes') },
+  ];
   const header = (
     <>
       <SearchField placeholder={t('units.search')} onSearch={setQ} />
-      <Row align="stretch">
+      <Row>
+        <Stack grow>
+          <FilterChips
+            label={t('units.filter')}
+            options={filters}
+            value={vacant}
+            onChange={setVacant}
+          />
+        </Stack>
         <Button
           compact
-          grow
-          icon="plus"
-          title={t('units.add')}
-          onPress={() => navigation.navigate('UnitEditor')}
-        />
-        <Button
-          compact
-          grow
-          variant="outline"
+          variant="plain"
           icon="file-document-multiple-outline"
           title={t('units.allLeases')}
           onPress={() => navigation.navigate('Contracts')}
@@ -29,14 +36,16 @@ export default function UnitsScreen({ navigation }) {
       </Row>
     </>
   );
+  const create = { title: t('units.add'), onPress: () => navigation.navigate('UnitEditor') };
   return (
-    <Screen title={t('units.title')} query={list} scroll={false}>
+    <Screen title={t('units.title')} query={list} create={create} scroll={false}>
       <PagedList
-        {...{ list, header }}
-        filtered={Boolean(q)}
+        flush
+        {...{ list, header, groupOf }}
+        filtered={Boolean(q || vacant)}
         empty={{ icon: 'home-city-outline', title: t('units.empty'), text: t('units.emptyHint') }}
         renderItem={(unit) => (
-          <UnitCard unit={unit} onPress={() => navigation.navigate('Unit', { id: unit.id })} />
+          <UnitRow unit={unit} onPress={() => navigation.navigate('Unit', { id: unit.id })} />
         )}
       />
     </Screen>

@@ -1,6 +1,10 @@
 import { usePagedList, useRecord } from './queries';
 
-export const useUnits = (params) => usePagedList('/units', params);
+/** The landlord's units by building, as a `RecordField` takes them. */
+export const unitRecords = { path: '/units', params: { order: 'building' } };
+
+export const useUnits = (params) =>
+  usePagedList(unitRecords.path, { ...unitRecords.params, ...params });
 
 export const useUnit = (id) => useRecord(id && `/units/${id}`);
 

@@ -1,7 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { readPhone } from 'rental-lease-management/rules/phone';
 import {
+  AmountField,
   Card,
+  CheckField,
   DateField,
   DetailRows,
   IconLine,
@@ -12,6 +14,8 @@ import {
 import { t } from '../../../locales';
 import { useFormat } from '../../../locales/format';
 import { RentFields } from '../RentFields';
+import { needsReplaceTable, needsSameTenant } from './leaseValues';
+import { useFollowingEnd } from './useFollowingEnd';
 
 // `lease` is the one being corrected, if any.
 
@@ -26,7 +30,8 @@ function Locked({ rows, reason }) {
 
 function TenantPhone({ form, lease }) {
   const format = useFormat();
-  const typed = readPhone(useWatch({ control: form.control, name: 'tenantPhone' }));
+  const tenantPhone = useWatch({ control: form.control, name: 'tenantPhone' });
+  const typed = readPhone(tenantPhone);
   const label = t('leases.tenantPhone');
   if (lease && !lease.canChangeTenant) {
     const rows = [{ label, value: lease.tenantPhone && format.phone(lease.tenantPhone) }];
@@ -39,25 +44,49 @@ function TenantPhone({ form, lease }) {
       {held && typed && typed !== held && (
         <Notice tone="amber" text={t('leases.numberChange', { phone: format.phone(held) })} />
       )}
-    </>
-  );
-}
-
-export function TenantFields({ form, lease }) {
-  // A tenant who can no longer be replaced goes by their account's name.
-  const isNamed = lease && !lease.canChangeTenant;
-  return (
-    <>
-      <TenantPhone {...{ form, lease }} />
-      {!isNamed && (
-        <TextField form={form} name="tenantName" label={t('leases.tenantName')} optional />
+      {lease && needsSameTenant(lease, { tenantPhone }) && (
+        <CheckField
+          form={form}
+          name="sameTenant"
+          label={t('leases.sameTenant')}
+          hint={t('leases.sameTenantHint')}
+        />
       )}
     </>
   );
 }
 
-export function TermFields({ form, lease }) {
+export function TenantFields({ form, lease }) {
+  return (
+    <>
+      <TenantPhone {...{ form, lease }} />
+      <TextField
+        optional
+        form={form}
+        name="tenantName"
+        label={t('leases.tenantName')}
+        hint={t('leases.tenantNameHint')}
+      />
+    </>
+  );
+}
+
+function TableReplacement({ form, lease }) {
+  if (!needsReplaceTable(lease, useWatch({ control: form.control }))) return null;
+  return (
+    <CheckField
+      form={form}
+      name="replaceTable"
+      label={t('tables.replace')}
+      hint={t('tables.replaceHint')}
+    />
+  );
+}
+
+/** With `months`, the end follows the start by so many. */
+export function TermFields({ form, lease, months }) {
   const format = useFormat();
+  useFollowingEnd(form, months);
   if (lease && !lease.canEditTerms) {
     const rows = [
       { label: t('leases.startDate'), date: lease.startDate },
@@ -78,6 +107,24 @@ export function TermFields({ form, lease }) {
         hint={t('leases.endDateHint')}
       />
       <RentFields form={form} name="rentAmount" />
+      {lease && <TableReplacement {...{ form, lease }} />}
+    </>
+  );
+}
+
+export function ExtraFields({ form }) {
+  const field = (name) => ({
+    form,
+    name,
+    optional: true,
+    label: t(`leases.${name}`),
+    hint: t(`leases.${name}Hint`),
+  });
+  return (
+    <>
+      <AmountField {...field('deposit')} />
+      <TextField {...field('paymentNote')} />
+      <TextField multiline {...field('terms')} />
     </>
   );
 }

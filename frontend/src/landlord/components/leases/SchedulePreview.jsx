@@ -1,48 +1,109 @@
 import { useWatch } from 'react-hook-form';
 import { LAST_PERIODS } from 'rental-lease-management/rules/enums';
-import { toDecimal, toHalalas } from 'rental-lease-management/rules/money';
+import { toDecimal } from 'rental-lease-management/rules/money';
+import { sentRow } from 'rental-lease-management/rules/payment-table';
 import { isEvenTerm, leaseSchedule } from 'rental-lease-management/rules/schedule';
-import { leaseTerms } from 'rental-lease-management/rules/schemas/lease';
-import { ChoiceField, DateText, Notice } from '../../../components';
+import { Button, ChoiceField, Notice } from '../../../components';
 import { t } from '../../../locales';
 import { useFormat } from '../../../locales/format';
-import { PaymentTable } from '../PaymentTable';
+import { PaymentTable, renderDueDate } from '../PaymentTable';
+import { EditableTable } from './EditableTable';
+import { rowsOfForm, termOf } from './formTable';
+import { changesTerms, termsKey } from './leaseValues';
+import { PaidThroughField } from './PaidThroughField';
 
-export const renderDueDate = ({ dueDate }) => <DateText value={dueDate} />;
-
-/** The installments that the form's terms give, after the choice that an uneven term needs. */
-export function SchedulePreview({ form }) {
+/** The choice that an uneven term needs, with what each answer makes of the last installment. */
+function LastPeriodField({ form, term }) {
   const format = useFormat();
-  const values = useWatch({ control: form.control });
-  const { data: terms } = leaseTerms.safeParse({ ...values, lastPeriod: 'full' });
-  if (!terms) return <Notice icon="calendar-month-outline" text={t('leases.previewHint')} />;
+  function option(lastPeriod) {
+    const { amount } = leaseSchedule({ ...term, lastPeriod }).at(-1);
+    return {
+      value: lastPeriod,
+      label: t(`leases.lastPeriods.${lastPeriod}`),
+      text: t('leases.lastPayment', { amount: format.money(toDecimal(Math.max(0, amount))) }),
+    };
+  }
+  return (
+    <ChoiceField
+      cards
+      form={form}
+      name="lastPeriod"
+      label={t('leases.lastPeriod')}
+      hint={t('leases.lastPeriodHint')}
+      options={LAST_PERIODS.map(option)}
+    />
+  );
+}
 
-  const scheduleFor = (lastPeriod) =>
-    leaseSchedule({ ...terms, rentAmount: toHalalas(terms.rentAmount), lastPeriod });
-  const even = isEvenTerm(terms);
-  const option = (value) => ({
-    value,
-    label: t(`leases.lastPeriods.${value}`),
-    text: t('leases.lastPayment', {
-      amount: format.money(toDecimal(Math.max(0, scheduleFor(value).at(-1).amount))),
-    }),
-  });
-  const rows = (even || values.lastPeriod) && scheduleFor(even ? null : values.lastPeriod);
+/** The formula's table until "Edit payments". From then on the form holds rows of its own. */
+function NewTable({ form, values, term, rows }) {
+  const { installments } = values;
+  const setRows = (next) => form.setValue('installments', next, { shouldValidate: false });
+  function startEditing() {
+    form.setValue('tableTerms', termsKey(values));
+    setRows(rows.map(sentRow));
+  }
+  const title = t('leases.preview');
+  if (!installments) {
+    return (
+      <>
+        <PaymentTable {...{ title, rows }} renderWhen={renderDueDate} />
+        <Button
+          compact
+          variant="tinted"
+          icon="table-edit"
+          title={t('tables.edit')}
+          onPress={startEditing}
+        />
+      </>
+    );
+  }
+  const others = (edited) => installments.filter((_, key) => key !== edited?.key);
   return (
     <>
-      {!even && (
-        <ChoiceField
-          cards
-          form={form}
-          name="lastPeriod"
-          label={t('leases.lastPeriod')}
-          hint={t('leases.lastPeriodHint')}
-          options={LAST_PERIODS.map(option)}
-        />
+      {values.tableTerms !== termsKey(values) && (
+        <Notice tone="amber" text={t('tables.termsChanged')} />
       )}
-      {rows && rows.at(-1).amount > 0 && (
+      <EditableTable
+        {...{ title, rows, term }}
+        onSave={(edited, row) =>
+          setRows(
+            edited
+              ? installments.map((old, key) => (key === edited.key ? row : old))
+              : [...installments, row],
+          )
+        }
+        onRemove={(edited) => setRows(others(edited))}
+      />
+      <Button
+        compact
+        variant="plain"
+        icon="restore"
+        title={t('tables.recalculate')}
+        onPress={() => setRows(null)}
+      />
+    </>
+  );
+}
+
+/** The installments that saving would give. `lease` is the one being corrected, if any. */
+export function SchedulePreview({ form, lease }) {
+  const values = useWatch({ control: form.control });
+  const anyTerm = termOf(values, 'full');
+  if (!anyTerm) return <Notice icon="calendar-month-outline" text={t('leases.previewHint')} />;
+
+  const even = isEvenTerm(anyTerm);
+  const term = termOf(values, even ? null : values.lastPeriod);
+  const rows = term && rowsOfForm(values, term);
+  const keepsItsTable = lease?.tableEdited && !changesTerms(lease, values);
+  return (
+    <>
+      {!even && <LastPeriodField form={form} term={anyTerm} />}
+      {rows && lease && !keepsItsTable && (
         <PaymentTable title={t('leases.preview')} rows={rows} renderWhen={renderDueDate} />
       )}
+      {rows && !lease && <NewTable {...{ form, values, term, rows }} />}
+      {rows && !lease && <PaidThroughField {...{ form, values, rows }} />}
     </>
   );
 }

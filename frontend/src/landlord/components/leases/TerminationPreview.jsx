@@ -1,29 +1,34 @@
-import { ledgerOfSchedule, terminationEffect } from 'rental-lease-management/rules/effects';
 import { sumOf, toDecimal, toHalalas } from 'rental-lease-management/rules/money';
 import { Card, DetailRows, Notice } from '../../../components';
+import { isPositive } from '../../../core/payments/wording';
 import { t } from '../../../locales';
-import { PaymentTable } from '../PaymentTable';
-import { renderDueDate } from './SchedulePreview';
+import { useCredit } from '../../../services/api/ledger';
+import { PaymentTable, renderDueDate } from '../PaymentTable';
+import { MoneyShift } from './MoneyShift';
 
-/** What terminating on `date` would do to a lease's `schedule`. */
-export function TerminationPreview({ schedule, date }) {
-  const effect = terminationEffect(ledgerOfSchedule(schedule), date);
+/** The `terminationEffect` on a lease, beside its deposit: all that the two have left to settle. */
+export function TerminationPreview({ lease, effect }) {
+  const returned = useCredit(lease.id).data?.depositReturned ?? '0.00';
+  const depositHeld = toDecimal(Math.max(0, toHalalas(lease.deposit) - toHalalas(returned)));
   const [cancelled, owed] = [effect.cancelled, effect.owed].map((rows) =>
     rows.map((row) => ({ ...row, amount: toHalalas(row.amount) })),
   );
   const totals = [
-    { label: t('leases.cancelledSum'), amount: toDecimal(sumOf(cancelled, (row) => row.amount)) },
     { label: t('leases.owedSum'), amount: effect.staysOwed, color: owed[0] ? 'error' : 'text' },
-    { label: t('leases.paidAhead'), amount: effect.paidAhead },
+    { label: t('leases.credit'), amount: effect.credit },
+    { label: t('leases.depositHeld'), amount: depositHeld },
+    { label: t('leases.cancelledSum'), amount: toDecimal(sumOf(cancelled, (row) => row.amount)) },
   ];
   const table = (title, rows) =>
     rows.length > 0 && <PaymentTable {...{ title, rows }} renderWhen={renderDueDate} />;
   return (
     <>
+      {effect.blocked && <Notice tone="red" text={t('leases.creditSpent')} />}
       <Card>
         <DetailRows rows={totals} />
       </Card>
-      {toHalalas(effect.paidAhead) > 0 && <Notice tone="amber" text={t('leases.paidAheadHint')} />}
+      <MoneyShift effect={{ covers: effect.covers, reopens: effect.reopens }} />
+      {[effect.credit, depositHeld].some(isPositive) && <Notice text={t('leases.settleHint')} />}
       {table(t('leases.owedRows'), owed)}
       {table(t('leases.cancelledRows'), cancelled)}
     </>

@@ -1,26 +1,35 @@
+import { isolate } from 'rental-lease-management/rules/format';
 import { Badge, ListCard } from '../../../components';
 import { tenantOf } from '../../../core/leases/tenantOf';
 import { t } from '../../../locales';
 import { useFormat } from '../../../locales/format';
-import { placeOf, UNIT_ICONS } from './unitText';
+import { occupancyOf, placeOf, UNIT_ICONS } from './unitText';
 
-export function UnitCard({ unit, onPress }) {
+export function UnitCard({ unit }) {
   const format = useFormat();
-  const lease = unit.activeLease;
-  const occupancy = t(lease ? 'units.let' : 'units.vacant');
+  const { activeLease, upcomingLease } = unit;
+  const leaseLine = (icon, key, lease, date) => ({
+    icon,
+    text: t(key, { tenant: tenantOf(lease), date: format.date(date) }),
+    caption: format.hijri(date),
+  });
   return (
     <ListCard
-      title={unit.name}
-      badge={<Badge tone={lease ? 'green' : 'gray'} label={occupancy} />}
+      title={isolate(unit.name)}
+      badge={<Badge {...occupancyOf(unit)} />}
       lines={[
         { icon: UNIT_ICONS[unit.type], text: format.label('unitType', unit.type) },
         { icon: 'map-marker-outline', text: placeOf(unit) },
-        lease && {
-          icon: 'account-outline',
-          text: t('units.letUntil', { tenant: tenantOf(lease), date: format.date(lease.endDate) }),
-        },
+        activeLease &&
+          leaseLine('account-outline', 'units.rentedUntil', activeLease, activeLease.lastDay),
+        upcomingLease &&
+          leaseLine(
+            'account-clock-outline',
+            'units.rentedFrom',
+            upcomingLease,
+            upcomingLease.startDate,
+          ),
       ]}
-      onPress={onPress}
     />
   );
 }

@@ -1,34 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatUnit } from 'rental-lease-management/rules/format';
-import { Notice, RecordField } from '../../../components';
+import { useEffect, useState } from 'react';
+import { formatUnit, isolate } from 'rental-lease-management/rules/format';
+import { Button, RecordField, Row, Stack } from '../../../components';
 import { t } from '../../../locales';
-import { useUnits } from '../../../services/api/units';
-import { UNIT_ICONS } from './unitText';
+import { unitRecords } from '../../../services/api/units';
+import { addedUnitId } from './lastAdded';
+import { occupancyOf, UNIT_ICONS } from './unitText';
 
 const describe = (unit) => ({
   title: formatUnit(unit),
-  text: `${unit.city} · ${t(unit.activeLease ? 'units.let' : 'units.vacant')}`,
+  text: `${isolate(unit.city)} · ${occupancyOf(unit).label}`,
   icon: UNIT_ICONS[unit.type],
 });
 
-/** Picks the form's `unitId`. A landlord with no unit yet can add one and come back. */
+/** Picks the form's `unitId`. A unit that is added from here is picked on return. */
 export function UnitField({ form }) {
   const navigation = useNavigation();
-  const hasNone = useUnits().items?.length === 0;
-  const empty = { title: t('units.empty'), text: t('units.emptyHint') };
-  const add = {
-    title: t('units.add'),
-    onPress: () => navigation.navigate('UnitEditor', { returns: true }),
-  };
+  const [asked, setAsked] = useState(false);
+  const { setValue } = form;
+  useEffect(() => {
+    if (asked)
+      return addedUnitId.subscribe((id) => setValue('unitId', id, { shouldValidate: true }));
+  }, [asked, setValue]);
+
+  function add() {
+    setAsked(true);
+    navigation.navigate('UnitEditor', { returns: 'yes' });
+  }
   return (
-    <>
-      {hasNone && <Notice text={empty.text} action={add} />}
+    <Stack gap={0}>
       <RecordField
-        {...{ form, describe, empty }}
+        {...{ form, describe }}
+        {...unitRecords}
         name="unitId"
         label={t('units.unit')}
-        path="/units"
+        empty={{ title: t('units.empty'), text: t('units.emptyHint') }}
       />
-    </>
+      <Row>
+        <Button compact variant="plain" icon="plus" title={t('units.add')} onPress={add} />
+      </Row>
+    </Stack>
   );
 }
