@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { MINUTE } from '../../rules/dates.js';
-import { assertRefused, signUp } from './support/client.js';
+import { assertRefused, clientFor, signUp } from './support/client.js';
 import { readPdf } from './support/read-pdf.js';
 import { everythingStored, startServer } from './support/server.js';
 import { LEASE_A, newTenancy, OFFER, REQUEST, UNIT } from './support/tenancy.js';
@@ -10,6 +10,8 @@ import { LEASE_A, newTenancy, OFFER, REQUEST, UNIT } from './support/tenancy.js'
 let server;
 before(async () => (server = await startServer({ now: '2025-05-15T09:00:00Z' })));
 after(() => server.close());
+
+const IBAN = 'SA0380000000608010167519';
 
 const withKey = () => ({ 'idempotency-key': randomUUID() });
 
@@ -19,6 +21,11 @@ async function busyTenancy(names) {
     await signUp(server, 'landlord', { fullName: names[0] }),
     await signUp(server, 'tenant', { fullName: names[1] }),
   ];
+  await landlord.patch(
+    '/me',
+    { payTo: { iban: IBAN, accountName: names[0], contactPhone: landlord.phone, note: names[0] } },
+    withKey(),
+  );
   const a = await newTenancy(server, { landlord, tenant, tenantName: tenant.fullName });
   const receiptPath = await a.receipt();
   a.paid = await a.approve(
@@ -40,12 +47,6 @@ async function busyTenancy(names) {
     tenantName: tenant.fullName,
   };
   a.upcoming = await landlord.post('/leases', { ...upcoming, unitId: a.unit.id }, withKey());
-  const declined = await landlord.post(
-    '/leases',
-    { ...upcoming, unitId: (await landlord.post('/units', UNIT)).id },
-    withKey(),
-  );
-  await tenant.post(`/leases/${declined.id}/decline`);
   a.offer = await landlord.post('/offers', { ...OFFER, unitId: a.unit.id });
   return a;
 }
@@ -58,6 +59,9 @@ async function assertForgotten(person, reader, documentId) {
     traces,
   );
   assert.equal((await person.call('GET', '/me')).status, 401);
+  const { refreshToken } = person;
+  const refresh = await clientFor(server).call('POST', '/auth/refresh', { refreshToken });
+  assertRefused(refresh, 401, 'account_deleted');
 }
 
 test('a deleted tenant leaves no name or number, and the landlord keeps the money and receipts', async () => {
@@ -112,4 +116,36 @@ test('a landlord must end active leases first, and then leaves their leases clos
     [],
   );
   await assert.rejects(server.parts.files.read(a.offer.pdfPath), { code: 'ENOENT' });
+});
+
+test("deleting the account that declined a lease changes nothing on it, and its number's next account doesn't get it", async () => {
+  const a = await newTenancy(server, { tenantName: 'Realtenant' });
+  const paid = await a.record(1, '15000');
+  await a.tenant.post(`/leases/${a.lease.id}/decline`);
+  const read = async () => [
+    await a.landlord.get(`/leases/${a.lease.id}`),
+    await a.landlord.get(`/documents/${paid.documentId}`),
+    await readPdf(await a.landlord.get(`/documents/${paid.documentId}/pdf`)),
+  ];
+  const before = await read();
+  assert.match(before[2].join(), /Realtenant/);
+  await a.tenant.delete('/me');
+  assert.deepEqual(await read(), before);
+
+  server.clock.advance(MINUTE);
+  const next = await signUp(server, 'tenant', { phone: a.tenant.phone });
+  assert.deepEqual(await next.list('/leases'), []);
+});
+
+test('the tenant of a deleted landlord is told, and is asked for no rent that cannot be paid', async () => {
+  const a = await newTenancy(server, { startDate: '2024-01-01', endDate: '2024-12-31' });
+  await server.db.deleteFrom('notifications').where('userId', '=', a.tenant.id).execute();
+  await a.submit(1, '15000');
+  await a.landlord.delete('/me');
+
+  const titles = (await a.tenant.list('/notifications')).map(({ title }) => title);
+  assert.ok(titles.includes('حذف المؤجر حسابه'));
+  assert.equal(titles.length, 2, 'The other is of the withdrawn payment');
+  const home = await a.tenant.get('/home');
+  assert.deepEqual([home.overdueCount, home.nextDue], [0, null]);
 });

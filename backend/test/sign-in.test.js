@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '../../rules/dates.js';
+import { digest } from '../src/secrets.js';
 import { assertRefused, clientFor, newPhone, signUp, verifiedSession } from './support/client.js';
 import { everythingStored, startServer } from './support/server.js';
 
@@ -89,6 +90,30 @@ test('the fifth wrong code kills the code, and a resend does not restart the cou
   assertRefused(await verify(phone, wrongCode(phone)), 422, 'code_wrong');
   assertRefused(await verify(phone, wrongCode(phone)), 429, 'too_many_tries');
   assertRefused(await verify(phone, server.lastCode(phone)), 422, 'code_expired');
+});
+
+test('a send within the minute says whether the last code still works, and how long to wait', async () => {
+  const phone = newPhone();
+  await send(phone);
+  server.clock.advance(15_000);
+  assertRefused(await send(phone), 429, 'code_too_soon');
+  for (let tries = 0; tries < 5; tries++) await verify(phone, wrongCode(phone));
+  const refused = await send(phone);
+  assertRefused(refused, 429, 'code_wait');
+  assert.equal(refused.body.retryAfter, 45);
+
+  server.clock.advance(45_000);
+  await send(phone);
+  await verify(phone, server.lastCode(phone));
+  assertRefused(await send(phone), 429, 'code_wait');
+});
+
+test('a code sent while the clock was a year ahead holds no later one back', async () => {
+  const phone = newPhone();
+  server.clock.advance(365 * DAY);
+  await send(phone);
+  server.clock.advance(-365 * DAY);
+  assert.equal((await send(phone)).status, 200);
 });
 
 test('the count starts again after a success', async () => {
@@ -183,6 +208,21 @@ test('sign-out ends this session and no other', async () => {
       await statusOfMe(otherDevice.accessToken),
     ],
     [401, 401, 200],
+  );
+});
+
+test("a refresh token's hash ends its session, also after the token was replaced", async () => {
+  const person = await signUp(server, 'tenant');
+  server.clock.advance(MINUTE);
+  const otherDevice = await verifiedSession(server, person.phone);
+  const renewed = (await refresh(person.refreshToken)).body;
+  const refreshTokenHash = digest(person.refreshToken);
+  assert.equal((await refresh(refreshTokenHash)).status, 401);
+  for (let repeat = 0; repeat < 2; repeat++)
+    await nobody.post('/auth/revoke', { refreshTokenHash });
+  assert.deepEqual(
+    [await statusOfMe(renewed.accessToken), await statusOfMe(otherDevice.accessToken)],
+    [401, 200],
   );
 });
 

@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { ROLES } from '../../../rules/enums.js';
-import { codeAnswer, codeRequest } from '../../../rules/schemas/account.js';
-import { refreshSession, signOut } from '../services/accounts/sessions.js';
-import { sendCode, verifyCode } from '../services/accounts/sign-in.js';
-import { count, text } from './common.js';
-import { userReply } from './me.js';
+import { codeRequest, signInAnswer } from '../../../rules/schemas/account.js';
+import { sendCode } from '../services/accounts/code-sending.js';
+import { refreshSession, revokeSession, signOut } from '../services/accounts/sessions.js';
+import { verifyCode } from '../services/accounts/sign-in.js';
+import { text } from './common.js';
+import { codeSent, userReply } from './me.js';
 
 const tokens = z.object({ accessToken: text, refreshToken: text });
 
@@ -30,17 +31,18 @@ export default [
     url: '/auth/otp/send',
     access: 'public',
     sendsCode: true,
-    summary: 'Send a sign-in code',
+    summary: 'Send a sign-in code. Of the 429s, code_too_soon means that the last code still works',
     body: codeRequest,
-    reply: z.object({ resendAfter: count.describe('Seconds') }),
+    reply: codeSent,
     handle: (context, { body }) => sendCode(context, body),
   },
   {
     method: 'POST',
     url: '/auth/otp/verify',
     access: 'public',
-    summary: 'Sign in. The user is null when new. A wrong code is 422, the fifth 429',
-    body: codeAnswer,
+    summary:
+      'Sign in. The user is null when new. A wrong code is 422, the fifth 429. An account unused for 180 days is 409 name_needed, and the code stays good',
+    body: signInAnswer,
     reply: tokens.extend({ user: userReply.nullable() }),
     handle: (context, { body }) => verifyCode(context, body),
   },
@@ -48,7 +50,7 @@ export default [
     method: 'POST',
     url: '/auth/refresh',
     access: 'public',
-    summary: 'Replace both tokens',
+    summary: 'Replace both tokens. The 401 is account_deleted once the account is gone',
     body: z.object({ refreshToken: z.string() }),
     reply: tokens,
     handle: (context, { body }) => refreshSession(context, body),
@@ -59,5 +61,18 @@ export default [
     access: 'session',
     summary: 'End this session',
     handle: (context) => signOut(context),
+  },
+  {
+    method: 'POST',
+    url: '/auth/revoke',
+    access: 'public',
+    summary: 'End a session whose tokens were already wiped, as after a sign-out made offline',
+    body: z.object({
+      refreshTokenHash: z
+        .string()
+        .regex(/^[0-9a-f]{64}$/)
+        .describe('SHA-256 of its refresh token, in lower-case hex'),
+    }),
+    handle: (context, { body }) => revokeSession(context, body),
   },
 ];

@@ -1,8 +1,15 @@
 import * as z from 'zod';
 import { LOCALES, ROLES } from '../../../rules/enums.js';
-import { newProfile, profileChange } from '../../../rules/schemas/account.js';
+import {
+  codeAnswer,
+  codeRequest,
+  newProfile,
+  profileChange,
+} from '../../../rules/schemas/account.js';
 import { deleteAccount } from '../services/accounts/account-deletion.js';
-import { changeProfile, createProfile, presentUser } from '../services/accounts/profile.js';
+import { presentUser } from '../services/accounts/account-rows.js';
+import { changeNumber, sendMoveCode } from '../services/accounts/number-move.js';
+import { changeProfile, createProfile } from '../services/accounts/profile.js';
 import { count, day, moment, text, uuid } from './common.js';
 
 const payTo = z.object({
@@ -34,6 +41,11 @@ export const userReply = z.object({
   createdAt: moment,
 });
 
+export const codeSent = z.object({
+  resendAfter: count.describe('Seconds'),
+  uncertain: z.boolean().describe('The text may be late, or not come'),
+});
+
 export default [
   {
     method: 'POST',
@@ -59,6 +71,26 @@ export default [
     body: profileChange,
     reply: userReply,
     handle: (context, { body }) => changeProfile(context, body),
+  },
+  {
+    method: 'POST',
+    url: '/me/phone/send',
+    sendsCode: true,
+    keyless: true,
+    summary: 'Send a code to the number that the account is to move to',
+    body: codeRequest,
+    reply: codeSent,
+    handle: (context, { body }) => sendMoveCode(context, body),
+  },
+  {
+    method: 'POST',
+    url: '/me/phone',
+    keyless: true,
+    summary:
+      'Move the account and its leases to that number, and end its other sessions. 409 if the number has an account',
+    body: codeAnswer,
+    reply: userReply,
+    handle: (context, { body }) => changeNumber(context, body),
   },
   {
     method: 'DELETE',

@@ -49,6 +49,10 @@ export const errors = {
     'لهذا الرقم حساب آخر، فلا يمكن نقل حسابك إليه.',
     "That number has another account, so yours can't move to it.",
   ],
+  number_has_no_account: [
+    'لا يوجد حساب بهذا الرقم.',
+    'No account has that number, or last had it.',
+  ],
   number_on_own_lease: [
     'هذا رقم المستأجر في أحد عقودك. عدّل ذلك العقد أولًا.',
     "That is the tenant's number on one of your leases. Edit that lease first.",

@@ -22,3 +22,13 @@ export const leasesToTellOf = (db) =>
     .select(['leases.id', 'leases.landlordId', 'leases.tenantId'])
     .select(['units.name as unitName', 'units.buildingName'])
     .orderBy('leases.startDate', 'desc');
+
+/** Tells the caller's tenants who have something left to pay. */
+export async function tellOwingTenants(context, event) {
+  const owing = await leasesToTellOf(context.db)
+    .where('leases.landlordId', '=', context.user.id)
+    .where('leases.tenantId', 'is not', null)
+    .where('leases.remaining', '>', 0)
+    .execute();
+  await tellEachOnce(context, owing, { to: 'tenant', event });
+}

@@ -1,4 +1,5 @@
-import { leasesToTellOf, tellEachOnce } from './announcements.js';
+import { accountById } from './account-rows.js';
+import { tellOwingTenants } from './announcements.js';
 
 const COLUMNS = {
   iban: 'iban',
@@ -21,25 +22,13 @@ const givenColumns = (payTo) =>
  * may have saved another IBAN in their bank.
  */
 export async function changePayTo(context, payTo) {
-  const { db, user, now } = context;
+  const { user, now } = context;
   const columns = payTo ? givenColumns(payTo) : NO_PAY_TO;
-  const held = await db
-    .selectFrom('users')
-    .select(['iban', 'ibanChangedAt'])
-    .where('id', '=', user.id)
-    .executeTakeFirst();
+  const held = await accountById(context, user.id);
   // Removing it and then giving another is a change too.
   const hadOne = held.iban || held.ibanChangedAt;
   if (!hadOne || columns.iban === undefined || columns.iban === held.iban) return columns;
 
-  const owing = await leasesToTellOf(db)
-    .where('leases.landlordId', '=', user.id)
-    .where('leases.tenantId', 'is not', null)
-    .where('leases.remaining', '>', 0)
-    .execute();
-  await tellEachOnce(context, owing, {
-    to: 'tenant',
-    event: columns.iban ? 'iban_changed' : 'iban_removed',
-  });
+  await tellOwingTenants(context, columns.iban ? 'iban_changed' : 'iban_removed');
   return { ...columns, ibanChangedAt: now };
 }

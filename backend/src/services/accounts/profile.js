@@ -1,23 +1,12 @@
-import { ROLES } from '../../../../rules/enums.js';
 import { searchTextOf } from '../../database/filters.js';
 import { conflict, found } from '../../refusal.js';
 import { action } from '../common/context.js';
 import { linkLeases } from '../leases/lease-links.js';
 import { lockLandlords, lockPhones } from '../common/locks.js';
+import { accountById, presentUser, updateAccount } from './account-rows.js';
 import { changePayTo } from './pay-to-change.js';
 
 const DEFAULT_REMIND_DAYS = 3;
-
-export const presentUser = (user) => ({
-  ...user,
-  roles: ROLES.filter((role) => user[`${role}Since`]),
-  payTo: {
-    iban: user.iban,
-    accountName: user.accountName,
-    contactPhone: user.contactPhone,
-    note: user.payToNote,
-  },
-});
 
 export const createProfile = action(async (context, { fullName, role, locale = 'ar' }) => {
   const { db, session, now } = context;
@@ -47,13 +36,11 @@ export const createProfile = action(async (context, { fullName, role, locale = '
     })
     .execute();
   await linkLeases(context, phone);
-  return presentUser(
-    await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
+  return presentUser(await accountById(context, id));
 });
 
 export const changeProfile = action(async (context, { payTo, ...change }) => {
-  const { db, user, now } = context;
+  const { user, now } = context;
   const columns = { lastUsedAt: now, ...change };
   if (payTo !== undefined) {
     await lockLandlords(context, user.id);
@@ -64,12 +51,5 @@ export const changeProfile = action(async (context, { payTo, ...change }) => {
   if (change.fullName) columns.searchText = searchTextOf(change.fullName);
   if (change.activeRole)
     columns[`${change.activeRole}Since`] = user[`${change.activeRole}Since`] ?? now;
-  const changed = await db
-    .updateTable('users')
-    .set(columns)
-    .where('id', '=', user.id)
-    .where('deletedAt', 'is', null)
-    .returningAll()
-    .executeTakeFirst();
-  return presentUser(found(changed));
+  return presentUser(found(await updateAccount(context, user.id, columns)));
 });

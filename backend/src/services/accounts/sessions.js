@@ -4,13 +4,15 @@ import { newId } from '../../database/ids.js';
 import { Refusal } from '../../refusal.js';
 import { digest, randomToken } from '../../secrets.js';
 import { action } from '../common/context.js';
-import { presentUser } from './profile.js';
 import { lockSession } from '../common/locks.js';
+import { accountOf, presentUser, updateAccount } from './account-rows.js';
 
 const TOKEN_LIVES = { access: 15 * MINUTE, refresh: 30 * DAY };
 const SESSION_LIFE = 180 * DAY;
 
-async function issueTokens({ db, fromNow }, session, parentHash) {
+/** No use of an account goes without new tokens for long, so this is where its use is noted. */
+async function issueTokens(context, session, parentHash) {
+  const { db, now, fromNow } = context;
   const tokens = { access: randomToken(), refresh: randomToken() };
   const rows = Object.entries(tokens).map(([kind, token]) => ({
     id: digest(token),
@@ -20,17 +22,14 @@ async function issueTokens({ db, fromNow }, session, parentHash) {
     expiresAt: earlierOf(fromNow(TOKEN_LIVES[kind]), session.expiresAt),
   }));
   await db.insertInto('tokens').values(rows).execute();
+  await updateAccount(context, session.userId, { lastUsedAt: now });
   return { accessToken: tokens.access, refreshToken: tokens.refresh };
 }
 
 /** A new number's session holds the id that its account will take. */
 export async function startSession(context, phone) {
   const { db, fromNow } = context;
-  const user = await db
-    .selectFrom('users')
-    .selectAll()
-    .where('phone', '=', phone)
-    .executeTakeFirst();
+  const user = await accountOf(context, phone);
   const session = {
     id: newId(),
     userId: user?.id ?? newId(),
@@ -60,12 +59,22 @@ const readCaller = compiledOnce((db, { hash, now }) =>
 export async function identify(parts, accessToken) {
   const now = parts.clock().toISOString();
   const [row] = await readCaller(parts, { hash: digest(accessToken), now });
-  if (!row) return {};
+  if (!row || row.deletedAt) return {};
   const { sessionId, userId, newPhone, ...user } = row;
   return { session: { id: sessionId, userId, newPhone }, user: user.id ? user : null };
 }
 
 const deleteSession = (db, id) => db.deleteFrom('sessions').where('id', '=', id).execute();
+
+/** Ends the sessions that match a condition, but for one. */
+export async function endSessions(context, matches, keptId) {
+  const sessions = context.db.selectFrom('sessions').select('id').where(matches).orderBy('id');
+  for (const { id } of await sessions.execute()) {
+    if (id === keptId) continue;
+    await lockSession(context, id);
+    await deleteSession(context.db, id);
+  }
+}
 
 const rotateTokens = action(async (context, refreshToken) => {
   const { db, now } = context;
@@ -73,10 +82,12 @@ const rotateTokens = action(async (context, refreshToken) => {
   const presented = sessionOfToken(db, hash, 'refresh', now);
   await lockSession(context, presented.select('sessions.id'));
   const session = await presented
+    .leftJoin('users', 'users.id', 'sessions.userId')
     .selectAll('sessions')
-    .select('tokens.parentHash')
+    .select(['tokens.parentHash', 'users.deletedAt'])
     .executeTakeFirst();
   if (!session) return null;
+  if (session.deletedAt) throw new Refusal(401, 'account_deleted');
 
   // The last token used may come again, since its reply can be lost. Any older one was copied.
   if (session.lastRefreshHash !== hash && session.lastRefreshHash !== session.parentHash) {
@@ -97,8 +108,12 @@ export async function refreshSession(context, { refreshToken }) {
   return tokens;
 }
 
-export const signOut = action(async (context) => {
-  const { db, session } = context;
-  await lockSession(context, session.id);
-  await deleteSession(db, session.id);
+export const signOut = action((context) =>
+  endSessions(context, (eb) => eb('id', '=', context.session.id)),
+);
+
+/** A device that signed out offline keeps only this hash, which can end a session but not use it. */
+export const revokeSession = action((context, { refreshTokenHash }) => {
+  const token = context.db.selectFrom('tokens').select('sessionId');
+  return endSessions(context, (eb) => eb('id', '=', token.where('id', '=', refreshTokenHash)));
 });

@@ -6,6 +6,9 @@ export default ({ landlord, open, own }) => ({
   'POST /auth/otp/verify': open({ phone: newPhone(), code: '000000' }),
   'POST /auth/refresh': open({ refreshToken: landlord.refreshToken }),
   'POST /auth/sign-out': own(),
+  'POST /auth/revoke': open({ refreshTokenHash: '0'.repeat(64) }),
+  'POST /me/phone/send': own({ phone: newPhone() }),
+  'POST /me/phone': own({ phone: newPhone(), code: '000000' }),
   'POST /me': own({ fullName: 'سارة', role: 'tenant' }),
   'GET /me': own(),
   'PATCH /me': own({
@@ -14,6 +17,7 @@ export default ({ landlord, open, own }) => ({
     pushToken: 'token',
     locale: 'en',
     activeRole: 'landlord',
+    payTo: { iban: 'SA0380000000608010167519', note: 'حوالة' },
   }),
   'DELETE /me': own(),
 });
