@@ -5,7 +5,7 @@ import { MINUTE } from '../../rules/dates.js';
 import { assertRefused, clientFor, signUp } from './support/client.js';
 import { readPdf } from './support/read-pdf.js';
 import { everythingStored, startServer } from './support/server.js';
-import { LEASE_A, newTenancy, OFFER, REQUEST, UNIT } from './support/tenancy.js';
+import { LEASE_A, newTenancy, OFFER, REQUEST } from './support/tenancy.js';
 
 let server;
 before(async () => (server = await startServer({ now: '2025-05-15T09:00:00Z' })));
@@ -47,6 +47,7 @@ async function busyTenancy(names) {
     tenantName: tenant.fullName,
   };
   a.upcoming = await landlord.post('/leases', { ...upcoming, unitId: a.unit.id }, withKey());
+  await landlord.patch(`/units/${a.unit.id}`, { city: 'جدة' }, withKey());
   a.offer = await landlord.post('/offers', { ...OFFER, unitId: a.unit.id });
   return a;
 }

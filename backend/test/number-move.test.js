@@ -81,7 +81,7 @@ test("a move is refused to the same number, another account's, or one's own tena
   const [person, other] = [await signUp(server, 'landlord'), await signUp(server, 'tenant')];
   const same = await person.call('POST', '/me/phone/send', { phone: person.phone });
   assertRefused(same, 422, 'number_unchanged');
-  assertRefused(await move(person, other.phone), 409, 'number_taken');
+  assertRefused(await move(person, other.phone), 409, 'phone_taken');
   const { tenantPhone } = await leaseTo(person, newPhone());
   assertRefused(await move(person, tenantPhone), 409, 'number_on_own_lease');
   assert.equal((await person.get('/me')).phone, person.phone);
@@ -150,7 +150,9 @@ test('wrong names count as wrong codes, and free nothing', async () => {
 async function recycledTenancy() {
   const a = await newTenancy(server);
   a.paid = await a.approve(await a.submit(1, '15000'));
-  server.clock.advance(180 * DAY);
+  server.clock.advance(90 * DAY);
+  await a.landlord.signInAgain();
+  server.clock.advance(90 * DAY);
   const { body } = await (await startSignIn(a.tenant.phone))({ newHolder: true });
   assert.equal(body.user, null);
   a.holder = clientFor(server, body.accessToken);
@@ -173,7 +175,7 @@ test("a number's new holder inherits nothing, and the landlord no longer has it 
 test('the operator gives a freed account a number, and it has all of its records', async () => {
   const a = await recycledTenancy();
   const [from, to] = [a.tenant.phone, newPhone()];
-  await assert.rejects(operatorMoves({ from, to: from }), { code: 'number_taken' });
+  await assert.rejects(operatorMoves({ from, to: from }), { code: 'phone_taken' });
   assert.deepEqual(await operatorMoves({ from: `0${from.slice(4)}`, to }), {
     fullName: a.tenant.fullName,
     phone: to,

@@ -61,6 +61,14 @@ test('the warning stays until a payment that the tenant sent is approved', async
   assert.equal((await shown(a)).unconfirmed, false);
 });
 
+test('a payment for two leases takes the warning off both', async () => {
+  const a = await newTenancy(server);
+  const b = await newTenancy(server, { landlord: a.landlord, tenant: a.tenant });
+  const installmentIds = [a.installments[0].id, b.installments[0].id];
+  await a.approve(await a.submit(1, '30000', { installmentId: undefined, installmentIds }));
+  assert.deepEqual([(await shown(a)).unconfirmed, (await shown(b)).unconfirmed], [false, false]);
+});
+
 test('a changed IBAN is told once to each tenant who owes, unquoted, and marked for 30 days', async () => {
   const a = await newTenancy(server);
   const { landlord, tenant } = a;

@@ -95,6 +95,7 @@ export default [
   {
     method: 'DELETE',
     url: '/me',
+    keyless: true,
     summary: 'Delete the account, unless its units have active leases',
     handle: deleteAccount,
   },

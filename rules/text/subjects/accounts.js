@@ -45,7 +45,7 @@ export const errors = {
     'هذا رقمك الحالي. أدخل الرقم الجديد.',
     'That is your number now. Enter the new one.',
   ],
-  number_taken: [
+  phone_taken: [
     'لهذا الرقم حساب آخر، فلا يمكن نقل حسابك إليه.',
     "That number has another account, so yours can't move to it.",
   ],

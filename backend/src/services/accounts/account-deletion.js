@@ -55,9 +55,16 @@ async function leaveAsLandlord(context) {
 async function leaveAsTenant(context) {
   const { db, user } = context;
   const leases = db.selectFrom('leases').select('id').where('tenantId', '=', user.id);
+  // A unit's reply is filed under its own id, and names its tenant.
+  const units = leases.clearSelect().select('unitId');
   await blankStoredReplies(
     context,
-    (eb) => eb.or([eb('leaseId', 'in', leases), eb('reply', 'like', `%${user.phone}%`)]),
+    (eb) =>
+      eb.or([
+        eb('leaseId', 'in', leases),
+        eb('leaseId', 'in', units),
+        eb('reply', 'like', `%${user.phone}%`),
+      ]),
     ['tenantName', 'typedTenantName', 'tenantAccountName', 'partyName', 'tenantPhone'],
   );
   await db
@@ -92,4 +99,5 @@ const deleteRecords = action(async (context) => {
 
 export async function deleteAccount(context) {
   for (const path of await deleteRecords(context)) await context.files.remove(path);
+  await context.database.purgeDeleted();
 }

@@ -31,7 +31,7 @@ export async function freeNumber(context, account) {
 /** The caller holds the locks of both numbers. All sessions but the caller's own end. */
 async function moveTo(context, account, phone) {
   const { db, session, now } = context;
-  if (await accountOf(context, phone)) throw conflict('number_taken');
+  if (await accountOf(context, phone)) throw conflict('phone_taken');
   await lockWithLandlords(context, account);
   const leasedToItself = db
     .selectFrom('leases')

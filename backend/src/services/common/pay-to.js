@@ -6,9 +6,10 @@ const DAYS_MARKED_AS_CHANGED = 30;
 // One that the landlord recorded proves nothing, since anyone can make a lease and record on it.
 const approvedPaymentOfTenant = (eb) =>
   eb
-    .selectFrom('confirmations as approved')
+    .selectFrom('paymentParts as approvedPart')
+    .innerJoin('confirmations as approved', 'approved.id', 'approvedPart.confirmationId')
     .select('approved.id')
-    .whereRef('approved.leaseId', '=', 'leases.id')
+    .whereRef('approvedPart.leaseId', '=', 'leases.id')
     .whereRef('approved.tenantId', '=', 'leases.tenantId')
     .where('approved.source', '=', 'tenant')
     .where('approved.status', '=', 'approved');
