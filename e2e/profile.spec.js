@@ -47,9 +47,9 @@ test('Delete account is blocked by an active lease, and then done', async ({ ope
   await landlord.api.patch(`/leases/${lease.id}`, { status: 'terminated' });
   await button(page, 'حذف نهائي').click();
   await expect(page.getByLabel('رقم الجوال')).toBeVisible();
-  await expect(shown(page, /انتهت جلستك/)).toHaveCount(0);
+  await expect(shown(page, 'تم حذف حسابك')).toBeVisible();
   await expect
-    .poll(() => page.evaluate(() => JSON.stringify(sessionStorage)))
+    .poll(() => page.evaluate(() => JSON.stringify([localStorage, sessionStorage])))
     .not.toContain(landlord.user.id);
   expect((await tenant.api.get(`/leases/${lease.id}`)).landlordName).toBeNull();
 });

@@ -1,9 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { onSignOut } from '../src/services/session/accountData';
 import { client } from '../src/services/api/client';
+import { restoreSession } from '../src/services/api/sessions';
+import { session } from '../src/services/session/session';
 import { serializeCache } from '../src/services/api/storedCache';
 import { saveTokens, tokens } from '../src/services/session/tokens';
-import { secureItems } from './native/secureStore';
+import { keychain, secureItems } from './native/secureStore';
 import {
   goOffline,
   goOnline,
@@ -15,6 +18,7 @@ import {
   restartApp,
   seed,
   storedText,
+  type,
 } from './support/app';
 
 const expireAccess = (person) => saveTokens({ ...person.tokens, accessToken: 'expired' });
@@ -34,6 +38,63 @@ test('a refresh whose reply is lost signs no one out', async () => {
   loseReply('POST /auth/refresh');
   await expect(client.get('/me')).rejects.toThrow('Network Error');
   expect((await client.get('/me')).data.id).toBe(tenant.user.id);
+});
+
+test('tokens that the background task replaced are taken up, and the session lives', async () => {
+  const tenant = await seed.tenant();
+  await expireAccess(tenant);
+  let newest = tenant.tokens;
+  for (let turn = 0; turn < 2; turn += 1) newest = await tenant.api.post('/auth/refresh', newest);
+  secureItems.set('tokens', JSON.stringify({ ...newest, accessToken: 'expired too' }));
+  expect((await client.get('/me')).data.id).toBe(tenant.user.id);
+  expect(requests.filter((name) => name === 'POST /auth/refresh')).toHaveLength(1);
+});
+
+test('starting again during a refresh shows no sign-in, and keeps the new tokens', async () => {
+  const tenant = await seed.tenant();
+  await openApp(tenant);
+  await expireAccess(tenant);
+  const stages = new Set();
+  const stop = session.subscribe(({ stage }) => stages.add(stage));
+  await act(() => Promise.all([client.get('/me'), restoreSession(), restoreSession()]));
+  stop();
+  expect([...stages]).toEqual(['signedIn']);
+  expect(tokens.get().refreshToken).not.toBe(tenant.tokens.refreshToken);
+  expect(JSON.parse(secureItems.get('tokens'))).toEqual(tokens.get());
+});
+
+test('a keychain that is still locked costs nothing that is stored', async () => {
+  const tenant = await seed.tenant();
+  secureItems.set('tokens', JSON.stringify(tenant.tokens));
+  await AsyncStorage.setItem('user', JSON.stringify(tenant.user));
+  keychain.locked = true;
+  await expect(restoreSession()).rejects.toThrow('locked');
+  keychain.locked = false;
+  await restoreSession();
+  expect(session.get().user.id).toBe(tenant.user.id);
+});
+
+test('the session that 0.1.1 stored opens, offline too', async () => {
+  const { user, tokens: pair } = await seed.landlord();
+  secureItems.set(
+    'tokens',
+    `{"accessToken":"${pair.accessToken}","refreshToken":"${pair.refreshToken}"}`,
+  );
+  await AsyncStorage.multiSet([
+    ['owner', user.id],
+    [
+      'user',
+      `{"id":"${user.id}","phone":"${user.phone}","fullName":"خالد العتيبي","roles":["landlord"],"activeRole":"landlord","locale":"ar","pushToken":null,"remindDaysBefore":3,"createdAt":"2026-01-01T09:00:00.000Z"}`,
+    ],
+  ]);
+  await goOffline();
+  await openApp();
+  await press('حسابي', 'tab');
+  await press(/بيانات السداد/);
+  await type('رقم الآيبان', 'SA03 8000 0000 6080 1016 7519');
+  await goOnline();
+  await press('حفظ');
+  await waitFor(() => expect(session.get().user.payTo?.iban).toBe('SA0380000000608010167519'));
 });
 
 test('a session that the server has ended returns to Phone sign-in', async () => {
@@ -86,6 +147,76 @@ test('signing out offline wipes the tokens, the cache and what else is registere
   expect(await storedText()).not.toContain(tenant.user.id);
   expect(secureItems.has('tokens')).toBe(false);
   expect(await screen.findByLabelText('رقم الجوال')).toBeVisible();
+});
+
+test('a sign-out made offline reaches the server later, and keeps no token meanwhile', async () => {
+  const tenant = await seed.tenant();
+  await openApp(tenant);
+  await goOffline();
+  await press('حسابي', 'tab');
+  await press(/تسجيل الخروج/);
+  await press('تسجيل الخروج');
+  await screen.findByLabelText('رقم الجوال');
+  await restartApp();
+  expect((await storedText()) + [...secureItems.values()]).not.toContain(
+    tenant.tokens.refreshToken,
+  );
+  expect((await tenant.api.get('/me')).id).toBe(tenant.user.id);
+
+  await goOnline();
+  await waitFor(() => expect(tenant.api.get('/me')).rejects.toThrow('401'));
+  await waitFor(async () => expect(await storedText()).not.toContain('signedOut'));
+});
+
+async function expectWipedAsDeleted({ user }) {
+  expect(await screen.findByText('تم حذف حسابك')).toBeVisible();
+  expect(screen.queryByText(/انتهت جلستك/)).toBeNull();
+  await waitFor(async () => expect(await storedText()).not.toContain(user.id));
+  expect(secureItems.has('tokens')).toBe(false);
+}
+
+test('when the reply to Delete account is lost, the phone says so and is wiped', async () => {
+  const { tenant } = await seed.tenancy();
+  await openApp(tenant);
+  await waitFor(async () => expect(await storedText()).toContain('/home'));
+  await press('حسابي', 'tab');
+  await press(/حذف الحساب/);
+  loseReply('DELETE /me');
+  loseRequest('POST /auth/refresh');
+  await press('حذف نهائي');
+  await expectWipedAsDeleted(tenant);
+});
+
+test('an account deleted on another device is wiped from this one', async () => {
+  const { tenant } = await seed.tenancy();
+  await openApp(tenant);
+  await waitFor(async () => expect(await storedText()).toContain('/home'));
+  await tenant.api.delete('/me');
+  await press('حسابي', 'tab');
+  await expectWipedAsDeleted(tenant);
+});
+
+test('a role added before going offline can be switched from and back to', async () => {
+  const tenant = await seed.tenant();
+  await openApp(tenant);
+  await press('حسابي', 'tab');
+  await waitFor(() => expect(requests).toContain('GET /me'));
+  await press(/إضافة صفة المؤجر/);
+  await press('إضافة');
+  await screen.findByRole('tab', { name: 'الوحدات' });
+
+  await goOffline();
+  for (const [role, tab] of [
+    [/التبديل إلى المستأجر/, 'العقود'],
+    [/التبديل إلى المؤجر/, 'الوحدات'],
+    [/التبديل إلى المستأجر/, 'العقود'],
+  ]) {
+    await press('حسابي', 'tab');
+    await press(role);
+    await screen.findByRole('tab', { name: tab });
+  }
+  await goOnline();
+  await waitFor(async () => expect((await tenant.api.get('/me')).activeRole).toBe('tenant'));
 });
 
 test('the stored cache keeps two pages of a list, and the newest queries that fit', () => {

@@ -1,6 +1,10 @@
 export const secureItems = new Map();
 
+/** As an iPhone's is after a restart, until its first unlock. */
+export const keychain = { locked: false };
+
 function checked(key) {
+  if (keychain.locked) throw new Error('The keychain is locked');
   if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key provided to SecureStore: ${key}`);
   return key;
 }

@@ -1,11 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { IconButton, Row, Stack, Text } from '../../components';
-import { t } from '../../locales';
-import { showToast } from '../../utils/toast';
+import { copyText } from '../../services/device/copyText';
 
 /** A value to enter in a bank's app: `shown` is for reading, and `copied` for pasting. */
 export function CopyRow({ label, shown, copied, copyLabel }) {
-  const copy = () => setStringAsync(copied).then(() => showToast(t('payTo.copied')));
   return (
     <Row gap={4}>
       <Stack gap={0} grow>
@@ -16,7 +13,12 @@ export function CopyRow({ label, shown, copied, copyLabel }) {
           {shown}
         </Text>
       </Stack>
-      <IconButton icon="content-copy" color="accent" label={copyLabel} onPress={copy} />
+      <IconButton
+        icon="content-copy"
+        color="accent"
+        label={copyLabel}
+        onPress={() => copyText(copied)}
+      />
     </Row>
   );
 }

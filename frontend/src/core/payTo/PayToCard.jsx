@@ -5,6 +5,7 @@ import { readAmount, toDecimal } from 'rental-lease-management/rules/money';
 import { Button, Card, IconLine, IconTile, Notice, Row, Stack, Text } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
+import { CallButton } from '../contact/CallButton';
 import { CopyRow } from './CopyRow';
 
 function Transfer({ payTo: { iban, accountName }, amount }) {
@@ -54,6 +55,7 @@ function Warnings({ payTo: { ibanChangedOn, unconfirmed } }) {
  * nothing when nothing was given, and the landlord a way to give it.
  */
 export function PayToCard({ lease, amount }) {
+  const format = useFormat();
   const navigation = useNavigation();
   const { payTo = {}, paymentNote, party, landlordGone } = lease;
   const notes = [payTo.note, paymentNote].filter(Boolean);
@@ -80,10 +82,14 @@ export function PayToCard({ lease, amount }) {
             onPress={() => navigation.navigate('PayTo')}
           />
         )}
+        {!isLandlord && <CallButton phone={payTo.contactPhone} name={lease.landlordName} />}
       </Row>
       {!isGiven && <Text color="secondary">{t('payTo.prompt')}</Text>}
       {isGiven && !isLandlord && <Warnings payTo={payTo} />}
       {hasTransfer && <Transfer payTo={payTo} amount={amount} />}
+      {isLandlord && payTo.contactPhone && (
+        <IconLine icon="phone-outline" text={format.phone(payTo.contactPhone)} />
+      )}
       {notes.map((note, index) => (
         <IconLine key={index} icon="note-text-outline" text={isolate(note)} />
       ))}

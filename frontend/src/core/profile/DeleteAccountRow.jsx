@@ -7,7 +7,6 @@ import { failureText } from '../../services/api/client';
 function DeleteDialog({ user, onClose }) {
   const [refusal, setRefusal] = useState(null);
   const deletion = useDeleteAccount({
-    doneText: t('profile.deleted'),
     onError: (error) => setRefusal(failureText(error)),
   });
   return (
@@ -17,7 +16,8 @@ function DeleteDialog({ user, onClose }) {
       busy={deletion.busy}
       title={t('profile.deleteQuestion')}
       confirmTitle={t('profile.deleteForGood')}
-      onConfirm={deletion.run}
+      cancelTitle={t('common.goBack')}
+      onConfirm={() => deletion.run()}
       onClose={onClose}
     >
       {refusal && <Notice tone="red" text={refusal} />}

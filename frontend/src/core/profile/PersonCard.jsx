@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { isolate } from 'rental-lease-management/rules/format';
 import { profileChange } from 'rental-lease-management/rules/schemas/account';
 import {
   Card,
@@ -38,7 +39,7 @@ export function PersonCard({ user }) {
       <Row gap={14}>
         <IconTile icon="account" size={60} />
         <Stack gap={0} grow>
-          <Text variant="title">{user.fullName}</Text>
+          <Text variant="title">{isolate(user.fullName)}</Text>
           <Text color="secondary">{format.phone(user.phone)}</Text>
         </Stack>
         <IconButton

@@ -1,4 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { leftToRight } from 'rental-lease-management/rules/format';
+import { groupIban } from 'rental-lease-management/rules/iban';
 import { ConfirmDialog, SettingsGroup, SettingsRow } from '../../components';
 import { t } from '../../locales';
 import { failureText } from '../../services/api/client';
@@ -39,8 +42,18 @@ function RoleRow({ user }) {
 }
 
 export function Preferences({ user }) {
+  const navigation = useNavigation();
+  const iban = user.payTo?.iban;
   return (
     <SettingsGroup title={t('profile.account')}>
+      {user.activeRole === 'landlord' && (
+        <SettingsRow
+          icon="bank-outline"
+          title={t('payTo.title')}
+          text={iban ? leftToRight(groupIban(iban)) : t('payTo.prompt')}
+          onPress={() => navigation.navigate('PayTo')}
+        />
+      )}
       <RoleRow user={user} />
       <SettingsRow
         icon="translate"
@@ -48,6 +61,11 @@ export function Preferences({ user }) {
         text={t('profile.currentLanguage')}
         value={t('signIn.otherLanguage')}
         onPress={toggleLanguage}
+      />
+      <SettingsRow
+        icon="sim-outline"
+        title={t('profile.changeNumber')}
+        onPress={() => navigation.navigate('ChangeNumber')}
       />
     </SettingsGroup>
   );

@@ -1,55 +1,45 @@
-import { useRef } from 'react';
-import { codeAnswer } from 'rental-lease-management/rules/schemas/account';
-import { Field, FormSubmit, useField, useServerForm } from '../../components';
+import { useState } from 'react';
 import { t } from '../../locales';
+import { useFormat } from '../../locales/format';
 import { failureText } from '../../services/api/client';
 import { startSession } from '../../services/api/sessions';
-import { useSignInOptions } from '../../services/api/signIn';
-import { useFormat } from '../../locales/format';
-import { CODE_LENGTH, CodeBoxes } from '../signIn/CodeBoxes';
-import { ResendButton } from '../signIn/ResendButton';
+import { SIGN_IN } from '../../services/api/signIn';
+import { CodeStep } from '../signIn/CodeStep';
+import { NameStep } from '../signIn/NameStep';
 import { SignInFrame } from '../signIn/SignInFrame';
 
 export default function CodeScreen({ navigation, route }) {
-  const { phone } = route.params;
   const format = useFormat();
-  const { sampleCode } = useSignInOptions();
-  const boxes = useRef(null);
-  const clearBoxes = () => boxes.current?.clear();
+  const [step, setStep] = useState({ sent: route.params });
+  const { sent, rightAnswer, problem } = step;
+  const phone = format.phone(sent.phone);
 
-  const form = useServerForm({
-    schema: codeAnswer,
-    defaults: { phone, code: '' },
-    url: '/auth/otp/verify',
-    onDone: startSession,
-    onError(error) {
-      const status = error.response?.status;
-      if (status === 422) clearBoxes();
-      if (status !== 429) return false;
-      navigation.popTo('PhoneSignIn', { notice: failureText(error) });
-      return true;
-    },
-  });
-  const { value, error } = useField(form, 'code');
-
-  function type(code) {
-    // Not validated while typing: the emptied boxes must keep the server's reason below them.
-    form.setValue('code', code);
-    if (code) form.clearErrors('code');
-    if (code.length === CODE_LENGTH) form.submit();
+  function follow(error, answer) {
+    const { status, data } = error.response;
+    if (status === 429) navigation.popTo('PhoneSignIn', { notice: failureText(error) });
+    else if (data.code === 'name_needed') setStep({ sent, rightAnswer: answer });
+    else setStep({ sent, problem: failureText(error) });
   }
 
   return (
     <SignInFrame
-      title={t('signIn.codeTitle')}
-      text={t('signIn.codeHint', { phone: format.phone(phone) })}
+      title={rightAnswer ? t('signIn.nameTitle') : t('signIn.codeTitle')}
+      text={rightAnswer ? t('signIn.nameHint', { phone }) : t('signIn.codeHint', { phone })}
       onBack={navigation.goBack}
     >
-      <Field error={error} hint={sampleCode && t('signIn.sampleCode', { code: sampleCode })}>
-        <CodeBoxes ref={boxes} onChange={type} invalid={Boolean(error)} />
-      </Field>
-      <FormSubmit form={form} title={t('signIn.verify')} disabled={value.length < CODE_LENGTH} />
-      <ResendButton phone={phone} onSent={clearBoxes} />
+      {rightAnswer ? (
+        <NameStep answer={rightAnswer} onCodeGone={follow} />
+      ) : (
+        <CodeStep
+          flow={SIGN_IN}
+          sent={sent}
+          problem={problem}
+          submitTitle={t('signIn.verify')}
+          onResent={(again) => setStep({ sent: again })}
+          onDone={startSession}
+          onRefused={follow}
+        />
+      )}
     </SignInFrame>
   );
 }

@@ -1,37 +1,24 @@
-import { localPhone, readPhone } from 'rental-lease-management/rules/phone';
-import { codeRequest } from 'rental-lease-management/rules/schemas/account';
-import { errorText } from 'rental-lease-management/rules/text/errors';
-import { FormSubmit, Notice, PhoneField, useServerForm } from '../../components';
+import { localPhone } from 'rental-lease-management/rules/phone';
+import { t } from '../../locales';
+import { SIGN_IN } from '../../services/api/signIn';
 import { useSession } from '../../services/session/useSession';
-import { currentLocale, t } from '../../locales';
+import { NumberStep, useNumberForm } from '../signIn/NumberStep';
 import { SampleAccounts } from '../signIn/SampleAccounts';
+import { SharedDeviceChoice } from '../signIn/SharedDeviceChoice';
 import { SignInFrame } from '../signIn/SignInFrame';
 
+function noticeOf({ stage, deleted }, refusal) {
+  if (refusal) return { tone: 'amber', text: refusal };
+  if (stage === 'expired') return { tone: 'amber', text: t('signIn.expired') };
+  return deleted ? { tone: 'green', text: t('profile.deleted') } : null;
+}
+
 export default function PhoneSignInScreen({ navigation, route }) {
-  const { stage } = useSession();
-  const form = useServerForm({
-    schema: codeRequest,
-    defaults: { phone: '' },
-    url: '/auth/otp/send',
-    onDone: askForCode,
-    onError(error) {
-      // A code sent moments ago is still good.
-      const alreadySent = error.response?.data?.code === 'code_too_soon';
-      if (alreadySent) askForCode();
-      return alreadySent;
-    },
-  });
-  const typed = form.watch('phone');
-  const valid = Boolean(readPhone(typed));
-  const notice = route.params?.notice ?? (stage === 'expired' && t('signIn.expired'));
-
-  // A number that is only unfinished is no error until the field is left.
-  const wrong = typed && !valid && (form.formState.touchedFields.phone || !couldBecomePhone(typed));
-
-  function askForCode() {
+  const notice = noticeOf(useSession(), route.params?.notice);
+  const form = useNumberForm(SIGN_IN, (sent) => {
     navigation.setParams({ notice: undefined });
-    navigation.navigate('Code', { phone: readPhone(form.getValues('phone')) });
-  }
+    navigation.navigate('Code', sent);
+  });
 
   function signInAs(phone) {
     form.setValue('phone', localPhone(phone));
@@ -44,25 +31,9 @@ export default function PhoneSignInScreen({ navigation, route }) {
       text={t('signIn.phoneHint')}
       below={<SampleAccounts onPick={signInAs} />}
     >
-      {notice && <Notice tone="amber" text={notice} />}
-      <PhoneField
-        form={form}
-        name="phone"
-        label={t('signIn.phone')}
-        error={wrong && errorText('phone_invalid', currentLocale())}
-        autoComplete="tel"
-        onSubmitEditing={form.submit}
-      />
-      <FormSubmit
-        form={form}
-        title={form.failure ? t('common.retry') : t('signIn.send')}
-        disabled={!valid}
-      />
+      <NumberStep form={form} label={t('signIn.phone')} notice={notice}>
+        <SharedDeviceChoice />
+      </NumberStep>
     </SignInFrame>
   );
-}
-
-function couldBecomePhone(typed) {
-  const endings = Array.from({ length: 14 }, (_, skip) => '00966500000000'.slice(skip));
-  return endings.some((ending) => readPhone(typed + ending));
 }

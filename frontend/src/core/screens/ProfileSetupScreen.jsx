@@ -1,18 +1,23 @@
+import { useEffect } from 'react';
 import { newProfile } from 'rental-lease-management/rules/schemas/account';
 import { ChoiceField, FormSubmit, TextField, useServerForm } from '../../components';
 import { currentLocale, t } from '../../locales';
-import { enter, signOut } from '../../services/api/sessions';
+import { profileSetup } from '../../services/api/account';
+import { enterIfSetUp, signOut } from '../../services/api/sessions';
 import { useFormat } from '../../locales/format';
 import { SignInFrame } from '../signIn/SignInFrame';
 
 export default function ProfileSetupScreen() {
   const format = useFormat();
   const form = useServerForm({
+    ...profileSetup,
     schema: newProfile,
-    defaults: { fullName: '', role: null, locale: currentLocale() },
-    url: '/me',
-    onDone: enter,
+    defaults: { fullName: '', role: null },
+    toInput: (values) => ({ ...values, locale: currentLocale() }),
+    draft: 'profileSetup',
   });
+  // The app may have closed between making the profile and hearing of it.
+  useEffect(() => void enterIfSetUp(), []);
   const roles = [
     { value: 'tenant', icon: 'key-outline', text: t('signIn.tenantHint') },
     { value: 'landlord', icon: 'office-building-outline', text: t('signIn.landlordHint') },

@@ -1,44 +1,39 @@
-import { useEffect, useState } from 'react';
-import { leftToRight } from 'rental-lease-management/rules/format';
-import { limits } from 'rental-lease-management/rules/limits';
+import { useState } from 'react';
 import { SubmitButton } from '../../components';
 import { t } from '../../locales';
-import { useWrite } from '../../services/api/queries';
+import { failureText } from '../../services/api/client';
+import { useResend } from '../../services/api/signIn';
+import { showToast } from '../../utils/toast';
+import { inSeconds, useCountdown } from './useCountdown';
 
-const WAIT_MS = limits.resendSeconds * 1000;
+export function ResendButton({ flow, sent: { phone, resendAt }, onResent }) {
+  const [refusedUntil, setRefusedUntil] = useState(0);
+  const time = useCountdown(Math.max(resendAt, refusedUntil));
 
-export function ResendButton({ phone, onSent }) {
-  // Counted by the clock, because timers stop while the user reads the text message.
-  const [now, setNow] = useState(Date.now);
-  const [sentAt, setSentAt] = useState(now);
-  const secondsLeft = Math.ceil((WAIT_MS - Math.max(now - sentAt, 0)) / 1000);
-  const waiting = secondsLeft > 0;
+  function announce(seconds, uncertain) {
+    if (!uncertain) showToast(t('signIn.resent'));
+    onResent({ phone, resendAt: inSeconds(seconds), uncertain });
+  }
 
-  useEffect(() => {
-    if (!waiting) return;
-    const timer = setInterval(() => setNow(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, [waiting]);
-
-  const resend = useWrite(() => ({ method: 'post', url: '/auth/otp/send', data: { phone } }), {
-    doneText: t('signIn.resent'),
-    onDone() {
-      setNow(Date.now());
-      setSentAt(Date.now());
-      onSent();
+  const resend = useResend(flow, phone, {
+    onDone: ({ resendAfter, uncertain }) => announce(resendAfter, uncertain),
+    onError(error) {
+      const { code, retryAfter } = error.response?.data ?? {};
+      // An earlier try sent it, and its reply was lost.
+      if (code === 'code_too_soon') return announce(retryAfter, false);
+      if (retryAfter) setRefusedUntil(inSeconds(retryAfter));
+      showToast(failureText(error), 'red');
     },
   });
 
-  const seconds = String(secondsLeft % 60).padStart(2, '0');
-  const time = leftToRight(`${Math.floor(secondsLeft / 60)}:${seconds}`);
   return (
     <SubmitButton
       compact
       variant="plain"
-      title={waiting ? t('signIn.resendIn', { time }) : t('signIn.resend')}
-      disabled={waiting}
+      title={time ? t('signIn.resendIn', { time }) : t('signIn.resend')}
+      disabled={Boolean(time)}
       busy={resend.busy}
-      onPress={resend.run}
+      onPress={() => resend.run()}
     />
   );
 }

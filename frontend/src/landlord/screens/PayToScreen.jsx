@@ -10,6 +10,7 @@ import {
   TextField,
   useServerForm,
 } from '../../components';
+import { changesIn } from '../../components/form/changes';
 import { t } from '../../locales';
 import { profileWrite, useFreshUser } from '../../services/api/account';
 
@@ -24,10 +25,12 @@ const asTyped = ({ iban, accountName, contactPhone, note } = {}) => ({
 
 export default function PayToScreen({ navigation }) {
   const user = useFreshUser();
+  const defaults = asTyped(user.payTo);
   const form = useServerForm({
     ...profileWrite(navigation.goBack),
     schema,
-    defaults: asTyped(user.payTo),
+    defaults,
+    toInput: (values) => changesIn(values, defaults),
     draft: 'payTo',
   });
   const [iban, contactPhone] = form.watch(['iban', 'contactPhone']);

@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
 import { t } from '../../locales';
+import { client } from './client';
+import { enter, enterIfSetUp } from './sessions';
 import { useSession } from '../session/useSession';
 import { useRecord, useWrite } from './queries';
-import { forgetSession, updateUser } from '../session/session';
+import { forgetSessionEverywhere, updateUser } from '../session/session';
 
 /** The stored user, brought up to date: a linked lease may have added a role since sign-in. */
 export function useFreshUser() {
@@ -26,5 +28,20 @@ export const profileWrite = (then) => ({
   },
 });
 
+/** The options of Profile setup's form. An earlier try may have made the profile already. */
+export const profileSetup = {
+  url: '/me',
+  findFirst: async () => (await client.get('/me')).data,
+  onDone: enter,
+  onError(error) {
+    const exists = error.response?.data?.code === 'profile_exists';
+    if (exists) enterIfSetUp();
+    return exists;
+  },
+};
+
 export const useDeleteAccount = (options) =>
-  useWrite(() => ({ method: 'delete', url: '/me' }), { ...options, onDone: forgetSession });
+  useWrite(() => ({ method: 'delete', url: '/me' }), {
+    ...options,
+    onDone: () => forgetSessionEverywhere({ deleted: true }),
+  });

@@ -2,7 +2,9 @@ import axios from 'axios';
 import { serverUrl } from '../../config/server';
 import { currentLocale, t } from '../../locales';
 import { online } from './connection';
-import { clearTokens, saveTokens, tokens } from '../session/tokens';
+import { tellOtherTabs } from '../session/otherTabs';
+import { forgetSessionEverywhere } from '../session/session';
+import { loadTokens, replaceTokens, tokens } from '../session/tokens';
 
 /** The app's one HTTP client. Pass `anonymous: true` to send a request without the session. */
 export const client = axios.create({ baseURL: serverUrl, timeout: 15_000 });
@@ -22,18 +24,30 @@ export function failureText(error) {
 
 const bearer = () => `Bearer ${tokens.get().accessToken}`;
 
-async function renewTokens() {
-  const held = tokens.get();
-  // The user may sign out while this is in flight; its outcome then belongs to no one.
-  const stillHeld = () => tokens.get() === held;
+async function refresh({ refreshToken }) {
   try {
-    const body = { refreshToken: held.refreshToken };
-    const { data } = await client.post('/auth/refresh', body, { anonymous: true });
-    if (stillHeld()) await saveTokens(data);
+    const { data } = await client.post('/auth/refresh', { refreshToken }, { anonymous: true });
+    await replaceTokens(refreshToken, data);
+    tellOtherTabs({ event: 'renewed', refreshToken, pair: data });
   } catch (error) {
-    if (error.response?.status === 401 && stillHeld()) await clearTokens();
+    const stillHeld = tokens.get()?.refreshToken === refreshToken;
+    if (error.response?.data?.code === 'account_deleted' && stillHeld)
+      await forgetSessionEverywhere({ deleted: true });
+    else if (error.response?.status === 401) await replaceTokens(refreshToken, null);
     throw error;
   }
+}
+
+/**
+ * Returns whether it asked the server. It takes newer tokens from storage instead, since using
+ * ones that were replaced would end the session.
+ */
+async function renewTokens() {
+  const refused = tokens.get();
+  await loadTokens();
+  if (tokens.get()?.accessToken !== refused.accessToken) return false;
+  await refresh(refused);
+  return true;
 }
 
 let renewal = null;
@@ -63,7 +77,8 @@ client.interceptors.response.use(
       throw error;
     }
     // A 401 that arrives after another request's refresh needs only the new token.
-    if (request.headers.get('Authorization') === bearer()) await renewOnce();
-    return client.request({ ...request, repeated: true });
+    const repeated = request.headers.get('Authorization') === bearer() && (await renewOnce());
+    if (!tokens.get()) throw error;
+    return client.request({ ...request, repeated });
   },
 );

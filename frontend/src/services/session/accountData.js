@@ -18,9 +18,11 @@ export async function wipeAccountData() {
   await Promise.allSettled([...cleanUps].map(async (cleanUp) => cleanUp()));
 }
 
+export const readOwner = () => storage.getItem(OWNER_KEY);
+
 /** Hands the phone's stored data to an account, wiping what another one left. */
 export async function claimAccountData(userId) {
-  if ((await storage.getItem(OWNER_KEY)) !== userId) await wipeAccountData();
+  if ((await readOwner()) !== userId) await wipeAccountData();
   await storage.setItem(OWNER_KEY, userId);
   ownerId = userId;
 }

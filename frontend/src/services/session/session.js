@@ -1,21 +1,28 @@
+import { ROLES } from 'rental-lease-management/rules/enums';
 import { createStore } from '../../utils/store';
+import { isSharedDevice, storage } from '../device/storage';
 import { wipeAccountData } from './accountData';
-import { storage } from '../device/storage';
+import { tellOtherTabs } from './otherTabs';
 import { clearTokens, tokens } from './tokens';
 
-const USER_KEY = 'user';
+export const USER_KEY = 'user';
 
-/** `stage` is `signedOut`, `expired`, `newUser` or `signedIn`; only the last has a `user`. */
+/**
+ * `stage` is `signedOut`, `expired`, `newUser` or `signedIn`; only the last has a `user`. Signed
+ * out, `deleted` says that the account is gone.
+ */
 export const session = createStore({ stage: 'signedOut', user: null });
 
-async function leave(stage) {
-  session.set({ stage, user: null });
+export const hasSession = () => ['newUser', 'signedIn'].includes(session.get().stage);
+
+async function leave(state) {
+  session.set({ ...state, user: null });
   await storage.removeItem(USER_KEY);
 }
 
 // The client drops the tokens when the server refuses to refresh them.
 tokens.subscribe((held) => {
-  if (!held && ['newUser', 'signedIn'].includes(session.get().stage)) leave('expired');
+  if (!held && hasSession()) leave({ stage: 'expired' });
 });
 
 export async function showUser(user) {
@@ -23,24 +30,37 @@ export async function showUser(user) {
   await storage.setItem(USER_KEY, JSON.stringify(user));
 }
 
+// A role is never taken away, so a reply that lacks one is only older than the one that had it.
+const withRoles = (user, held) => ({
+  ...user,
+  roles: ROLES.filter((role) => user.roles.includes(role) || held.includes(role)),
+});
+
 /** Takes a fresh copy of the signed-in user. The role on screen stays this phone's choice. */
 export async function updateUser(fresh) {
   const { user } = session.get();
-  if (user?.id === fresh.id) await showUser({ ...fresh, activeRole: user.activeRole });
+  if (user?.id === fresh.id)
+    await showUser(withRoles({ ...fresh, activeRole: user.activeRole }, user.roles));
 }
 
 /** Takes in roles that the server has shown the user to hold, as when a lease was linked. */
 export async function noteRoles(held) {
   const { user } = session.get();
-  const roles = [...new Set([...user.roles, ...held])];
-  if (roles.length > user.roles.length) await showUser({ ...user, roles });
+  if (held.some((role) => !user.roles.includes(role))) await showUser(withRoles(user, held));
 }
 
 /** Removes the session and all of the account's data from this phone. */
-export async function forgetSession() {
-  await leave('signedOut');
-  await clearTokens();
+export async function forgetSession({ deleted = false } = {}) {
+  // Each step runs even if another fails, so that as little as possible is left behind.
+  await Promise.allSettled([leave({ stage: 'signedOut', deleted }), clearTokens()]);
   await wipeAccountData();
+}
+
+/** `forgetSession`, in every tab of a browser that has this session. */
+export async function forgetSessionEverywhere({ deleted } = {}) {
+  const refreshToken = tokens.get()?.refreshToken;
+  await forgetSession({ deleted });
+  tellOtherTabs({ event: 'left', refreshToken, deleted, shared: isSharedDevice() });
 }
 
 export const readStoredUser = async () => JSON.parse(await storage.getItem(USER_KEY));

@@ -1,3 +1,4 @@
+// The stored tokens are the true ones: another tab, or the background task, may have replaced them.
 import { createStore } from '../../utils/store';
 import { secrets } from '../device/secrets';
 
@@ -6,16 +7,27 @@ const KEY = 'tokens';
 /** `{accessToken, refreshToken}`, or null without a session. */
 export const tokens = createStore(null);
 
-export async function loadTokens() {
-  tokens.set(JSON.parse(await secrets.getItem(KEY)));
+// One at a time, so that a slow read can't bring back what a later write replaced.
+let last = Promise.resolve();
+const inTurn = (work) => (last = last.then(work, work));
+
+export const readStoredTokens = async () => JSON.parse(await secrets.getItem(KEY));
+
+async function store(pair) {
+  tokens.set(pair && { accessToken: pair.accessToken, refreshToken: pair.refreshToken });
+  await (pair ? secrets.setItem(KEY, JSON.stringify(tokens.get())) : secrets.removeItem(KEY));
 }
 
-export async function saveTokens({ accessToken, refreshToken }) {
-  tokens.set({ accessToken, refreshToken });
-  await secrets.setItem(KEY, JSON.stringify(tokens.get()));
-}
+export const loadTokens = () => inTurn(async () => tokens.set(await readStoredTokens()));
 
-export async function clearTokens() {
-  tokens.set(null);
-  await secrets.removeItem(KEY);
-}
+export const saveTokens = (pair) => inTurn(() => store(pair));
+
+export const clearTokens = () => saveTokens(null);
+
+/** Stores what a refresh gave, or null, unless a sign-out or a quicker refresh came first. */
+export const replaceTokens = (refreshToken, pair) =>
+  inTurn(async () => {
+    const stored = await readStoredTokens();
+    if (stored?.refreshToken === refreshToken) await store(pair);
+    else tokens.set(stored);
+  });
