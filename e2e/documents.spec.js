@@ -1,14 +1,15 @@
+import { readSheet } from 'read-excel-file/node';
 import { makePdf, PDF_PAGE_COLOURS } from '../backend/test/support/sample-files.js';
 import { button, choose, openTab } from './support/controls.js';
 import { attachFile, paintedColour } from './support/files.js';
-import { expect, expectAccessible, shown, test } from './support/fixtures.js';
+import { expect, expectAccessible, see, shown, test } from './support/fixtures.js';
 
 const cards = (page) => button(page, /ر\.س/);
 
 async function startDocument(page, type, issueDate) {
   await button(page, 'مستند جديد').click();
   await choose(page, type);
-  await page.getByLabel('المبلغ').fill('١٬٢٥٠٫٥');
+  await page.getByLabel('المبلغ', { exact: true }).fill('١٬٢٥٠٫٥');
   await page.getByLabel('تاريخ الإصدار').fill(issueDate);
 }
 
@@ -71,6 +72,9 @@ test("an approval's voucher is listed, drawn and voided", async ({ openApp, seed
   const page = await openApp(landlord);
   await openTab(page, 'الفواتير');
   await button(page, /RV-000001/).click();
+  await expect(page.getByRole('listitem')).toHaveText(/الدفعة 1، اكتمل سدادها.*15,000\.00/);
+  await expect(button(page, 'إلغاء المستند')).toBeHidden();
+  await expectAccessible(page);
   await button(page, 'فتح الملف').click();
   expect(await paintedColour(page, 1, 0.5, 0.075)).toEqual(
     [21, 128, 61].map((level) => expect.closeTo(level, -1)),
@@ -78,5 +82,78 @@ test("an approval's voucher is listed, drawn and voided", async ({ openApp, seed
 
   await landlord.api.patch(`/confirmations/${id}`, { status: 'reversed', reverseReason: 'خطأ' });
   await button(page, 'رجوع').click();
-  await expect(shown(page, 'سند ملغى')).toBeVisible();
+  await expect(shown(page, 'مستند ملغى')).toBeVisible();
+});
+
+test('an invoice says what it is for, reaches the tenant, is found and is voided', async ({
+  openApp,
+  seed,
+}) => {
+  const { landlord, tenant } = await seed.tenancy();
+  await landlord.api.post('/documents', { type: 'invoice', amount: '9', issueDate: '2025-01-01' });
+  const page = await openApp(landlord);
+  await openTab(page, 'الفواتير');
+  await startDocument(page, 'فاتورة', '2099-01-01');
+  await see(page, 'هذا التاريخ لم يأتِ بعد');
+  await page.getByLabel('تاريخ الإصدار').fill('2025-02-10');
+  await expect(shown(page, 'هذا التاريخ لم يأتِ بعد')).toBeHidden();
+  await page.getByLabel('البيان').fill('استهلاك المياه');
+  await button(page, /^العقد/).click();
+  await button(page, /برج النخيل/).click();
+  await issue(page);
+  await button(page, 'رجوع').click();
+  await expect(cards(page)).toHaveCount(2);
+  await page.getByLabel('رقم أو اسم أو مبلغ').fill('المياه');
+  await expect(cards(page)).toHaveText([/INV-000002/]);
+
+  const theirs = await openApp(tenant);
+  await button(theirs, /^الإشعارات/).click();
+  await button(theirs, /فاتورة جديدة/).click();
+  await see(theirs, 'استهلاك المياه');
+  await expect(button(theirs, 'إلغاء المستند')).toBeHidden();
+
+  await cards(page).click();
+  await button(page, 'إلغاء المستند').click();
+  await page.getByLabel('سبب الإلغاء').fill('صدرت مرتين');
+  await expectAccessible(page);
+  await button(page, 'نعم، إلغاء المستند').click();
+  await see(page, /السبب:.*صدرت مرتين/);
+
+  await button(theirs, 'العقد').click();
+  await button(theirs, /المستندات|الفواتير والسندات/).click();
+  await expect(button(theirs, /INV-/)).toHaveText([/INV-000002.*مستند ملغى/]);
+  await expectAccessible(theirs);
+});
+
+test('an emptied draft does not override the type that was chosen', async ({ openApp, seed }) => {
+  const page = await openApp(await seed.landlord());
+  await openTab(page, 'الفواتير');
+  await startDocument(page, 'سند قبض', '2025-02-10');
+  await page.getByLabel('المبلغ', { exact: true }).clear();
+  await button(page, 'رجوع').click();
+  await choose(page, 'سند صرف');
+  await button(page, 'مستند جديد').click();
+  await expect(page.getByLabel('صُرف إلى')).toBeVisible();
+  await expect(button(page, 'البدء من جديد')).toBeHidden();
+});
+
+test("the accountant's file is exported for a period", async ({ openApp, seed }) => {
+  const { landlord, installments } = await seed.tenancy({ startDate: '2025-01-01' });
+  const paid = { amount: '15000', paidOn: '2025-01-03', method: 'cash' };
+  await landlord.api.post('/confirmations', { ...paid, installmentId: installments[0].id });
+  const page = await openApp(landlord);
+  await openTab(page, 'الفواتير');
+  await button(page, 'تصدير').click();
+  await page.getByLabel('إلى تاريخ').fill('2025-01-31');
+  await see(page, 'تاريخ النهاية يسبق تاريخ البداية.');
+  await expect(button(page, 'تصدير الملف')).toBeDisabled();
+  await page.getByLabel('من تاريخ').fill('2025-01-01');
+  await expectAccessible(page);
+
+  const started = page.waitForEvent('download');
+  await button(page, 'تصدير الملف').click();
+  const download = await started;
+  expect(download.suggestedFilename()).toBe('المقبوضات من 2025-01-01 إلى 2025-01-31.xlsx');
+  const [, row] = await readSheet(await download.path());
+  expect(row).toEqual(expect.arrayContaining([new Date('2025-01-03'), 15000, 'RV-000001']));
 });

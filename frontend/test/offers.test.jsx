@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { t } from '../src/locales';
 import { bytesAt } from './native/media';
-import { goTo, openApp, press, seed, type } from './support/app';
+import { goTo, openApp, pickDate, press, seed, type } from './support/app';
 import { attachFile, makePdf } from './support/phoneFiles';
 
 async function saveOffer(pdf) {
@@ -14,7 +14,7 @@ async function saveOffer(pdf) {
   await type('Annual rent', '60000');
   if (pdf) await attachFile(pdf);
   await press('Save and preview');
-  await screen.findByText(/Page 1 of/);
+  await screen.findByText('Offer document');
   return { landlord, unit };
 }
 
@@ -56,4 +56,23 @@ test('an accepted offer of a deleted unit can only be copied to another', async 
   await press('Copy to a new draft');
   await screen.findByRole('button', { name: 'Unit: Choose' });
   await screen.findByRole('button', { name: 'Add a unit' });
+});
+
+test('a start date can be taken off a draft again, and only that is sent', async () => {
+  const { landlord } = await saveOffer();
+  const [{ id }] = (await landlord.api.get('/offers')).items;
+  await press('Edit offer');
+  await pickDate('Start date', '2030-03-01');
+  await press('Save and preview');
+  await screen.findByText('28 Feb 2031');
+
+  await press('Edit offer');
+  await press('No start date');
+  await landlord.api.patch(`/offers/${id}`, { deposit: '900' });
+  await press('Save and preview');
+  await screen.findByText('Offer document');
+  expect(await landlord.api.get(`/offers/${id}`)).toMatchObject({
+    startDate: null,
+    deposit: '900.00',
+  });
 });

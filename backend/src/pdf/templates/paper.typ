@@ -74,7 +74,7 @@
     columns: columns,
     stroke: (_, _) => (bottom: hairline),
     // A year of monthly rows has to leave room for the rest of the page.
-    inset: (x: 8pt, y: if data.rows.len() > 6 { 2.2pt } else { 4.5pt }),
+    inset: (x: if figures > 1 { 5pt } else { 8pt }, y: if data.rows.len() > 6 { 2.2pt } else { 4.5pt }),
     // Amounts line up on their decimals in either direction.
     align: (column, _) => horizon + if column >= words { right } else { start },
     fill: (_, row) => if row == 0 or row > data.rows.len() { tint } else if calc.even(row) { shade },

@@ -1,8 +1,8 @@
 // Reading documents. All that one shows comes from its own row; the lease only says who may see it.
 import { todayInRiyadh } from '../../../../rules/dates.js';
-import { filtered, searched } from '../../database/filters.js';
+import { filtered, searched, unindexed } from '../../database/filters.js';
 import { mapPage, page } from '../../database/paging.js';
-import { partyOf, visibleFinder, visibleUnder } from '../common/access.js';
+import { partyOf, visibleAs, visibleFinder } from '../common/access.js';
 import { PDF } from '../common/files.js';
 
 export { issueDocument } from './issuing.js';
@@ -69,14 +69,32 @@ function presentDocument(row, user) {
 export const readDocument = async (context, id) =>
   presentDocument(await findDocument(context, id), context.user);
 
+/** One payment can pay several leases, and its voucher is listed under each. */
+const idsUnder = (db, leaseId) =>
+  db
+    .selectFrom('documents')
+    .select('id')
+    .where('leaseId', '=', leaseId)
+    .union(
+      db
+        .selectFrom('paymentParts')
+        .innerJoin('documents', 'documents.confirmationId', 'paymentParts.confirmationId')
+        .select('documents.id')
+        .where('paymentParts.leaseId', '=', leaseId)
+        .where('paymentParts.amount', '>', 0),
+    );
+
 export async function listDocuments(
   { db, user },
   { as = user.activeRole, type, leaseId, q, ...paging },
 ) {
-  const query = filtered(
-    selectDocuments(db).where(visibleUnder(as, user, 'documents', ['leaseId', leaseId])),
-    ['documents.type', '=', type],
+  const visible = visibleAs(as, user, 'documents');
+  const held = selectDocuments(db).where((eb) =>
+    leaseId
+      ? eb.and([eb('documents.id', 'in', idsUnder(db, leaseId)), unindexed(visible(eb))])
+      : visible(eb),
   );
+  const query = filtered(held, ['documents.type', '=', type]);
   const rows = await page(
     searched(query, q, ['documents.searchText']),
     { by: ['documents.issueDate', 'documents.id'], direction: 'desc' },
