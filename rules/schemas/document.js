@@ -34,7 +34,10 @@ export const newDocument = z.object({
 export const documentVoiding = z.object({ voidReason: reason });
 
 export const exportPeriod = z
-  .object({ from: date, to: date })
+  .object({
+    from: date.default(`${limits.firstYear}-01-01`),
+    to: date.default(`${limits.lastYear}-12-31`),
+  })
   .superRefine(({ from, to }, context) => {
     if (to < from) refuse(context, 'range_backwards', { field: 'to' });
   });

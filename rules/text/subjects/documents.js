@@ -18,8 +18,8 @@ export const errors = {
   ],
   range_backwards: ['تاريخ النهاية يسبق تاريخ البداية.', 'The last date comes before the first.'],
   export_too_large: [
-    'في هذه الفترة أكثر من {exportRows} عملية. اختر فترة أقصر.',
-    'This period holds more than {exportRows} entries. Choose a shorter one.',
+    'في هذه الفترة أكثر من {max} عملية. اختر فترة أقصر.',
+    'This period holds more than {max} entries. Choose a shorter one.',
   ],
 };
 

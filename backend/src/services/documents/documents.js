@@ -5,7 +5,6 @@ import { mapPage, page } from '../../database/paging.js';
 import { partyOf, visibleAs, visibleFinder } from '../common/access.js';
 import { PDF } from '../common/files.js';
 
-export { issueDocument } from './issuing.js';
 export { createDocument } from './document-actions.js';
 
 const selectDocuments = (db) =>

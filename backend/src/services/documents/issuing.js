@@ -49,7 +49,7 @@ function tenantColumns(lease, payerId) {
     tenantId,
     namedId: accountName && tenantId,
     accountName,
-    typedName: tenantId === lease.shownTenantId ? lease.typedTenantName : null,
+    typedName: lease.typedTenantName,
     tenantPhone: tenantId ? null : lease.tenantPhone,
   };
 }

@@ -1,9 +1,11 @@
 // Files that sum up money: a lease's statement, and the accountant's spreadsheet.
-import { limits } from '../../../../rules/limits.js';
-import { forbidden, invalid } from '../../refusal.js';
+import { invalid } from '../../refusal.js';
 import { PDF } from '../common/files.js';
 
 export const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+// A year of monthly rent from 2,000 units is 24,000 rows. The workbook is built in memory.
+const MOST_ROWS = 30_000;
 
 /** Takes what `readStatement` gives, so that the paper can't differ from the screen. */
 export async function statementPdf({ workshop, locale }, statement) {
@@ -12,7 +14,7 @@ export async function statementPdf({ workshop, locale }, statement) {
 }
 
 /** The caller's rows of `confirmations` or `outflows` in a period, with their unit and tenant. */
-const entriesOf = ({ db, user }, table, { from, to }) =>
+const entriesOf = ({ db, user }, table, { from, to, max }) =>
   db
     .selectFrom(`${table} as entry`)
     .innerJoin('leases', 'leases.id', 'entry.leaseId')
@@ -24,7 +26,7 @@ const entriesOf = ({ db, user }, table, { from, to }) =>
     .where('entry.landlordId', '=', user.id)
     .where('entry.paidOn', '>=', from)
     .where('entry.paidOn', '<=', to)
-    .limit(limits.exportRows + 1);
+    .limit(max + 1);
 
 const paymentsIn = (context, period) =>
   entriesOf(context, 'confirmations', period)
@@ -48,14 +50,14 @@ const refundsIn = (context, period) =>
 
 const byDate = (first, second) => (first.paidOn + first.id < second.paidOn + second.id ? -1 : 1);
 
-export async function exportPayments(context, period) {
-  const { user, locale, workshop } = context;
-  if (!user.landlordSince) throw forbidden('landlord_role_needed');
+export async function exportPayments(context, { from, to }, max = MOST_ROWS) {
+  const period = { from, to, max };
+  const { locale, workshop } = context;
   const entries = [...(await paymentsIn(context, period)), ...(await refundsIn(context, period))];
-  if (entries.length > limits.exportRows) throw invalid('to', 'export_too_large');
+  if (entries.length > max) throw invalid('to', 'export_too_large', { max });
   return {
     bytes: await workshop.writePaymentsSheet({ entries: entries.sort(byDate), locale }),
     contentType: XLSX,
-    fileName: `payments-${period.from}-${period.to}.xlsx`,
+    fileName: `payments-${from}-${to}.xlsx`,
   };
 }

@@ -28,7 +28,7 @@ export default async ({
   ),
   'GET /documents/:id/pdf': shared(`/documents/${paid.documentId}/pdf`),
   'GET /leases/:id/statement/pdf': shared(`/leases/${lease.id}/statement/pdf`),
-  'GET /exports/payments': { ...own(), path: '/exports/payments?from=2025-01-01&to=2025-12-31' },
+  'GET /exports/payments': own(),
   'GET /offers': own(),
   'POST /offers': landlordsRecord('/offers', { ...OFFER, unitId: unit.id }),
   'GET /offers/:id': landlordsRecord(`/offers/${offer.id}`),
