@@ -1,5 +1,6 @@
 // When reminders fall. The server's daily job and the phone's own alarms both follow this.
 import { addDays, daysBetween, HOUR, todayInRiyadh } from './dates.js';
+import { groupedBy } from './grouping.js';
 import { toDecimal, toHalalas } from './money.js';
 
 export const REMINDER_HOUR = 9;
@@ -62,17 +63,6 @@ export function overdueNotice(falling, unpaid, date) {
   };
 }
 
-/** Rows in lists by a key. Hermes has no Map.groupBy, nor has Node 20. */
-export function groupedBy(rows, keyOf) {
-  const groups = new Map();
-  for (const row of rows) {
-    const key = keyOf(row);
-    if (groups.has(key)) groups.get(key).push(row);
-    else groups.set(key, [row]);
-  }
-  return groups;
-}
-
 function planLease(unpaid, remindDaysBefore, firstDay, lastDay) {
   const reminders = unpaid.flatMap((installment) =>
     remindersBetween(installment.dueDate, remindDaysBefore, firstDay, lastDay).map(
@@ -85,7 +75,7 @@ function planLease(unpaid, remindDaysBefore, firstDay, lastDay) {
       date,
       ...dueSoonNotice(installment, date),
     })),
-    ...[...groupedBy(ofKind('overdue'), ({ date }) => date)].map(([date, falling]) => ({
+    ...[...groupedBy(ofKind('overdue'), 'date')].map(([date, falling]) => ({
       date,
       ...overdueNotice(
         falling.map(({ installment }) => installment),
@@ -104,7 +94,7 @@ export function plannedNotices(installments, remindDaysBefore, firstDay, lastDay
   const unpaid = installments
     .filter(({ payable }) => payable)
     .map((installment) => ({ ...installment, balance: toHalalas(installment.balance) }));
-  return [...groupedBy(unpaid, ({ leaseId }) => leaseId).values()]
+  return [...groupedBy(unpaid, 'leaseId').values()]
     .flatMap((ofLease) => planLease(ofLease, remindDaysBefore, firstDay, lastDay))
     .sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
 }

@@ -18,6 +18,9 @@ export const REQUEST_MOVES = {
   cancelled: { by: 'tenant', from: 'open' },
 };
 
+/** The requests that Home counts as open. */
+export const UNFINISHED = ['open', 'in_progress'];
+
 export const OFFER_MOVES = {
   sent: { by: 'landlord', from: 'draft' },
   accepted: { by: 'landlord', from: 'sent' },

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 import { openRequest } from '../../e2e/support/requests';
-import { goOffline, goTo, openApp, press, seed } from './support/app';
+import { openNotice } from '../src/core/inbox/openNotice';
+import { goOffline, goTo, loseReply, openApp, press, requests, seed, type } from './support/app';
 
 test('arrears hand the number to the dialler, and a reminder to the share sheet', async () => {
   const { tenant, landlord } = await seed.tenancy({ tenantName: 'نورة السالم' });
@@ -34,4 +35,32 @@ test("many waiting payments don't hide what is due, and nothing is confirmed off
   expect(screen.getAllByText('سداد قيد المراجعة')).toHaveLength(3);
   await goOffline();
   expect(screen.getByRole('button', { name: 'تأكيد السداد' })).toBeDisabled();
+});
+
+test('a comment whose reply was lost is posted once, and another after it as well', async () => {
+  const tenancy = await seed.tenancy();
+  const { id } = await openRequest(tenancy);
+  const posting = `POST /requests/${id}/comments`;
+  await openApp(tenancy.tenant);
+  await goTo('Request', { id });
+  await press('إضافة تعليق');
+  await type('نص التعليق', 'متى يصل الفني؟');
+  loseReply(posting);
+  await press('إرسال التعليق');
+  await waitFor(() => expect(requests).toContain(posting));
+  await screen.findByText(/تعذّر الوصول إلى الخادم/);
+
+  await type('نص التعليق', 'سأكون في البيت عصرًا');
+  await press('إرسال التعليق');
+  await screen.findByText('أُرسل التعليق');
+  const { items } = await tenancy.landlord.api.get(`/requests/${id}/comments`);
+  expect(items.map(({ body }) => body)).toEqual(['متى يصل الفني؟', 'سأكون في البيت عصرًا']);
+});
+
+test("a lease's shared overdue notice opens its schedule", async () => {
+  const { tenant, lease } = await seed.tenancy();
+  await openApp(tenant);
+  const notice = { kind: 'overdue', role: 'tenant', targetType: 'lease', targetId: lease.id };
+  await act(() => openNotice({ ...notice, userId: tenant.user.id }));
+  await screen.findByRole('heading', { name: 'جدول سداد الدفعات' });
 });

@@ -1,10 +1,10 @@
 // Home is read at every start and after every write, so each of its queries is built only once.
 import { ROLES } from '../../../../rules/enums.js';
+import { UNFINISHED } from '../../../../rules/transitions.js';
 import { compiledOnce } from '../../database/compiled.js';
 import { countOf } from '../../database/filters.js';
 import { visibleAs } from '../common/access.js';
 import { unreadOf } from '../notices/notifications.js';
-import { UNFINISHED } from '../requests/requests.js';
 import { readLandlordHome } from './landlord-home.js';
 import { readTenantHome } from './tenant-home.js';
 

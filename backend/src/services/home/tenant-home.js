@@ -1,5 +1,5 @@
 // The state of a tenant's rent: what was rejected, what waits, what is late and what comes next.
-import { groupedBy } from '../../../../rules/reminders.js';
+import { groupedBy } from '../../../../rules/grouping.js';
 import { compiledOnce } from '../../database/compiled.js';
 import { inOrder } from '../../database/paging.js';
 import { unitOf, visibleAs } from '../common/access.js';
@@ -50,7 +50,7 @@ const readOpenLines = compiledOnce((db, { userId }) =>
     .where((eb) => eb.or([eb('payment.status', '=', 'under_review'), rejectionStands(eb)])),
 );
 
-const readOverdueUnsent = compiledOnce((db, { userId, today }) =>
+const readOverdueNotRejected = compiledOnce((db, { userId, today }) =>
   oldestUnpaid(db, userId)
     .where('installments.dueDate', '<', today)
     .where(({ exists, not, selectFrom }) =>
@@ -92,9 +92,7 @@ export async function readTenantHome(context) {
     return row ? presentInstallment(row, context) : null;
   }
   const lines = await readOpenLines(context, values);
-  const payments = [...groupedBy(lines, ({ paymentId }) => paymentId).values()].map(
-    presentOpenPayment,
-  );
+  const payments = [...groupedBy(lines, 'paymentId').values()].map(presentOpenPayment);
   const rejected = payments.filter(({ status }) => status === 'rejected');
   const nextDue = await installmentFrom(readOldest);
   const oldestOverdue = nextDue?.overdue ? nextDue : null;
@@ -102,7 +100,7 @@ export async function readTenantHome(context) {
     nextDue,
     rejected,
     underReview: payments.filter(({ status }) => status === 'under_review'),
-    overdue: rejected.length > 0 ? await installmentFrom(readOverdueUnsent) : oldestOverdue,
+    overdue: rejected.length > 0 ? await installmentFrom(readOverdueNotRejected) : oldestOverdue,
     upcoming: oldestOverdue ? await installmentFrom(readUpcoming) : nextDue,
   };
 }

@@ -1,9 +1,9 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { addDays, DAY, laterOf, riyadhMoment } from '../../../../rules/dates.js';
+import { groupedBy } from '../../../../rules/grouping.js';
 import { limits } from '../../../../rules/limits.js';
 import {
   dueSoonNotice,
-  groupedBy,
   latestReminder,
   overdueNotice,
   reminderDayAt,
@@ -35,7 +35,9 @@ function remindersOf(lease, unpaid, sent, days) {
     const reminder = reminderToSend(installment, lease, days);
     return reminder ? { ...reminder, installment } : [];
   });
-  const warned = new Set(sent.filter(({ event }) => event === 'due_soon').map((n) => n.targetId));
+  const warned = new Set(
+    sent.filter(({ event }) => event === 'due_soon').map(({ targetId }) => targetId),
+  );
   const notices = falling
     .filter(({ kind, installment }) => kind === 'due_soon' && !warned.has(installment.id))
     .map(({ installment, date }) => dueSoonNotice(installment, date));
@@ -94,9 +96,8 @@ const remindOnePage = action(async (context, landlordId, days, cursor) => {
   if (leases.length === 0) return undefined;
 
   const ids = leases.map(({ id }) => id);
-  const byLease = (rows) => groupedBy(rows, ({ leaseId }) => leaseId);
-  const unpaid = byLease(await unpaidOn(context, ids, days.day));
-  const sent = byLease(await sentOn(context, ids));
+  const unpaid = groupedBy(await unpaidOn(context, ids, days.day), 'leaseId');
+  const sent = groupedBy(await sentOn(context, ids), 'leaseId');
   const rows = leases.flatMap((lease) =>
     remindersOf(lease, unpaid.get(lease.id) ?? [], sent.get(lease.id) ?? [], days).map((notice) =>
       noticeRow(context, lease, { to: 'tenant', ...notice }),

@@ -1,6 +1,6 @@
 // Opening and moving maintenance requests.
 import { leaseStatus } from '../../../../rules/status.js';
-import { REQUEST_MOVES } from '../../../../rules/transitions.js';
+import { REQUEST_MOVES, UNFINISHED } from '../../../../rules/transitions.js';
 import { filtered, hasRow } from '../../database/filters.js';
 import { newId } from '../../database/ids.js';
 import { conflict, forbidden, found } from '../../refusal.js';
@@ -12,8 +12,6 @@ import { lockLandlordOf, lockLease } from '../common/locks.js';
 import { markRequestAnswered } from '../notices/answered.js';
 import { notify } from '../notices/notifications.js';
 import { findRequest, obstacleTo, readRequest } from './request-view.js';
-
-export const UNFINISHED = ['open', 'in_progress'];
 
 export const tellOtherParty = (context, lease, request, event, values) => {
   const to = partyOf(lease, context.user) === 'tenant' ? 'landlord' : 'tenant';
@@ -75,7 +73,7 @@ export const createRequest = action(async (context, { photoPaths, ...input }) =>
   return readRequest(context, request.id);
 });
 
-export async function setRequestStatus(context, request, status) {
+async function setRequestStatus(context, request, status) {
   const { db, now } = context;
   const timeline = JSON.stringify([...JSON.parse(request.timeline), { status, at: now }]);
   await db

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { UNFINISHED } from 'rental-lease-management/rules/transitions';
 import { Badge, FilterChips, ListCard, PagedList } from '../../components';
 import { useSession } from '../../services/session/useSession';
 import { t } from '../../locales';
@@ -8,8 +9,7 @@ import { useFormat } from '../../locales/format';
 import { Prose } from '../../components/Prose';
 import { otherPartyName } from './otherParty';
 
-/** The requests that Home counts. */
-export const UNFINISHED = 'open,in_progress';
+export const OPEN_FILTER = UNFINISHED.join();
 
 export function RequestCard({ request }) {
   const format = useFormat();
@@ -47,7 +47,7 @@ export function FilteredRequests({ list, status, setStatus, header }) {
   const { role } = useSession();
   const options = [
     { value: '', label: t('common.all') },
-    { value: UNFINISHED, label: t('requests.unfinished') },
+    { value: OPEN_FILTER, label: t('requests.unfinished') },
     ...format.options('requestStatus', ['resolved', 'closed', 'cancelled']),
   ];
   return (

@@ -1,9 +1,9 @@
 import { Screen } from '../../components';
-import { FilteredRequests, UNFINISHED, useRequestFilter } from '../../core/requests/RequestList';
+import { FilteredRequests, OPEN_FILTER, useRequestFilter } from '../../core/requests/RequestList';
 import { t } from '../../locales';
 
 export default function RequestsScreen() {
-  const filter = useRequestFilter({ status: UNFINISHED });
+  const filter = useRequestFilter({ status: OPEN_FILTER });
   return (
     <Screen title={t('requests.title')} query={filter.list} scroll={false}>
       <FilteredRequests {...filter} />

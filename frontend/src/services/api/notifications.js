@@ -1,13 +1,22 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { client } from './client';
 import { online } from './connection';
 import { usePagedList, useWrite } from './queries';
 
 // One inbox serves both roles, so one stored copy does too.
-export const useNotifications = () =>
-  usePagedList('/notifications', null, { queryKey: ['/notifications', {}] });
+const INBOX = ['/notifications', {}];
 
-export const useMarkAllRead = () =>
-  useWrite(() => ({ method: 'patch', url: '/notifications', data: { read: true } }));
+export const useNotifications = () => usePagedList('/notifications', null, { queryKey: INBOX });
+
+const allRead = (page) => ({ ...page, items: page.items.map((row) => ({ ...row, read: true })) });
+
+export function useMarkAllRead() {
+  const cache = useQueryClient();
+  return useWrite(() => ({ method: 'patch', url: '/notifications', data: { read: true } }), {
+    // Only the pages in view are fetched again, so the others are told here.
+    onDone: () => cache.setQueryData(INBOX, (held) => held && { pages: held.pages.map(allRead) }),
+  });
+}
 
 /** A failure only leaves the notice unread, which is no reason to hold up its target. */
 export async function markRead(id, cache) {

@@ -1,11 +1,11 @@
 import { PagedList, Screen } from '../../components';
-import { RequestCard, UNFINISHED } from '../../core/requests/RequestList';
+import { RequestCard, OPEN_FILTER } from '../../core/requests/RequestList';
 import { t } from '../../locales';
 import { useRequests } from '../../services/api/requests';
 
 /** The requests that Home counts, whatever filter the Maintenance tab was left on. */
 export default function OpenRequestsScreen({ navigation }) {
-  const list = useRequests({ status: UNFINISHED });
+  const list = useRequests({ status: OPEN_FILTER });
   const create = {
     title: t('requests.newTitle'),
     onPress: () => navigation.navigate('NewRequest'),

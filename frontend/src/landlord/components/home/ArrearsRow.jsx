@@ -27,13 +27,13 @@ export function ArrearsRow({ arrears }) {
         style={styles.main}
       >
         <Row spread style={styles.besideControls}>
-          <Text variant="strong" numberOfLines={1} style={styles.shrink}>
+          <Text variant="strong" style={styles.fill}>
             {tenant}
           </Text>
           <Amount value={amount} variant="strong" color="red" />
         </Row>
         <Row spread style={styles.besideControls}>
-          <Text variant="caption" color="secondary" numberOfLines={1} style={styles.shrink}>
+          <Text variant="caption" color="secondary" numberOfLines={1} style={styles.fill}>
             {format.unit(unit)}
           </Text>
           <Text variant="caption" color="red">
@@ -58,6 +58,6 @@ const useStyles = createStyles(({ colors }) => ({
   row: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
   main: { paddingHorizontal: 16, paddingVertical: 6 },
   besideControls: { paddingEnd: 80 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1 },
   controls: { position: 'absolute', top: 6, end: 4 },
 }));
