@@ -32,7 +32,8 @@ test("a tenant reads what a voucher paid from the lease's documents", async () =
   await openApp(tenant, { language: 'en' });
   await goTo('LeaseDocuments', { leaseId: lease.id });
   expect(screen.queryByRole('button', { name: 'New document' })).toBeNull();
-  await press(/RV-000001.*Pays installments 1 and 2/);
+  await screen.findByText('Pays installments 1 and 2');
+  await press(/RV-000001/);
   await screen.findByText('Installment 1, settled');
   await screen.findByText('Installment 2, part payment');
   await screen.findByText('1 Apr to 30 Jun 2025');
