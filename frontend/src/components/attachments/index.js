@@ -1,4 +1,3 @@
 export { AttachmentField } from './AttachmentField';
 export { FilePreview } from './FilePreview';
 export { FileThumbnail } from './FileThumbnail';
-export { FileView } from '../viewer/FileView';

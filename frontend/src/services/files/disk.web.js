@@ -1,8 +1,8 @@
 import { HEAD_BYTES } from './formats';
+import { keptFiles } from './keptFiles.web';
 
 const readBlob = async (uri) => (await fetch(uri)).blob();
 
-// A browser may be shared, so files are held in memory and nothing outlives the tab.
 function memoryFolder() {
   const files = new Map();
   function remove(name) {
@@ -27,42 +27,28 @@ function memoryFolder() {
   };
 }
 
-const PREFIX = 'file:';
-// Half of a tab's storage. The rest is for drafts and the cache, whose writes must not fail.
-const STORAGE_BUDGET = 2_500_000;
-
-const storedKeys = () => Object.keys(sessionStorage).filter((key) => key.startsWith(PREFIX));
-const storageUsed = () => storedKeys().reduce((sum, key) => sum + sessionStorage[key].length, 0);
-
-const toDataUrl = (blob) =>
-  new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
-
 const held = memoryFolder();
 
-/** Files that belong to drafts. Those that fit in the tab's storage survive a reload. */
+/** Files that belong to drafts. One that the browser has no room for lasts until a reload. */
 export const draftFolder = {
   async find(name) {
-    return (await held.find(name)) ?? sessionStorage.getItem(PREFIX + name);
+    const blob = !(await held.find(name)) && (await keptFiles().read(name));
+    // Another call may have read it meanwhile, and handed out its address.
+    return (await held.find(name)) ?? (blob ? held.write(name, blob) : null);
   },
   async adopt(name, uri) {
     const blob = await readBlob(uri);
     await held.write(name, blob);
     discard(uri);
-    if (storageUsed() + (blob.size * 4) / 3 > STORAGE_BUDGET) return;
-    sessionStorage.setItem(PREFIX + name, await toDataUrl(blob));
+    await Promise.allSettled([keptFiles().write(name, blob)]);
   },
   remove(name) {
     held.remove(name);
-    sessionStorage.removeItem(PREFIX + name);
+    return keptFiles().remove(name);
   },
   wipe() {
     held.wipe();
-    storedKeys().forEach((key) => sessionStorage.removeItem(key));
+    return keptFiles().wipe();
   },
 };
 

@@ -17,11 +17,18 @@ onSignOut(() => {
 
 const cacheKey = ({ url, version, size }) => [url, version, size].filter(Boolean).join('-');
 
+// A refusal arrives as bytes, like the file that was asked for.
+const AS_BYTES = {
+  responseType: 'arraybuffer',
+  transformResponse: (bytes, headers) =>
+    /json/.test(headers['content-type']) ? JSON.parse(new TextDecoder().decode(bytes)) : bytes,
+};
+
 function startDownload({ url, size }, key) {
   const download = { listeners: new Set() };
   const report = (fraction) => download.listeners.forEach((listener) => listener(fraction));
   const isWanted = () => running.get(key) === download;
-  download.file = transfer({ url, params: { size }, responseType: 'arraybuffer' }, report)
+  download.file = transfer({ url, params: { size }, ...AS_BYTES }, report)
     .then(({ data, headers }) => {
       if (!isWanted()) throw new Error('The account signed out during the download.');
       return fileCache.write(key, new Uint8Array(data), headers['content-type']?.split(';')[0]);
@@ -86,9 +93,10 @@ export async function downloadsEnded() {
   while (running.size > 0) await Promise.allSettled([...running.values()].map(({ file }) => file));
 }
 
-/** Why a file didn't open. The server's own words can't be used, since they arrive as bytes. */
+/** Why a file didn't open. */
 export function fileFailureText(error) {
   if (error.userMessage) return error.userMessage;
   if ([403, 404].includes(error.response?.status)) return t('files.unavailable');
-  return t(online.get() ? 'files.downloadFailed' : 'files.notSaved');
+  const unanswered = online.get() ? 'files.downloadFailed' : 'files.notSaved';
+  return error.response?.data?.message ?? t(unanswered);
 }

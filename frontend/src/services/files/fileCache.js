@@ -1,10 +1,10 @@
 import { downloadFolder } from './disk';
-import { extensionOf } from './formats';
+import { extensionOf, SPREADSHEET } from './formats';
 
 export const CACHE_BYTES = 100 * 1024 * 1024;
 
 // All that the server gives out.
-const TYPES = ['image/jpeg', 'image/png', 'application/pdf'];
+const TYPES = ['image/jpeg', 'image/png', 'application/pdf', SPREADSHEET];
 
 // Reading a file leaves no mark on the disk, so use is remembered only while the app runs.
 const usedAt = new Map();

@@ -17,4 +17,8 @@ export function sniffType(head) {
 
 export const isPdf = (type) => type === 'application/pdf';
 
-export const extensionOf = (type) => type.split('/')[1].replace('jpeg', 'jpg');
+export const SPREADSHEET = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+const EXTENSIONS = { 'image/jpeg': 'jpg', [SPREADSHEET]: 'xlsx' };
+
+export const extensionOf = (type) => EXTENSIONS[type] ?? type.split('/')[1];

@@ -1,3 +1,3 @@
 export { fileUrl } from './paths';
-export { prefetchPreview, prefetchPreview as prefetchFile } from './prefetch';
+export { prefetchPreview } from './prefetch';
 export { shareFile } from './sharing';

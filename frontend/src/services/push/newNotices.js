@@ -18,10 +18,16 @@ export async function fetchNewNotices(userId) {
   const mark = JSON.parse(stored);
   const updatedSince = mark?.latest && new Date(Date.parse(mark.latest) - OVERLAP).toISOString();
   const params = { updatedSince, limit: PAGE_SIZE };
-  const { items } = (await client.get('/notifications', { params })).data;
+  const { data, headers } = await client.get('/notifications', { params });
+  const { items } = data;
 
   const times = [mark?.latest, ...items.map((notice) => notice.updatedAt)];
-  const latest = times.filter(Boolean).sort().at(-1);
+  // A time from when the server's clock ran ahead would hide all news until it came.
+  const isAhead = (time) => Date.parse(time) > Date.parse(headers.date) + OVERLAP;
+  const latest = times
+    .filter((time) => time && !isAhead(time))
+    .sort()
+    .at(-1);
   const next = JSON.stringify({ latest, seen: items.map((notice) => notice.id) });
   if (next !== stored) await store.setItem(MARK_KEY, next);
 

@@ -1,9 +1,5 @@
 import { addDays, riyadhMoment, todayInRiyadh } from 'rental-lease-management/rules/dates';
-import {
-  REMINDER_HOUR,
-  reminderKey,
-  remindersBetween,
-} from 'rental-lease-management/rules/reminders';
+import { plannedNotices, REMINDER_HOUR } from 'rental-lease-management/rules/reminders';
 import { noticeText } from 'rental-lease-management/rules/text/notices';
 import { limits } from 'rental-lease-management/rules/limits';
 import { client } from '../api/client';
@@ -27,21 +23,18 @@ export async function fetchUnpaid({ signal } = {}) {
 export function planReminders(installments, user, locale) {
   const today = todayInRiyadh();
   const lastDay = addDays(today, DAYS_AHEAD);
-  return installments
-    .filter((installment) => installment.payable)
-    .flatMap(({ id, dueDate, balance, unit }) =>
-      remindersBetween(dueDate, user.remindDaysBefore, today, lastDay).map(({ kind, date }) => ({
-        at: riyadhMoment(date, REMINDER_HOUR),
-        key: reminderKey(id, date),
-        notice: () => ({
-          ...noticeText(kind, { amount: balance, dueDate, unit }, locale),
-          userId: user.id,
-          role: 'tenant',
-          targetType: 'installment',
-          targetId: id,
-          reminderKey: reminderKey(id, date),
-        }),
-      })),
-    )
-    .sort((first, second) => first.at - second.at);
+  return plannedNotices(installments, user.remindDaysBefore, today, lastDay).map(
+    ({ date, event, target: [targetType, targetId], values, reminderKey }) => ({
+      at: riyadhMoment(date, REMINDER_HOUR),
+      key: reminderKey,
+      notice: () => ({
+        ...noticeText(event, values, locale),
+        userId: user.id,
+        role: 'tenant',
+        targetType,
+        targetId,
+        reminderKey,
+      }),
+    }),
+  );
 }
