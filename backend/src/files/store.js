@@ -1,6 +1,7 @@
 // Where file bytes live: a folder, or memory for the demo.
 import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { withPictures } from './picture-cache.js';
 
 async function flushFolder(folder) {
   // Windows can't open a folder to flush it, and journals its entries anyway.
@@ -12,7 +13,7 @@ async function flushFolder(folder) {
 export async function folderStore(folder) {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const remove = (path) => rm(join(folder, path), { force: true });
-  return {
+  return withPictures({
     /** On disk before it returns, because a record will name it next. */
     async save(path, bytes) {
       try {
@@ -25,14 +26,14 @@ export async function folderStore(folder) {
     },
     read: (path) => readFile(join(folder, path)),
     remove,
-  };
+  });
 }
 
 export function memoryStore() {
   const files = new Map();
-  return {
+  return withPictures({
     save: async (path, bytes) => void files.set(path, bytes),
     read: async (path) => files.get(path),
     remove: async (path) => void files.delete(path),
-  };
+  });
 }

@@ -32,6 +32,10 @@ export function createWorkshop() {
       }
     },
 
+    /** A JPEG of a stored 'photo', or of a 'pdf''s first page. */
+    drawPicture: async (kind, bytes, size) =>
+      asBuffer(await lanes[kind].run('drawPicture', { bytes, size })),
+
     drawOffer: drawing('drawOffer'),
     drawDocument: drawing('drawDocument'),
     drawStatement: drawing('drawStatement'),

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { filePath } from '../../../rules/schemas/fields.js';
+import { PICTURE_SIZES } from '../files/picture-cache.js';
 import { readFile, uploadFile } from '../services/common/files.js';
-import { fileBytes, text } from './common.js';
+import { fileBytes, oneOf, text } from './common.js';
 
 export default [
   {
@@ -19,6 +20,11 @@ export default [
     download: fileBytes,
     summary: 'A file, for those who may see a record that names it',
     params: z.object({ path: filePath }),
-    handle: (context, { params }) => readFile(context, params.path),
+    query: z.object({
+      size: oneOf(PICTURE_SIZES).describe(
+        "A JPEG of the photo, or of a PDF's first page: small, or as wide as a phone",
+      ),
+    }),
+    handle: (context, { params, query }) => readFile(context, params.path, query.size),
   },
 ];

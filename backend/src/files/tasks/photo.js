@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { limits } from '../../../../rules/limits.js';
 import { keptPhotoSize } from '../../../../rules/photo-size.js';
+import { encodePicture, pictureSize } from './pictures.js';
 
 // No upload is ever opened twice.
 sharp.cache(false);
@@ -23,6 +24,13 @@ export async function inspect(bytes) {
   const { autoOrient: uprightSize } = await image.metadata();
   if (hasTooManyPixels(uprightSize)) return { refusal: 'image_pixels' };
   return toStoredPhoto(image, uprightSize);
+}
+
+export async function drawPicture({ bytes, size }) {
+  const image = sharp(bytes);
+  image.resize({ ...pictureSize(await image.metadata(), size, 1), fit: 'fill' });
+  const picture = await encodePicture(image, size);
+  return picture.length < bytes.length ? picture : bytes;
 }
 
 /** Loading this module is the whole of the work. */

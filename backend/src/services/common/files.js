@@ -88,12 +88,17 @@ async function mayRead({ db, user }, file) {
   );
 }
 
-export async function readFile(context, path) {
+/** With a `size`, a picture of the file, for exactly those who may read the file. */
+export async function readFile(context, path, size) {
+  const { db, files, workshop } = context;
   const file = found(
-    await context.db.selectFrom('files').selectAll().where('id', '=', path).executeTakeFirst(),
+    await db.selectFrom('files').selectAll().where('id', '=', path).executeTakeFirst(),
   );
   found(await mayRead(context, file));
-  return { bytes: await context.files.read(path), contentType: file.contentType };
+  if (!size) return { bytes: await files.read(path), contentType: file.contentType };
+  const kind = file.contentType === PDF ? 'pdf' : 'photo';
+  const draw = (bytes) => workshop.drawPicture(kind, bytes, size);
+  return { bytes: await files.picture(path, size, draw), contentType: 'image/jpeg' };
 }
 
 const REFERENCES = [

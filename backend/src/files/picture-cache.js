@@ -1,0 +1,29 @@
+import { LRUCache } from 'lru-cache';
+
+const CACHE_BYTES = 24 * 1024 * 1024;
+
+export const PICTURE_SIZES = ['thumb', 'page'];
+
+/**
+ * Lets a file store remember the pictures lately drawn from its files. They stay in memory, so no
+ * backup or folder holds one, and they go when their file does.
+ */
+export function withPictures(store) {
+  const pictures = new LRUCache({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: (bytes) => bytes.length,
+    fetchMethod: (key, stale, { context: draw }) => draw(),
+    // Whoever asked still gets a picture that lost its place while it was being drawn.
+    ignoreFetchAbort: true,
+  });
+  return {
+    ...store,
+    /** Requests that come together share one call of `draw(bytes)`. */
+    picture: (path, size, draw) =>
+      pictures.fetch(`${path}/${size}`, { context: async () => draw(await store.read(path)) }),
+    remove(path) {
+      for (const size of PICTURE_SIZES) pictures.delete(`${path}/${size}`);
+      return store.remove(path);
+    },
+  };
+}
