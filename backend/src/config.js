@@ -16,6 +16,8 @@ const parsedWith = (parse, message) =>
 
 const commaList = z.string().transform((text) => text.split(',').map((item) => item.trim()));
 
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
+
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
@@ -24,7 +26,7 @@ const settings = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
-  SMS_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).optional(),
+  SMS_URL: webAddress.optional(),
   SMS_METHOD: z
     .string()
     .toUpperCase()
@@ -40,6 +42,7 @@ const settings = z.object({
   RATE_LIMIT: z.coerce.number().int().min(0).default(600),
   TRUST_PROXY: commaList.default(['loopback']),
   CORS_ORIGINS: commaList.default([]),
+  PRIVACY_URL: webAddress.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   NODE_ENV: z.string().optional(),
 });
@@ -69,6 +72,7 @@ export function readConfig(env) {
     rateLimit: data.RATE_LIMIT,
     trustProxy: data.TRUST_PROXY,
     corsOrigins: data.CORS_ORIGINS,
+    privacyUrl: data.PRIVACY_URL,
     logLevel: data.LOG_LEVEL,
     production: data.NODE_ENV === 'production',
   };

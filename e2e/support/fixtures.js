@@ -47,7 +47,7 @@ export const test = base.extend({
   async openApp({ browser, server }, use) {
     const faults = [];
     const contexts = [];
-    await use(async (person, { language = 'ar', lasting = !person, ...options } = {}) => {
+    await use(async (person, { language = 'ar', lasting = true, ...options } = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
       const page = await context.newPage();

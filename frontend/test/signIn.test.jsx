@@ -87,7 +87,7 @@ test('a number is changed in Profile, also when the first reply is lost', async 
   expect((await landlord.api.get(`/leases/${lease.id}`)).tenantPhone).toBe(phone);
 });
 
-test('a phone is not asked whether it is shared', async () => {
+test('a phone is not asked whether it is a shared device', async () => {
   await openApp();
   expect(screen.queryByText('هذا جهاز مشترك')).toBeNull();
 });

@@ -14,16 +14,18 @@ export default [
     method: 'GET',
     url: '/auth/options',
     access: 'public',
-    summary: "The demo's sample accounts and code. A real server has none",
+    summary: "The operator's privacy page. The demo also gives its sample accounts and code",
     reply: z.object({
       sampleAccounts: z.array(
         z.object({ phone: text, fullName: text, roles: z.array(z.enum(ROLES)) }),
       ),
       sampleCode: text.nullable(),
+      privacyUrl: text.nullable(),
     }),
-    handle: ({ demo }) => ({
+    handle: ({ demo, config }) => ({
       sampleAccounts: demo?.accounts ?? [],
       sampleCode: demo?.code ?? null,
+      privacyUrl: config.privacyUrl ?? null,
     }),
   },
   {

@@ -65,10 +65,11 @@ export function clientFor(server, accessToken, ownHeaders) {
   };
 }
 
-export async function verifiedSession(server, phone) {
+/** An account that has long gone unused needs its `fullName`. */
+export async function verifiedSession(server, phone, fullName) {
   const nobody = clientFor(server);
   await nobody.post('/auth/otp/send', { phone });
-  return nobody.post('/auth/otp/verify', { phone, code: await server.lastCode(phone) });
+  return nobody.post('/auth/otp/verify', { phone, code: await server.lastCode(phone), fullName });
 }
 
 /** A client for a new account, with its user's fields. `signInAgain` follows a jump of the clock. */
@@ -79,7 +80,7 @@ export async function signUp(
 ) {
   const person = {
     async signInAgain() {
-      const { accessToken, refreshToken } = await verifiedSession(server, phone);
+      const { accessToken, refreshToken } = await verifiedSession(server, phone, fullName);
       Object.assign(person, clientFor(server, accessToken), { accessToken, refreshToken });
     },
   };

@@ -8,7 +8,7 @@ import { newId } from '../../database/ids.js';
 import { Refusal } from '../../refusal.js';
 import { digest, randomToken } from '../../secrets.js';
 import { action } from '../common/context.js';
-import { lockPhones } from '../common/locks.js';
+import { lockNewNumbers, lockPhones } from '../common/locks.js';
 import { accountOf } from './account-rows.js';
 import { readCode, storeCode } from './codes.js';
 
@@ -67,7 +67,7 @@ const reserveSend = action(async (context, target) => {
 
   const cap = demo ? 0 : config.newNumbersPerHour;
   const isNew = !(await accountOf(context, target.phone));
-  if (cap && isNew) await context.lock('new numbers');
+  if (cap && isNew) await lockNewNumbers(context);
   const room = cap ? cap - (await sentToNewNumbers(context)) : Infinity;
   if (isNew && room === 1)
     log.warn('SMS_NEW_NUMBERS_PER_HOUR is reached. Numbers with no account get no codes for now.');

@@ -2,8 +2,9 @@
 //
 //   1. a request's idempotency key
 //   2. phone numbers: their codes, their account and the leases that wait for them
-//   3. landlords: all of their units, leases, money, offers and document numbers
-//   4. a session: its tokens
+//   3. the server's count of codes sent to numbers with no account
+//   4. landlords: all of their units, leases, money, offers and document numbers
+//   5. a session: its tokens
 //
 // Several of one kind are taken in one call, which sorts them.
 import { findLease, findUnit } from './access.js';
@@ -15,6 +16,8 @@ async function lockAll({ lock }, names) {
 export const lockRequestKey = ({ lock }, id) => lock(id);
 
 export const lockPhones = (context, ...phones) => lockAll(context, phones);
+
+export const lockNewNumbers = ({ lock }) => lock('new numbers');
 
 export const lockLandlords = (context, ...ids) => lockAll(context, ids);
 

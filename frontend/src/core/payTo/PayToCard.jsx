@@ -12,7 +12,7 @@ function Transfer({ payTo: { iban, accountName }, amount }) {
   const format = useFormat();
   const { halalas } = readAmount(String(amount ?? ''));
   return (
-    <Stack gap={8}>
+    <Stack gap={4}>
       {iban && (
         <CopyRow
           label={t('payTo.iban')}
@@ -65,7 +65,7 @@ export function PayToCard({ lease, amount }) {
   if (landlordGone || (!isGiven && !isLandlord)) return null;
 
   return (
-    <Card>
+    <Card style={{ gap: 8, paddingVertical: 12 }}>
       <Row gap={10}>
         <IconTile icon="bank-outline" size={36} square />
         <Stack grow>

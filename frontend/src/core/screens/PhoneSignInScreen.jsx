@@ -3,6 +3,7 @@ import { t } from '../../locales';
 import { SIGN_IN } from '../../services/api/signIn';
 import { useSession } from '../../services/session/useSession';
 import { NumberStep, useNumberForm } from '../signIn/NumberStep';
+import { PrivacyLink } from '../signIn/PrivacyLink';
 import { SampleAccounts } from '../signIn/SampleAccounts';
 import { SharedDeviceChoice } from '../signIn/SharedDeviceChoice';
 import { SignInFrame } from '../signIn/SignInFrame';
@@ -29,7 +30,12 @@ export default function PhoneSignInScreen({ navigation, route }) {
     <SignInFrame
       title={t('signIn.title')}
       text={t('signIn.phoneHint')}
-      below={<SampleAccounts onPick={signInAs} />}
+      below={
+        <>
+          <SampleAccounts onPick={signInAs} />
+          <PrivacyLink />
+        </>
+      }
     >
       <NumberStep form={form} label={t('signIn.phone')} notice={notice}>
         <SharedDeviceChoice />

@@ -5,6 +5,7 @@ import { NotificationSettings } from '../profile/NotificationSettings';
 import { PersonCard } from '../profile/PersonCard';
 import { Preferences } from '../profile/Preferences';
 import { SessionActions } from '../profile/SessionActions';
+import { PrivacyRow } from '../signIn/PrivacyLink';
 
 export default function ProfileScreen() {
   const user = useFreshUser();
@@ -13,6 +14,7 @@ export default function ProfileScreen() {
       <PersonCard user={user} />
       <Preferences user={user} />
       <NotificationSettings user={user} />
+      <PrivacyRow />
       <SessionActions user={user} />
     </Screen>
   );
