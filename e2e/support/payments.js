@@ -1,7 +1,9 @@
 import { makePhoto } from '../../backend/test/support/sample-files.js';
-import { button } from './controls.js';
+import { button, openTab, visit } from './controls.js';
 import { attachFile } from './files.js';
 import { expect, see, shown } from './fixtures.js';
+
+export const AMOUNT = 'المبلغ المسدد';
 
 export const field = (page, name) => page.getByRole('textbox', { name });
 
@@ -18,19 +20,25 @@ export async function expectFigures(page, figures) {
 export const expectTotals = (page, paid, remaining) =>
   expectFigures(page, { 'إجمالي المسدد': paid, 'إجمالي المتبقي': remaining });
 
-/** The tenant's schedule, fetched afresh. A reload starts the app at Home. */
-export async function openSchedule(page) {
-  await page.reload();
-  await button(page, 'جدول الدفعات').click();
+export const openSchedule = (page, lease, role = 'tenant') =>
+  visit(page, `${role}/leases/${lease.id}/schedule`);
+
+/** From any of the tenant's tabs, opens the form of the oldest installment to pay. */
+export async function openConfirmation(page) {
+  await openTab(page, 'السداد');
+  await button(page, 'تأكيد السداد').click();
 }
 
-/** From the tenant's Home, opens the next installment and fills in its confirmation. */
-export async function fillConfirmation(page, { amount, note } = {}) {
-  await button(page, /^الدفعة التالية/).click();
-  if (amount) await field(page, 'المبلغ المدفوع').fill(amount);
-  if (note) await field(page, 'ملاحظة').fill(note);
+export async function attachReceipt(page) {
   await attachFile(page, await makePhoto(), { from: 'library' });
   await expect(button(page, /^إزالة/)).toBeVisible();
+}
+
+export async function fillConfirmation(page, { amount, note } = {}) {
+  await openConfirmation(page);
+  if (amount) await field(page, AMOUNT).fill(amount);
+  if (note) await field(page, 'ملاحظة').fill(note);
+  await attachReceipt(page);
 }
 
 export async function sendConfirmation(page) {
@@ -38,10 +46,10 @@ export async function sendConfirmation(page) {
   await see(page, 'بانتظار مراجعة المؤجر');
 }
 
-/** From the landlord's Home, opens the oldest receipt that waits. */
+/** From any of the landlord's tabs, opens the oldest receipt that waits. */
 export async function openReview(page) {
-  await button(page, /^بانتظار المراجعة/).click();
-  await button(page, /قيد المراجعة.*مراجعة$/)
+  await openTab(page, 'المراجعة');
+  await button(page, /هـ.*ر\.س/)
     .first()
     .click();
 }
@@ -51,7 +59,19 @@ export async function approve(page, choice = 'تأكيد الاعتماد') {
   await button(page, choice).click();
 }
 
-export const confirmationsOf = async (person) => (await person.api.get('/confirmations')).items;
+export const paymentsOf = async (person) => (await person.api.get('/confirmations')).items;
 
 export const noticeKinds = async (person) =>
   (await person.api.get('/notifications')).items.map(({ kind }) => kind);
+
+/** A second lease of the same two people over the same year: 36,000, paid quarterly. */
+export async function secondLease(seed, { landlord, tenant, lease: { startDate, endDate } }) {
+  const unit = await seed.unit(landlord, { name: 'شقة 5' });
+  const terms = { startDate, endDate, rentAmount: '36000', frequency: 'quarterly' };
+  const lease = await landlord.api.post('/leases', {
+    unitId: unit.id,
+    tenantPhone: tenant.phone,
+    ...terms,
+  });
+  return { lease, installments: (await tenant.api.get(`/installments?leaseId=${lease.id}`)).items };
+}

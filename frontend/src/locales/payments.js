@@ -25,7 +25,6 @@ export const ar = {
     cancelled: 'ملغاة',
   },
   openContract: 'عرض العقد',
-  statement: 'كشف الحساب',
   editTable: 'تعديل الدفعات',
   partPaid: 'مسددة جزئيًا',
   late: {
@@ -98,7 +97,7 @@ export const ar = {
       tenant: 'يبقى %{amount} رصيدًا لك.',
       landlord: 'يبقى %{amount} رصيدًا للمستأجر.',
     },
-    reopens: 'تعود %{installments} إلى المستحق.',
+    reopens: 'تعود %{installments} ضمن المستحق.',
     creditGoes: 'يُخصم %{amount} من رصيد المستأجر.',
     voucherIssued: 'يصدر سند قبض.',
     voucherVoided: 'يُلغى سند القبض.',
@@ -171,7 +170,6 @@ export const en = {
     cancelled: 'Cancelled',
   },
   openContract: 'Open the lease',
-  statement: 'Statement',
   editTable: 'Edit payments',
   partPaid: 'Part paid',
   late: {

@@ -87,13 +87,6 @@ export const ar = {
   laterMonth: 'الشهر التالي',
   nothingCollected: 'لم يُحصَّل شيء في هذه الفترة',
   nothingCollectedHint: 'يظهر هنا كل سداد معتمد بحسب تاريخ سداده.',
-  arrearsTitle: 'المتأخرات',
-  arrearsTotal: 'إجمالي المتأخرات',
-  noArrears: 'لا توجد متأخرات',
-  noArrearsHint: 'تظهر هنا كل دفعة يفوت موعدها دون سداد.',
-  call: 'اتصال',
-  callTenant: 'اتصال: %{tenant}',
-  cannotCall: 'تعذّر بدء المكالمة. الرقم: %{phone}',
 };
 
 export const en = {
@@ -186,11 +179,4 @@ export const en = {
   laterMonth: 'Next month',
   nothingCollected: 'Nothing was collected in this period',
   nothingCollectedHint: 'Approved payments appear here, by their payment date.',
-  arrearsTitle: 'Arrears',
-  arrearsTotal: 'Total overdue',
-  noArrears: 'No arrears',
-  noArrearsHint: 'Installments that pass their due date unpaid appear here.',
-  call: 'Call',
-  callTenant: 'Call %{tenant}',
-  cannotCall: 'Couldn’t start the call. The number is %{phone}',
 };

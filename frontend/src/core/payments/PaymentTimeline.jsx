@@ -32,7 +32,15 @@ function stepOf(entry, party, format) {
 /** What happened to a payment or an installment, and when. Both sides see the same steps. */
 export function PaymentTimeline({ record: { timeline = [], party, status } }) {
   const format = useFormat();
-  const steps = timeline.map((entry) => stepOf(entry, party, format));
+  const reversed = timeline
+    .filter(({ event }) => event === 'reversed')
+    .map(({ confirmationId }) => confirmationId);
+  // A waiver goes with its approval, and mustn't be read as still standing.
+  const steps = timeline
+    .map((entry) =>
+      reversed.includes(entry.confirmationId) ? { ...entry, waived: '0.00' } : entry,
+    )
+    .map((entry) => stepOf(entry, party, format));
   if (steps.length === 0) return null;
   if (status === 'under_review' || status === 'pending_review') {
     steps.push({ title: t(`payments.awaiting.${party}`), icon: 'timer-sand', tone: 'amber' });

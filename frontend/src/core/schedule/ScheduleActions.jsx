@@ -21,7 +21,7 @@ export function ScheduleActions({ schedule }) {
           {...look}
           grow
           icon="file-table-outline"
-          title={t('payments.statement')}
+          title={t('statement.title')}
           onPress={() => navigation.navigate('Statement', { leaseId })}
         />
         {isLandlord && (

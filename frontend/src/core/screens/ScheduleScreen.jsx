@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { PagedList, Screen } from '../../components';
 import { t } from '../../locales';
 import { useSchedule } from '../../services/api/installments';
+import { CreditActions } from '../credit/CreditActions';
 import { ConfirmButton } from '../payments/ConfirmButton';
 import { InstallmentRow } from '../payments/InstallmentRow';
 import { groupOf, inGroups } from '../schedule/groups';
@@ -33,6 +34,7 @@ export default function ScheduleScreen({ navigation, route }) {
             <>
               <ScheduleTotals schedule={schedule} />
               <ScheduleActions schedule={schedule} />
+              <CreditActions lease={schedule.lease} />
             </>
           }
           groupOf={(installment) => t(`payments.groups.${groupOf(installment)}`)}

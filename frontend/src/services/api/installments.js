@@ -9,8 +9,6 @@ export const useSchedule = (leaseId) => useRecord(leaseId && '/installments', { 
 
 export const usePayable = () => usePagedList('/installments', { payable: true });
 
-export const useArrears = (q) => usePagedList('/installments', { overdue: true, q });
-
 export const useInstallment = (id) => useRecord(`/installments/${id}`);
 
 /**
@@ -35,10 +33,11 @@ export function useInstallmentToPay(id) {
   const query = useRecord(`/installments/${id}`, null, { staleTime: 0 });
   const cache = useQueryClient();
   const online = useOnline();
-  const [openedAt] = useState(Date.now);
+  const [fetched, setFetched] = useState(false);
   const [wasOffline, setWasOffline] = useState(false);
   if (!online && !wasOffline) setWasOffline(true);
-  if (query.dataUpdatedAt >= openedAt) return query;
+  if (query.isFetchedAfterMount && query.isSuccess && !fetched) setFetched(true);
+  if (fetched) return query;
   const copy = wasOffline ? newestCopy(cache, id) : null;
   return { ...query, ...copy, data: copy ? { ...copy.data, attempts: null } : undefined };
 }
