@@ -45,6 +45,18 @@ test('a refund is recorded once, shown to the tenant, and reversed', async ({ op
   expect((await totalsOf(lease)).credit).toBe('10000.00');
 });
 
+test('credit that rests on an unreviewed payment says so before it is refunded', async ({
+  openApp,
+  seed,
+}) => {
+  const { tenant, landlord, lease, installments } = await seed.tenancy();
+  await seed.confirmation(landlord, installments[0], { amount: '59000', receiptPath: '' });
+  await seed.confirmation(tenant, installments[3]);
+  const page = await openSchedule(openApp, landlord, lease);
+  await button(page, 'ردّ الرصيد').click();
+  await see(page, /على هذا العقد سداد قيد المراجعة/);
+});
+
 test('a move does what its preview says, or shows a new one', async ({ openApp, seed }) => {
   const { landlord, lease, flat, totalsOf } = await overpaidTenancy(seed);
   const page = await openSchedule(openApp, landlord, lease, { language: 'en' });

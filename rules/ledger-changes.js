@@ -72,22 +72,22 @@ export function planPayment(ledgers, { id = 'new', installmentIds, amount, paidO
   return { parts, reached, short, without, waiting, approved };
 }
 
-const received = ({ payments, inflows = [] }) =>
+const credited = ({ payments, inflows = [] }) =>
   sumOf(
     [...payments.filter(({ status }) => status === 'approved'), ...inflows],
-    ({ amount }) => amount,
+    ({ amount, waived = 0 }) => amount + waived,
   );
 
 const creditBeforeOutflows = (ledger) => settle({ ...ledger, outflows: [] }).totals.credit;
 
 /**
  * Whether a change takes away credit that was already refunded or moved: by undoing money that
- * came in, or a termination that freed it. A new charge takes nothing away. It is simply owed.
+ * came in, or a waiver or termination that freed it. A new charge is simply owed.
  */
 export function takesSpentCredit(before, after) {
   const spent = sumOf(after.outflows ?? [], ({ amount }) => amount);
   if (spent === 0) return false;
   if (settle(after).overdrawn > 0) return true;
-  const undoes = after.terminatedOn !== before.terminatedOn || received(after) < received(before);
+  const undoes = after.terminatedOn !== before.terminatedOn || credited(after) < credited(before);
   return undoes && creditBeforeOutflows(after) < Math.min(spent, creditBeforeOutflows(before));
 }

@@ -5,7 +5,7 @@
 //   payments      { id, installmentId, status, amount, waived, paidOn, countedAt }, one entry for
 //                 each installment that a payment names, with that installment's share
 //   inflows       { id, amount, paidOn, countedAt }: credit moved here from another lease
-//   outflows      { id, amount }: credit refunded, or moved to another lease
+//   outflows      { id, amount, countedAt }: credit refunded, or moved to another lease
 //   terminatedOn
 import { laterOf } from './dates.js';
 import { sumOf } from './money.js';
@@ -46,13 +46,20 @@ const sourceOf = (kind, { id, installmentId, paidOn, countedAt }, left) => ({
   spent: 0,
 });
 
-/** Takes what was refunded or moved from the newest surplus. Returns what can't be found there. */
-function spend(surplus, outflows) {
-  let wanted = sumOf(outflows, ({ amount }) => amount);
-  for (const source of [...surplus].reverse()) {
-    source.spent = Math.min(source.left, wanted);
-    source.left -= source.spent;
-    wanted -= source.spent;
+/**
+ * Takes a refund or a move from the newest surplus that there was at the time. Later money stands
+ * in only for some that was since reversed. Returns what can't be found.
+ */
+function spend(surplus, outflow) {
+  const cameAfter = (source) =>
+    (byAcceptance(source, outflow) || compare(source.id, outflow.id)) > 0;
+  const earlier = surplus.filter((source) => !cameAfter(source)).reverse();
+  let wanted = outflow.amount;
+  for (const source of [...earlier, ...surplus.filter(cameAfter)]) {
+    const taken = Math.min(source.left, wanted);
+    source.spent += taken;
+    source.left -= taken;
+    wanted -= taken;
   }
   return wanted;
 }
@@ -136,7 +143,7 @@ export function settle({ installments, payments, inflows = [], outflows = [], te
   const surplus = [...money, ...inflows.map((move) => sourceOf('move', move, move.amount))]
     .filter(({ left }) => left > 0)
     .sort(byAcceptance);
-  const overdrawn = spend(surplus, outflows);
+  const overdrawn = sumOf(outflows, (outflow) => spend(surplus, outflow));
   spread(
     surplus,
     rows.filter(({ isLet }) => isLet),

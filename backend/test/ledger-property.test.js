@@ -210,6 +210,8 @@ test('after any sequence of money actions, every riyal is accounted for', async 
       if (!reply) continue;
       assert.ok([200, 201, 409, 422].includes(reply.status), JSON.stringify(reply.body));
       if (reply.status < 300) succeeded.add(each.action);
+      // Nothing of a payment can have been refunded or moved before it came.
+      if (reply.body.status === 'approved') assert.equal(reply.body.creditSpent, '0.00');
       scene = await look();
       await assertTraced(scene);
       assertVouchersUnchanged(issued, scene.documents);

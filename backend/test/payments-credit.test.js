@@ -142,6 +142,32 @@ test('after a refund, a new charge is simply owed, and a waiting payment can sti
   await assertBooksBalance(a);
 });
 
+test("a waiver whose credit was refunded can't be reversed", async () => {
+  const a = await newTenancy(server);
+  const writeOff = await a.record(1, '0', { shortfall: 'waive', note: 'ربع مجاني' });
+  await a.record(2, '60000');
+  await a.refund('15000');
+  assertRefused(await tryReverse(a, '/confirmations', writeOff), 409, 'credit_spent');
+  await assertBooksBalance(a);
+});
+
+test('a refund stays with the payment that it came from, whatever is paid after it', async () => {
+  const a = await newTenancy(server);
+  const overpaid = await a.record(1, '61000');
+  await a.refund('1000');
+  const water = (dueDate) => ({ dueDate, amount: '500', label: 'ماء' });
+  const items = [...(await a.schedule()), water('2025-11-01'), water('2025-12-01')];
+  await a.landlord.put(`/leases/${a.lease.id}/installments`, { items });
+
+  const later = await a.record(1, '1000', { installmentId: (await a.schedule())[4].id });
+  const voucher = await a.tenant.get(`/documents/${later.documentId}`);
+  const shares = (lines) => lines.map(({ seq, amount }) => `${seq}: ${amount}`);
+  assert.deepEqual([shares(voucher.lines), voucher.credit], [['5: 500.00', '6: 500.00'], '0.00']);
+  assert.deepEqual(shares(later.allocations), shares(voucher.lines));
+  assert.equal((await a.tenant.get(`/confirmations/${overpaid.id}`)).creditSpent, '1000.00');
+  await assertBooksBalance(a);
+});
+
 test('the deposit is returned up to its amount, and changes no rent total', async () => {
   const a = await newTenancy(server, { deposit: '5000' });
   const totals = await a.totals();

@@ -1,4 +1,4 @@
-// On PostgreSQL the two servers are separate processes on one database and one files folder.
+// The two servers are separate processes on one database and one files folder.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
@@ -23,8 +23,7 @@ import {
 let store, servers;
 before(async () => {
   store = await emptyStore();
-  const count = store.env.DATABASE_URL ? 2 : 1;
-  servers = await Promise.all(Array.from({ length: count }, () => spawnServer(store.env)));
+  servers = await Promise.all([spawnServer(store.env), spawnServer(store.env)]);
 });
 after(async () => {
   await Promise.all(servers.map((server) => server.stop()));

@@ -26,6 +26,7 @@ export const ar = {
   openVoucher: 'عرض سند الصرف',
   refundTitle: { credit: 'ردّ الرصيد للمستأجر', deposit: 'إعادة مبلغ الضمان' },
   refundHint: 'سجّل ما دفعته للمستأجر ليصدر به سند صرف. التطبيق لا يحوّل الأموال.',
+  unsure: 'على هذا العقد سداد قيد المراجعة. إن رُفض فهذا الرصيد يسدد دفعته، فراجعه أولًا.',
   stillOwed: 'ما زال على هذا العقد %{amount} من الإيجار.',
   refundSubmit: { credit: 'تسجيل الاسترداد', deposit: 'تسجيل الإعادة' },
   refundDone: { credit: 'تم تسجيل الاسترداد', deposit: 'تم تسجيل إعادة الضمان' },
@@ -87,6 +88,8 @@ export const en = {
   openVoucher: 'View the voucher',
   refundTitle: { credit: 'Refund credit', deposit: 'Return the deposit' },
   refundHint: 'Record what you paid the tenant, and a voucher is issued. The app sends no money.',
+  unsure:
+    'A payment on this lease is under review. If it is rejected, this credit pays its installment, so review it first.',
   stillOwed: '%{amount} of rent is still unpaid on this lease.',
   refundSubmit: { credit: 'Record the refund', deposit: 'Record the return' },
   refundDone: { credit: 'Refund recorded', deposit: 'Deposit return recorded' },

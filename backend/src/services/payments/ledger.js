@@ -1,3 +1,4 @@
+import { groupedBy } from '../../../../rules/grouping.js';
 import { takesSpentCredit } from '../../../../rules/ledger-changes.js';
 import { settle } from '../../../../rules/ledger.js';
 import { sumOf, toDecimal } from '../../../../rules/money.js';
@@ -14,15 +15,6 @@ export function readerOfMany(select) {
   const readOne = compiledOnce((db, { id }) => select(db, [id]));
   return (context, ids) =>
     ids.length === 1 ? readOne(context, { id: ids[0] }) : select(context.db, ids).execute();
-}
-
-export function groupedBy(rows, column) {
-  const groups = new Map();
-  for (const row of rows) {
-    if (groups.has(row[column])) groups.get(row[column]).push(row);
-    else groups.set(row[column], [row]);
-  }
-  return (key) => groups.get(key) ?? [];
 }
 
 const readInstallments = readerOfMany((db, leaseIds) =>
@@ -62,12 +54,12 @@ const readOutflows = readerOfMany((db, leaseIds) =>
 /** The input of rules/ledger.js, for each lease. Its installments also carry their stored balances. */
 export async function loadLedgers(context, leases) {
   const ids = leases.map(({ id }) => id);
-  const installmentsOf = groupedBy(await readInstallments(context, ids), 'leaseId');
-  const paymentsOf = groupedBy(await readParts(context, ids), 'leaseId');
+  const installments = groupedBy(await readInstallments(context, ids), 'leaseId');
+  const payments = groupedBy(await readParts(context, ids), 'leaseId');
   const outflows = await readOutflows(context, ids);
   return leases.map(({ id, terminatedOn }) => ({
-    installments: installmentsOf(id),
-    payments: paymentsOf(id),
+    installments: installments.get(id) ?? [],
+    payments: payments.get(id) ?? [],
     inflows: outflows.filter(({ toLeaseId }) => toLeaseId === id),
     outflows: outflows.filter(({ leaseId }) => leaseId === id),
     terminatedOn,

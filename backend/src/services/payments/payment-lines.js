@@ -1,8 +1,9 @@
 // The installments that a payment names, and the payment as both of its parties read it.
+import { groupedBy } from '../../../../rules/grouping.js';
 import { oldestFirst } from '../../../../rules/ledger.js';
 import { sumOf } from '../../../../rules/money.js';
 import { unitOf } from '../common/access.js';
-import { groupedBy, readerOfMany } from './ledger.js';
+import { readerOfMany } from './ledger.js';
 
 const readParts = readerOfMany((db, paymentIds) =>
   db
@@ -57,9 +58,9 @@ const presentLine = (part, payment) => ({
 export async function lineReader(context, payments) {
   const { user } = context;
   const ids = payments.map(({ id }) => id);
-  const partsOf = groupedBy(ids.length > 0 ? await readParts(context, ids) : [], 'confirmationId');
+  const parts = groupedBy(ids.length > 0 ? await readParts(context, ids) : [], 'confirmationId');
   return (payment) =>
-    partsOf(payment.id)
+    (parts.get(payment.id) ?? [])
       .filter(({ holderId }) => payment.landlordId === user.id || holderId === user.id)
       .sort(oldestFirst)
       .map((part) => presentLine(part, payment));

@@ -1,5 +1,6 @@
 // A lease's account: every amount due, paid, waived, reversed, refunded and moved, by date.
 import { laterOf, todayInRiyadh } from '../../../../rules/dates.js';
+import { groupedBy } from '../../../../rules/grouping.js';
 import { oldestFirst, settle } from '../../../../rules/ledger.js';
 import { sumOf } from '../../../../rules/money.js';
 import { partyOf } from '../common/access.js';
@@ -7,7 +8,7 @@ import { action } from '../common/context.js';
 import { presentLease } from '../common/lease-view.js';
 import { lockLease } from '../common/locks.js';
 import { outflowsOf, returnedOf } from './credit-view.js';
-import { groupedBy, loadLedger } from './ledger.js';
+import { loadLedger } from './ledger.js';
 
 const NO_DETAILS = {
   debit: 0,
@@ -45,20 +46,19 @@ async function paymentsOf({ db, user }, lease) {
     .where(({ eb, or }) => or([eb('part.amount', '>', 0), eb('part.waived', '>', 0)]))
     .orderBy('payment.id')
     .execute();
-  const partsOf = groupedBy(parts, 'id');
   const mayOpen = ({ holderId, tenantId }) =>
     partyOf(lease, user) === 'landlord' ||
     (holderId === user.id && (tenantId ?? user.id) === user.id);
 
-  return [...new Set(parts.map(({ id }) => id))].map((id) => {
-    const [payment] = partsOf(id);
+  return [...groupedBy(parts, 'id')].map(([id, shares]) => {
+    const [payment] = shares;
     const { method, reference, documentId, documentNumber } = payment;
     return {
       ...payment,
-      amount: sumOf(partsOf(id), ({ amount }) => amount),
+      amount: sumOf(shares, ({ amount }) => amount),
       details: {
         method,
-        installments: partsOf(id).sort(oldestFirst).map(nameOf),
+        installments: shares.sort(oldestFirst).map(nameOf),
         ...(mayOpen(payment) && { confirmationId: id, reference, documentId, documentNumber }),
       },
     };
@@ -121,12 +121,13 @@ export const readStatement = action(async (context, leaseId) => {
   const { installments } = settle(await loadLedger(context, lease));
   const payments = await paymentsOf(context, lease);
   const outflows = await outflowsOf(context, lease);
-  const fillsOf = groupedBy(
+  const fills = groupedBy(
     installments.flatMap((installment) =>
       installment.filledBy.map((fill) => ({ ...fill, installment })),
     ),
     'id',
   );
+  const fillsOf = (id) => fills.get(id) ?? [];
 
   const lines = withBalances([
     ...installments

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ledgerOfSchedule, moveEffect } from 'rental-lease-management/rules/effects';
+import { formatFigure } from 'rental-lease-management/rules/format';
 import { readAmount, toHalalas } from 'rental-lease-management/rules/money';
 import { newCreditMove as moveSchema } from 'rental-lease-management/rules/schemas/ledger';
 import {
@@ -15,6 +16,7 @@ import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
 import { useSchedule } from '../../services/api/installments';
 import { newCreditMove } from '../../services/api/ledger';
+import { UnsureCredit } from './UnsureCredit';
 import { shiftLines } from './wording';
 
 function effectOn(schedule, typedAmount) {
@@ -40,7 +42,7 @@ export function MoveSheet({ lease, available, otherLeases, onClose }) {
   const form = useServerForm({
     ...newCreditMove(lease.id),
     schema: moveSchema,
-    defaults: { toLeaseId: target, amount: available },
+    defaults: { toLeaseId: target, amount: formatFigure(available) },
     toInput: (values) => ({ ...values, expectedEffect: effectOn(schedule, values.amount)?.key }),
     doneText: t('credit.moveDone'),
     onDone: onClose,
@@ -72,6 +74,7 @@ export function MoveSheet({ lease, available, otherLeases, onClose }) {
         </>
       }
     >
+      <UnsureCredit lease={lease} />
       <AmountField
         form={form}
         name="amount"

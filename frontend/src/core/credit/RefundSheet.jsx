@@ -1,4 +1,5 @@
 import { METHODS } from 'rental-lease-management/rules/enums';
+import { formatFigure } from 'rental-lease-management/rules/format';
 import { toHalalas } from 'rental-lease-management/rules/money';
 import { refundBy } from 'rental-lease-management/rules/schemas/ledger';
 import {
@@ -16,6 +17,7 @@ import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
 import { newRefund } from '../../services/api/ledger';
 import { useToday } from '../../services/device/today';
+import { UnsureCredit } from './UnsureCredit';
 
 /** Records money that the landlord paid back: `of` the credit or the deposit, up to `available`. */
 export function RefundSheet({ lease, of, available, onClose }) {
@@ -24,7 +26,13 @@ export function RefundSheet({ lease, of, available, onClose }) {
   const form = useServerForm({
     ...newRefund(lease.id),
     schema: refundBy(today),
-    defaults: { of, amount: available, paidOn: today, method: 'bank_transfer', note: '' },
+    defaults: {
+      of,
+      amount: formatFigure(available),
+      paidOn: today,
+      method: 'bank_transfer',
+      note: '',
+    },
     doneText: t(`credit.refundDone.${of}`),
     onDone: onClose,
   });
@@ -37,6 +45,7 @@ export function RefundSheet({ lease, of, available, onClose }) {
       onClose={onClose}
     >
       <Text color="secondary">{t('credit.refundHint')}</Text>
+      {of === 'credit' && <UnsureCredit lease={lease} />}
       {of === 'deposit' && toHalalas(remaining) > 0 && (
         <Notice tone="amber" text={t('credit.stillOwed', { amount: format.money(remaining) })} />
       )}

@@ -1,4 +1,0 @@
-export {
-  listPayments as listConfirmations,
-  readPayment as readConfirmation,
-} from './payment-view.js';
