@@ -88,8 +88,6 @@ export const decidePayment = action(async (context, id, decision) => {
   return readPayment(context, id);
 });
 
-export { decidePayment as decideConfirmation };
-
 /** Only the first sight of a waiting payment counts. */
 export const markSeen = action(async (context, id) => {
   const { db, user, now } = context;

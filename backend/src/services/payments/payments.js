@@ -16,8 +16,6 @@ import { readPayment } from './payment-view.js';
 import { samePeople } from './same-people.js';
 import { referenceKeyOf } from './twins.js';
 
-export { recordPaidThrough } from './paid-through.js';
-
 /** An installment never changes its lease, so this can be read before the lock. */
 async function leaseIdsOfInstallments({ db }, ids) {
   if (ids.length === 0) throw invalid('installmentId', 'required');
@@ -107,5 +105,3 @@ export const createPayment = action(async (context, typed) => {
   });
   return readPayment(context, id);
 });
-
-export { createPayment as createConfirmation };
