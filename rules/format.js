@@ -20,8 +20,13 @@ export const CURRENCY = { ar: 'ر.س', en: 'SAR' };
 /** Keeps a phone or document number reading left to right inside Arabic. */
 export const leftToRight = (text) => `\u2066${text}\u2069`;
 
+// After an Arabic word, a code such as 12-B would show as B-12.
+const ARABIC = /[\u0621-\u064a]/;
+const CODE = /\b\d+(?:[-/]\d+)*[-/][a-z]/gi;
+
 /** Keeps users' text, whatever its script, from reordering the sentence around it. */
-export const isolate = (text) => `\u2068${text}\u2069`;
+export const isolate = (text) =>
+  `\u2068${ARABIC.test(text) ? text.replace(CODE, '\u200e$&') : text}\u2069`;
 
 /** `"15000.00"` as `15,000.00`. */
 export const formatFigure = (decimal) => decimal.replace(/\B(?=(\d{3})+\.)/g, ',');

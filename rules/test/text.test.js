@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { isolate } from '../format.js';
 import { ERRORS } from '../text/errors.js';
 import { LABELS } from '../text/labels.js';
 import { NOTICES, noticeText } from '../text/notices.js';
@@ -48,4 +49,10 @@ test("users' text in a notice stays text", () => {
     noticeText('payment_rejected', values, 'en').body,
     'The landlord rejected SAR\u00a01.00 for installment 1 of \u2068{amount} $&\u2069. Reason: \u2068{unit}\u2069',
   );
+});
+
+test('a Latin code keeps its order after an Arabic word, and other text gains no mark', () => {
+  const inside = (text) => isolate(text).slice(1, -1);
+  assert.equal(inside('شقة 12-B و3/4-c'), 'شقة \u200e12-B و\u200e3/4-c');
+  for (const text of ['12-B', 'شقة B-12', 'شقة 12', 'من 2-4']) assert.equal(inside(text), text);
 });
