@@ -178,6 +178,11 @@ test('a voucher from before lines were kept still names its installment', async 
   assertHoldsWords(page, 'Rent installment due');
 });
 
+test("an English reader can read a voucher's dates", async () => {
+  const [page] = await voucherPages();
+  for (const day of [2, 3]) assert.match(page, new RegExp(`${day} Jan 2025|2025 Jan ${day}`));
+});
+
 test('a voided voucher says so', async () => {
   const [page] = await readPdf(await workshop.drawDocument({ ...voucher, voidedOn: '2025-02-01' }));
   assertHoldsWords(page, 'ملغى', 'Void since 1 Feb 2025');

@@ -58,6 +58,12 @@ function writerFor(locale) {
   return {
     entry,
     both: (write) => entry([write('ar'), write('en')]),
+    dated: (date) => {
+      const { text, caption } = inBothCalendars(date, 'ar');
+      return locale === 'en'
+        ? entry([`${text} · ${caption}`, formatDate(date, 'en')])
+        : { text, caption };
+    },
     fact: (words, value) => value && { label: entry(words), value },
   };
 }
@@ -77,7 +83,10 @@ function partyFacts(document, { fact }) {
   ];
 }
 
-function paymentFacts({ installment, refundOf, paidOn, method, reference }, { entry, fact }) {
+function paymentFacts(
+  { installment, refundOf, paidOn, method, reference },
+  { entry, fact, dated },
+) {
   const purpose = installment
     ? [
         `دفعة الإيجار رقم ${installment.seq}، المستحقة في ${formatDate(installment.dueDate, 'ar')}`,
@@ -86,7 +95,7 @@ function paymentFacts({ installment, refundOf, paidOn, method, reference }, { en
     : REFUNDS[refundOf];
   return [
     fact(WORDS.purpose, purpose && entry(purpose)),
-    fact(refundOf ? WORDS.refundedOn : WORDS.paidOn, paidOn && inBothCalendars(paidOn, 'ar')),
+    fact(refundOf ? WORDS.refundedOn : WORDS.paidOn, paidOn && dated(paidOn)),
     fact(WORDS.method, method && entry(LABELS.method[method])),
     fact(
       method === 'cheque' ? WORDS.cheque : WORDS.reference,
@@ -137,7 +146,7 @@ function linesTable(document, { entry, both }) {
 export function drawDocument(document) {
   const { type, amount, waived, description, voidedOn, voidReason, locale } = document;
   const write = writerFor(locale);
-  const { entry, both, fact } = write;
+  const { entry, both, fact, dated } = write;
 
   return typeset('document', {
     language: 'ar',
@@ -159,7 +168,7 @@ export function drawDocument(document) {
       words: both((language) => amountInWords(amount, language)),
     },
     facts: [
-      fact(WORDS.date, inBothCalendars(document.issueDate, 'ar')),
+      fact(WORDS.date, dated(document.issueDate)),
       ...partyFacts(document, write),
       ...paymentFacts(document, write),
     ].filter(Boolean),

@@ -12,7 +12,7 @@ export const DASH = '—';
 
 export const NO_TAX_INVOICE = [
   'هذا المستند سجل خاص بين الطرفين. ليس فاتورة ضريبية، ولا يُغني عن توثيق العقد أو السداد عبر منصة «إيجار».',
-  'A private record between the two parties. It is not a tax invoice, and does not replace registration or payment through Ejar.',
+  'A private record of the parties. It is not a tax invoice, and does not replace registration or payment through Ejar.',
 ];
 
 // The typeface has no emoji, which would print as empty boxes. ©, ® and ™ it does have.

@@ -1,5 +1,6 @@
 // The accountant's file: a row for each payment and each refund, and nothing else, so that it can
 // be sorted, filtered and summed.
+import { addDays } from '../../../rules/dates.js';
 import { formatHijri } from '../../../rules/format.js';
 import { installmentPurpose } from '../../../rules/text/installment-names.js';
 import { inLanguage, label } from '../../../rules/text/labels.js';
@@ -24,9 +25,8 @@ function joinedPeriods(lines) {
     const last = joined.at(-1);
     const follows =
       last?.periodEnd &&
-      line.periodStart &&
       last.leaseId === line.leaseId &&
-      last.seq === line.seq - 1;
+      addDays(last.periodEnd, 1) === line.periodStart;
     if (follows) joined[joined.length - 1] = { ...line, periodStart: last.periodStart };
     else joined.push(line);
   }

@@ -3,6 +3,7 @@
 
 #grid(columns: (1fr, 1fr), column-gutter: 16pt, row-gutter: 8pt, inset: (x: 5pt), ..content.facts.map(fact))
 #amount-panel(content.closing)
+#block(inset: (x: 5pt), text(size: 9pt, fill: muted, content.notes.join(linebreak())))
 
 // Set widths spare a long table from being measured cell by cell. No figure outgrows the totals.
 #let date-width = 106pt
@@ -13,7 +14,6 @@
     ledger(content.lines, columns: (date-width, 1fr, figures, figures, figures), figures: 3)
   }
 }
-#block(inset: (x: 5pt), text(size: 9pt, fill: muted, content.notes.join(linebreak())))
 
 #if content.waiting.rows.len() > 0 {
   section(content.waiting.title)
