@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { assertRefused, newPhone, signUp } from './support/client.js';
+import { change, kindsOf } from './support/leases.js';
 import { startServer } from './support/server.js';
 import { newTenancy } from './support/tenancy.js';
 import { PERSONAL_TABLES } from '../src/services/common/access.js';
@@ -9,10 +10,6 @@ import { PERSONAL_TABLES } from '../src/services/common/access.js';
 let server;
 before(async () => (server = await startServer({ now: '2025-05-15T09:00:00Z' })));
 after(() => server.close());
-
-const change = (a, body) => a.landlord.call('PATCH', `/leases/${a.lease.id}`, body);
-const kindsOf = async (person) => (await person.list('/notifications')).map(({ kind }) => kind);
-const statusOf = async (a, path, { id }) => (await a.landlord.get(`/${path}/${id}`)).status;
 
 async function assertHidden(person, paths) {
   for (const path of paths) assert.equal((await person.call('GET', path)).status, 404, path);

@@ -177,6 +177,11 @@ test('an accepted offer stands in the way of another only while its time lasts',
     status: 'accepted',
   });
   assert.equal(await rivalsOf(), 0);
+
+  await change(await newOffer({ unitId, status: 'sent', startDate: '2027-01-01' }), {
+    status: 'accepted',
+  });
+  assert.deepEqual([await rivalsOf(), await rivalsOf({ durationMonths: 24 })], [0, 1]);
 });
 
 test('offers expire at midnight in Riyadh, unless accepted, and an expired draft can be mended', async () => {

@@ -9,7 +9,7 @@ import { blankStoredReplies } from '../common/idempotency.js';
 import { leasesRunningOn } from '../common/lease-view.js';
 import { lockPhones } from '../common/locks.js';
 import { takeNameOffDocuments } from '../documents/forgetting.js';
-import { terminate } from '../leases/lease-actions.js';
+import { terminate } from '../leases/termination.js';
 import { NO_TENANT, tenantColumns } from '../leases/lease-links.js';
 import { withdrawWaiting } from '../leases/lease-withdrawal.js';
 import { changeLedger } from '../payments/ledger.js';

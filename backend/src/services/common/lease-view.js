@@ -1,11 +1,7 @@
 // Reading leases.
 import { addDays } from '../../../../rules/dates.js';
-import {
-  ENDING_SOON_DAYS,
-  lastDayOf,
-  leaseStanding,
-  leaseStatus,
-} from '../../../../rules/status.js';
+import { leaseForRequest } from '../../../../rules/request-lease.js';
+import { ENDING_SOON_DAYS, lastDayOf, leaseStanding } from '../../../../rules/status.js';
 import { page } from '../../database/paging.js';
 import { findLease, partiesOf, partyOf, selectLeases } from './access.js';
 import { allowedChanges } from './lease-allowances.js';
@@ -39,13 +35,12 @@ const renewalsOf = (db, leaseId) =>
 /** A condition: active leases whose last day is near, and that no renewal follows. */
 export const leasesEndingSoon =
   (day, horizon = addDays(day, ENDING_SOON_DAYS)) =>
-  (eb) => {
-    return eb.and([
+  (eb) =>
+    eb.and([
       leasesRunningOn(day)(eb),
       eb.or([eb('leases.endDate', '<=', horizon), eb('leases.terminatedOn', '<=', horizon)]),
       eb.not(eb.exists(renewalsOf(eb, eb.ref('leases.id')))),
     ]);
-  };
 
 export function presentLease(row, context) {
   const { user, today } = context;
@@ -103,14 +98,9 @@ export async function overdueAmounts({ db, today }, column, ids) {
   return new Map(sums.map(({ id, amount }) => [id, amount]));
 }
 
-/** Whether a request on the unit would be filed under this lease, given all of the unit's leases. */
-function takesRequests(lease, onUnit, today) {
-  const status = leaseStatus(lease, today);
-  if (lease.landlordGoneAt || status === 'terminated') return false;
-  const comesFirst = (other) =>
-    leaseStatus(other, today) === 'active' ||
-    (other.tenantId === lease.tenantId && other.startDate > lease.startDate);
-  return status === 'active' || !onUnit.some(comesFirst);
+function takesRequests({ id, tenantId, landlordGoneAt }, onUnit, today) {
+  const { lease, refusal } = leaseForRequest(onUnit, tenantId, today);
+  return lease?.id === id && !refusal && !landlordGoneAt;
 }
 
 /** Adds what a lease's own row can't say, in two queries however many leases there are. */
@@ -128,7 +118,7 @@ async function presentLeases(context, rows) {
       ? []
       : await db
           .selectFrom('leases')
-          .select(['unitId', 'tenantId', 'startDate', 'endDate', 'terminatedOn'])
+          .select(['id', 'unitId', 'tenantId', 'startDate', 'endDate', 'terminatedOn'])
           .where(
             'unitId',
             'in',

@@ -3,26 +3,25 @@ import { toDecimal, toHalalas } from '../../../../rules/money.js';
 import { newLeaseBy } from '../../../../rules/schemas/lease.js';
 import { newId } from '../../database/ids.js';
 import { conflict, parse } from '../../refusal.js';
-import { requireParty } from '../common/access.js';
+import { findUnit, requireParty } from '../common/access.js';
 import { action } from '../common/context.js';
 import { allowedChanges } from '../common/lease-allowances.js';
 import { readLease } from '../common/lease-view.js';
-import { lockLease, lockPhones, lockUnit } from '../common/locks.js';
+import { lockLandlords, lockLease, lockPhones } from '../common/locks.js';
 import { notify } from '../notices/notifications.js';
 import { findOffer, linkOfferToLease } from '../offers/offers.js';
 import { carryCredit } from '../payments/credit.js';
 import { changeLedger } from '../payments/ledger.js';
 import { payThrough } from '../payments/paid-through.js';
 import { linkLeases, refuseOwnNumber, tenantColumns, unlinkTenant } from './lease-links.js';
-import { refuseOverlap, termColumns } from './lease-terms.js';
+import { refuseDeletedUnit, refuseOverlap, termColumns } from './lease-terms.js';
 import { writeSchedule } from './payment-table.js';
 
-export { terminate } from './termination.js';
-
-async function leaseToRenew(context, id) {
-  const lease = await readLease(context, id);
+async function leaseToRenew(context, { renewsLeaseId, unitId }) {
+  const lease = await readLease(context, renewsLeaseId);
   requireParty(lease, context.user, 'landlord');
   if (lease.renewalId) throw conflict('already_renewed');
+  if (unitId === lease.unitId) await refuseDeletedUnit(context, lease);
   return lease;
 }
 
@@ -30,9 +29,10 @@ export const createLease = action(async (context, typed) => {
   const { db, user, now, today } = context;
   const input = parse(newLeaseBy(today), typed);
   await lockPhones(context, input.tenantPhone);
-  await lockUnit(context, input.unitId);
+  await lockLandlords(context, user.id);
+  const renewed = input.renewsLeaseId && (await leaseToRenew(context, input));
+  await findUnit(context, input.unitId);
   refuseOwnNumber(context, input.tenantPhone);
-  const renewed = input.renewsLeaseId && (await leaseToRenew(context, input.renewsLeaseId));
   const offer = input.offerId && (await findOffer(context, input.offerId));
   const { terms = offer?.terms, deposit = offer && toDecimal(offer.deposit) } = input;
   const lease = {

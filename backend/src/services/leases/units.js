@@ -8,6 +8,7 @@ import { action } from '../common/context.js';
 import { leasesLiveOn, overdueAmounts } from '../common/lease-view.js';
 import { findUnit, tenantNameForLandlord, unitsOf } from '../common/access.js';
 import { lockUnit } from '../common/locks.js';
+import { liveOffersOf } from '../offers/offers.js';
 
 const liveLeases = (db, today) =>
   db
@@ -77,12 +78,8 @@ export async function listUnits(context, { q, vacant, order, ...paging }) {
 
 export async function readUnit(context, id) {
   const [unit] = await presentUnits(context, [await findUnit(context, id)]);
-  const offers = context.db
-    .selectFrom('offers')
-    .where('unitId', '=', id)
-    .where('status', 'in', ['draft', 'sent'])
-    .where('validUntil', '>=', context.today);
-  return { ...unit, liveOffers: (await countOf(offers).executeTakeFirst()).count };
+  const { count } = await countOf(liveOffersOf(context, id)).executeTakeFirst();
+  return { ...unit, liveOffers: count };
 }
 
 const unitColumns = ({ name, buildingName, city, type }) => ({

@@ -1,8 +1,8 @@
 // Reading offers. They are their landlord's alone.
-import { laterOf } from '../../../../rules/dates.js';
+import { laterOf, todayInRiyadh } from '../../../../rules/dates.js';
 import { offerPayments } from '../../../../rules/offer.js';
 import { termEnd } from '../../../../rules/schedule.js';
-import { daysUntil, freeFrom, offerStatus } from '../../../../rules/status.js';
+import { daysUntil, leasesOverlap, offerStatus } from '../../../../rules/status.js';
 import { filtered } from '../../database/filters.js';
 import { mapPage, page } from '../../database/paging.js';
 import { conflict, found } from '../../refusal.js';
@@ -44,23 +44,29 @@ const presentOffer = (row, today) => ({
   createdAt: row.createdAt,
 });
 
-/** Other accepted offers whose lease, or else whose own term, runs into the time of this one. */
+/** An accepted offer's lease, or else its own term. With no start date, that begins while it is valid. */
+function timeHeldBy({ leaseId, offeredStart, createdAt, validUntil, durationMonths, ...lease }) {
+  if (leaseId) return lease;
+  return {
+    startDate: offeredStart ?? todayInRiyadh(createdAt),
+    endDate: termEnd(offeredStart ?? validUntil, durationMonths),
+  };
+}
+
+/** Other accepted offers that hold the unit during the time of this one. */
 async function countRivals({ db, today }, offer) {
   const accepted = await db
     .selectFrom('offers')
     .leftJoin('leases', 'leases.id', 'offers.leaseId')
     .select(['offers.leaseId', 'offers.startDate as offeredStart', 'validUntil', 'durationMonths'])
-    .select(['leases.startDate', 'leases.endDate', 'leases.terminatedOn'])
+    .select(['offers.createdAt', 'leases.startDate', 'leases.endDate', 'leases.terminatedOn'])
     .where('offers.unitId', '=', offer.unitId)
     .where('offers.status', '=', 'accepted')
     .where('offers.id', '!=', offer.id)
     .execute();
   const start = laterOf(offer.startDate ?? today, today);
-  return accepted.filter((other) =>
-    other.leaseId
-      ? freeFrom(other) > laterOf(start, other.startDate)
-      : termEnd(other.offeredStart ?? other.validUntil, other.durationMonths) >= start,
-  ).length;
+  const offered = { startDate: start, endDate: termEnd(start, offer.durationMonths) };
+  return accepted.filter((other) => leasesOverlap(offered, timeHeldBy(other))).length;
 }
 
 export async function readOffer(context, id) {
@@ -103,7 +109,6 @@ export const liveOffersOf = ({ db, today }, unitId) =>
     .where('status', 'in', LAPSING)
     .where('validUntil', '>=', today);
 
-/** Gives the offer's `{terms}`, which the lease takes over. */
 export async function linkOfferToLease(context, offerId, lease) {
   const offer = await findOffer(context, offerId);
   if (offer.status !== 'accepted' || offer.leaseId || offer.unitId !== lease.unitId)
@@ -113,5 +118,4 @@ export async function linkOfferToLease(context, offerId, lease) {
     .set({ leaseId: lease.id })
     .where('id', '=', offerId)
     .execute();
-  return { terms: offer.terms };
 }

@@ -1,5 +1,5 @@
 // Opening and moving maintenance requests.
-import { leaseStatus } from '../../../../rules/status.js';
+import { leaseForRequest } from '../../../../rules/request-lease.js';
 import { REQUEST_MOVES, UNFINISHED } from '../../../../rules/transitions.js';
 import { filtered, hasRow } from '../../database/filters.js';
 import { newId } from '../../database/ids.js';
@@ -7,7 +7,6 @@ import { conflict, forbidden, found } from '../../refusal.js';
 import { leaseIdOf, partyOf, requireParty, selectLeases, showTenant } from '../common/access.js';
 import { action } from '../common/context.js';
 import { attachFile } from '../common/files.js';
-import { leasesRunningOn } from '../common/lease-view.js';
 import { lockLandlordOf, lockLease } from '../common/locks.js';
 import { markRequestAnswered } from '../notices/answered.js';
 import { notify } from '../notices/notifications.js';
@@ -25,30 +24,21 @@ export const tellOtherParty = (context, lease, request, event, values) => {
   });
 };
 
-/** The tenant's active lease on the unit, else their latest. */
-async function leaseForRequest(context, unitId) {
+async function lockLeaseOn(context, unitId) {
   const { db, user, today } = context;
-  const unit = db.selectFrom('units').where('id', '=', unitId);
   await lockLandlordOf(context, 'units', unitId);
-  const onUnit = selectLeases(db).where('leases.unitId', '=', unitId);
-  const held = await onUnit
-    .where('leases.tenantId', '=', user.id)
-    .orderBy('leases.startDate', 'desc')
-    .execute();
-  if (held.length === 0 && (await hasRow(unit.where('landlordId', '=', user.id))))
-    throw forbidden('tenant_only');
-
-  const active = held.find((lease) => leaseStatus(lease, today) === 'active');
-  const lease = found(active ?? held[0]);
-  if (lease.landlordGoneAt) throw conflict('landlord_gone');
-  if (leaseStatus(lease, today) === 'terminated') throw conflict('lease_terminated');
-  if (!active && (await hasRow(onUnit.where(leasesRunningOn(today))))) throw conflict('unit_relet');
+  const onUnit = await selectLeases(db).where('leases.unitId', '=', unitId).execute();
+  const { lease, refusal } = leaseForRequest(onUnit, user.id, today);
+  const owned = db.selectFrom('units').where('id', '=', unitId).where('landlordId', '=', user.id);
+  if (!lease && (await hasRow(owned))) throw forbidden('tenant_only');
+  if (found(lease).landlordGoneAt) throw conflict('landlord_gone');
+  if (refusal) throw conflict(refusal);
   return lease;
 }
 
 export const createRequest = action(async (context, { photoPaths, ...input }) => {
   const { db, user, now } = context;
-  const lease = await leaseForRequest(context, input.unitId);
+  const lease = await lockLeaseOn(context, input.unitId);
   const request = {
     ...input,
     id: newId(),
