@@ -1,8 +1,9 @@
 // Editing a lease's payment table. Amounts are halalas.
+import { addDays, addMonths, daysBetween } from './dates.js';
 import { keyed, shiftBetween } from './effects.js';
 import { settle } from './ledger.js';
 import { toDecimal, toHalalas } from './money.js';
-import { withPeriods } from './schedule.js';
+import { termMonths, withPeriods } from './schedule.js';
 
 /** A row as it is sent or shown, in the form in which it is stored. */
 export const storedRow = ({ id, dueDate, amount, label }) => ({
@@ -70,4 +71,15 @@ export function tableEffect(ledger, { rows }) {
     ...shiftBetween([before], [after]),
     credit: toDecimal(settle(after).totals.credit),
   });
+}
+
+/** A lease's rows for its renewal: each falls due as much later as the renewal starts. */
+export function renewedRows(rows, oldStart, newStart) {
+  const months = termMonths(oldStart, newStart);
+  const daysOver = daysBetween(addMonths(oldStart, months), newStart);
+  return rows.map(({ dueDate, amount, label }) => ({
+    dueDate: addDays(addMonths(dueDate, months), daysOver),
+    amount,
+    label,
+  }));
 }

@@ -97,3 +97,55 @@ test('offline, a contract that was only seen in the list still opens', async () 
   await press(/ربع سنوي/);
   expect(await screen.findByText(/^2,500\.00/)).toBeOnTheScreen();
 });
+
+test("a renewal can start from the last lease's edited table, a year on", async () => {
+  const vat = { amount: '9000.00', label: 'ضريبة' };
+  const { landlord, lease } = await seed.tenancy({
+    startDate: '2025-01-01',
+    installments: [
+      { dueDate: '2024-12-20', amount: '60000' },
+      { dueDate: '2025-03-31', ...vat },
+    ],
+  });
+  await openApp(landlord);
+  await goTo('LeaseEditor', { renewsId: lease.id });
+  await press('البدء من الجدول السابق');
+  await press('حفظ العقد');
+  await screen.findByRole('heading', { name: 'جدول سداد الدفعات' });
+  const { renewalId } = await landlord.api.get(`/leases/${lease.id}`);
+  expect((await landlord.api.get(`/installments?leaseId=${renewalId}`)).items).toMatchObject([
+    { dueDate: '2025-12-20', amount: '60000.00', periodStart: '2026-01-01' },
+    { dueDate: '2026-03-31', ...vat },
+  ]);
+});
+
+test('two devices that each remove one of two rows leave a table that can be mended', async () => {
+  const { landlord, lease, installments } = await seed.tenancy({
+    startDate: '2025-01-01',
+    frequency: 'semiannual',
+  });
+  await openApp(landlord);
+  await goTo('TableEditor', { leaseId: lease.id });
+  await press(/1 يناير 2025/);
+  await press('حذف الدفعة');
+  await landlord.api.put(`/leases/${lease.id}/installments`, { items: [installments[0]] });
+  await press('حفظ الدفعات');
+  await screen.findByText('لا دفعات');
+  await press('إعادة المحذوف');
+  await screen.findByText('دفعة واحدة');
+});
+
+test('a new lease that has begun asks how far it is paid, and then where to pay', async () => {
+  const landlord = await seed.landlord();
+  const unit = await seed.unit(landlord);
+  await openApp(landlord);
+  await goTo('LeaseEditor', { unitId: unit.id });
+  await type('جوال المستأجر', newPhone());
+  await pickDate('تاريخ البداية', '2025-01-01');
+  await type('الإيجار السنوي', '60000');
+  await pickDate('مسدد حتى تاريخ', '2025-09-30');
+  await press('حفظ العقد');
+  await press('إضافة بيانات السداد');
+  await screen.findByLabelText('رقم الآيبان');
+  expect((await landlord.api.get('/leases')).items).toMatchObject([{ overdueAmount: '15000.00' }]);
+});

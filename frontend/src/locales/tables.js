@@ -17,6 +17,8 @@ export const ar = {
   overRent: 'دفعات الإيجار تزيد بمقدار %{amount} على إيجار المدة (%{total}).',
   underRent: 'دفعات الإيجار تقل بمقدار %{amount} عن إيجار المدة (%{total}).',
   termsChanged: 'غيّرتَ التواريخ أو الإيجار بعد تعديل الدفعات. تُحفظ الدفعات كما تظهر أدناه.',
+  lastWasEdited: 'كان جدول دفعات العقد السابق معدَّلًا. الدفعات أدناه محسوبة من الإيجار وحده.',
+  useLast: 'البدء من الجدول السابق',
   recalculate: 'إعادة حساب الدفعات من الإيجار',
   replace: 'استبدال جدول الدفعات المعدَّل',
   replaceHint: 'تغيير التواريخ أو الإيجار يعيد حساب الدفعات، فتزول تعديلاتك والرسوم المضافة.',
@@ -44,6 +46,8 @@ export const en = {
   underRent: 'The rent installments come to %{amount} less than the rent for the term (%{total}).',
   termsChanged:
     'You changed the dates or rent after editing the payments. They will be saved as shown below.',
+  lastWasEdited: 'The last lease had an edited payment table. These come from the rent alone.',
+  useLast: 'Start from the last table',
   recalculate: 'Recalculate from the rent',
   replace: 'Replace the edited payment table',
   replaceHint: 'New dates or rent recalculate the installments, so your edits and charges go.',

@@ -86,7 +86,7 @@ export function PaymentTable({ title, rows, renderWhen, onEdit }) {
               />
             </Stack>
           )}
-          {line(rows.at(-1))}
+          {rows.slice(-1).map(line)}
         </Stack>
         <Divider />
         <Row spread wrap>

@@ -13,6 +13,7 @@ import {
   useServerForm,
 } from '../../components';
 import { AttachmentField } from '../../components/attachments';
+import { termLine } from '../../core/leases/leaseLines';
 import { tenantOf } from '../../core/leases/tenantOf';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
@@ -24,7 +25,7 @@ const BLANK = { amount: '', partyName: '', description: '', number: '', pdfPath:
 const describeLease = (lease, format) => ({
   icon: 'file-document-outline',
   title: format.unit(lease.unit),
-  text: `${tenantOf(lease)}\n${format.period(lease.startDate, lease.endDate)}`,
+  text: `${tenantOf(lease)}\n${termLine(lease, format).text}`,
 });
 
 /** A draft with nothing typed in it would only override the type that was just chosen. */

@@ -63,7 +63,7 @@ function LeaseForm({ title, onDone, ...origin }) {
       )}
       <TenantFields {...{ form, lease }} />
       <TermFields {...{ form, lease, months }} />
-      {(!lease || lease.canEditTerms) && <SchedulePreview {...{ form, lease }} />}
+      {(!lease || lease.canEditTerms) && <SchedulePreview {...{ form, lease, renewed }} />}
       <ExtraFields form={form} />
     </FormScreen>
   );

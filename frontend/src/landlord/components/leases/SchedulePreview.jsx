@@ -9,6 +9,7 @@ import { useFormat } from '../../../locales/format';
 import { PaymentTable, renderDueDate } from '../PaymentTable';
 import { EditableTable } from './EditableTable';
 import { rowsOfForm, termOf } from './formTable';
+import { LastTablePrompt } from './LastTablePrompt';
 import { changesTerms, termsKey } from './leaseValues';
 import { PaidThroughField } from './PaidThroughField';
 
@@ -36,24 +37,27 @@ function LastPeriodField({ form, term }) {
 }
 
 /** The formula's table until "Edit payments". From then on the form holds rows of its own. */
-function NewTable({ form, values, term, rows }) {
+function NewTable({ form, values, term, rows, renewed }) {
   const { installments } = values;
   const setRows = (next) => form.setValue('installments', next, { shouldValidate: false });
-  function startEditing() {
+  function startEditing(firstRows) {
     form.setValue('tableTerms', termsKey(values));
-    setRows(rows.map(sentRow));
+    setRows(firstRows);
   }
   const title = t('leases.preview');
   if (!installments) {
     return (
       <>
+        {renewed?.tableEdited && (
+          <LastTablePrompt renewed={renewed} startDate={term.startDate} onRows={startEditing} />
+        )}
         <PaymentTable {...{ title, rows }} renderWhen={renderDueDate} />
         <Button
           compact
           variant="tinted"
           icon="table-edit"
           title={t('tables.edit')}
-          onPress={startEditing}
+          onPress={() => startEditing(rows.map(sentRow))}
         />
       </>
     );
@@ -87,7 +91,7 @@ function NewTable({ form, values, term, rows }) {
 }
 
 /** The installments that saving would give. `lease` is the one being corrected, if any. */
-export function SchedulePreview({ form, lease }) {
+export function SchedulePreview({ form, lease, renewed }) {
   const values = useWatch({ control: form.control });
   const anyTerm = termOf(values, 'full');
   if (!anyTerm) return <Notice icon="calendar-month-outline" text={t('leases.previewHint')} />;
@@ -102,7 +106,7 @@ export function SchedulePreview({ form, lease }) {
       {rows && lease && !keepsItsTable && (
         <PaymentTable title={t('leases.preview')} rows={rows} renderWhen={renderDueDate} />
       )}
-      {rows && !lease && <NewTable {...{ form, values, term, rows }} />}
+      {rows && !lease && <NewTable {...{ form, values, term, rows, renewed }} />}
       {rows && !lease && <PaidThroughField {...{ form, values, rows }} />}
     </>
   );
