@@ -11,6 +11,8 @@ let server;
 before(async () => (server = await startServer({ now: '2025-05-15T09:00:00Z' })));
 after(() => server.close());
 
+const statusOf = async (a, path, { id }) => (await a.landlord.get(`/${path}/${id}`)).status;
+
 async function assertHidden(person, paths) {
   for (const path of paths) assert.equal((await person.call('GET', path)).status, 404, path);
 }
