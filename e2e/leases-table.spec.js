@@ -1,6 +1,6 @@
 import { button } from './support/controls.js';
 import { expect, expectAccessible, see, test } from './support/fixtures.js';
-import { confirmWith, fillIn, openContract, openUnit, tableRows } from './support/landlord.js';
+import { confirmWith, fillIn, openContract, openNewLease, tableRows } from './support/landlord.js';
 import { newPhone } from './support/seed.js';
 
 const WATER = { 'تاريخ الاستحقاق': '2025-02-10', المبلغ: '٣٠٠', البيان: 'مياه' };
@@ -20,8 +20,7 @@ test("a contract's uneven table is entered with its lease", async ({ openApp, se
   const landlord = await seed.landlord();
   await seed.unit(landlord);
   const page = await openApp(landlord);
-  await openUnit(page);
-  await button(page, 'عقد جديد').click();
+  await openNewLease(page);
   await fillIn(page, {
     'جوال المستأجر': newPhone(),
     'تاريخ البداية': '2025-01-01',

@@ -7,7 +7,7 @@ import {
   fillIn,
   input,
   openContract,
-  openUnit,
+  openNewLease,
   tableRows,
 } from './support/landlord.js';
 import { CODE, newPhone } from './support/seed.js';
@@ -15,8 +15,7 @@ import { CODE, newPhone } from './support/seed.js';
 const QUARTERS = ['يناير', 'أبريل', 'يوليو', 'أكتوبر'].map((month) => `1 ${month} 2025`);
 
 async function typeLease(page, { phone = newPhone(), start, end }) {
-  await openUnit(page);
-  await button(page, 'عقد جديد').click();
+  await openNewLease(page);
   await fillIn(page, {
     'جوال المستأجر': localPhone(phone),
     'تاريخ البداية': start,
@@ -190,8 +189,7 @@ test('the preview follows a start that changes after the rent, and is what is sa
   const landlord = await seed.landlord();
   await seed.unit(landlord);
   const page = await openApp(landlord);
-  await openUnit(page);
-  await button(page, 'عقد جديد').click();
+  await openNewLease(page);
   await fillIn(page, {
     'جوال المستأجر': newPhone(),
     'الإيجار السنوي': '60000',

@@ -70,7 +70,6 @@ test('units stand under their buildings, and are found by number, tenant and vac
 }) => {
   const { landlord } = await seed.tenancy({
     tenantName: 'عبد الله القحطاني',
-    tenantPhone: '0555550005',
   });
   const reserved = await seed.unit(landlord, { name: 'شقة 15' });
   await seed.unit(landlord, { name: 'شقة 5' });

@@ -26,3 +26,8 @@ export async function openContract(page) {
   await openUnit(page);
   await button(page, /الإيجار السنوي/).click();
 }
+
+export async function openNewLease(page) {
+  await openUnit(page);
+  await button(page, 'عقد جديد').click();
+}

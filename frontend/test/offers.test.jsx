@@ -70,7 +70,7 @@ test('a start date can be taken off a draft again, and only that is sent', async
   await press('No start date');
   await landlord.api.patch(`/offers/${id}`, { deposit: '900' });
   await press('Save and preview');
-  await screen.findByText('Offer document');
+  await screen.findByRole('heading', { name: 'Offer' });
   expect(await landlord.api.get(`/offers/${id}`)).toMatchObject({
     startDate: null,
     deposit: '900.00',

@@ -8,7 +8,7 @@ import {
 import { toDecimal } from '../../../rules/money.js';
 import { label } from '../../../rules/text/labels.js';
 
-export const DASH = '—';
+const DASH = '—';
 
 export const NO_TAX_INVOICE = [
   'هذا المستند سجل خاص بين الطرفين. ليس فاتورة ضريبية، ولا يُغني عن توثيق العقد أو السداد عبر منصة «إيجار».',

@@ -7,6 +7,7 @@ import { ScreenStack } from '../components/ScreenStack';
 import { useCounts } from '../services/api/home';
 import ArrearsScreen from './screens/ArrearsScreen';
 import DocumentEditorScreen from './screens/DocumentEditorScreen';
+import DocumentsExportScreen from './screens/DocumentsExportScreen';
 import DocumentsScreen from './screens/DocumentsScreen';
 import LandlordHomeScreen from './screens/LandlordHomeScreen';
 import LeaseEditorScreen from './screens/LeaseEditorScreen';
@@ -71,6 +72,7 @@ const screens = {
   TerminateLease: TerminateLeaseScreen,
   Requests: RequestsScreen,
   DocumentEditor: DocumentEditorScreen,
+  DocumentsExport: DocumentsExportScreen,
   Offers: OffersScreen,
   Offer: OfferScreen,
   OfferEditor: OfferEditorScreen,

@@ -5,8 +5,6 @@ import { mapPage, page } from '../../database/paging.js';
 import { partyOf, visibleAs, visibleFinder } from '../common/access.js';
 import { PDF } from '../common/files.js';
 
-export { createDocument } from './document-actions.js';
-
 const selectDocuments = (db) =>
   db
     .selectFrom('documents')

@@ -3,6 +3,7 @@ import { PagedList, Screen } from '../../components';
 import { t } from '../../locales';
 import { useSchedule } from '../../services/api/installments';
 import { CreditActions } from '../credit/CreditActions';
+import { PayToPrompt } from '../leases/PayToPrompt';
 import { ConfirmButton } from '../payments/ConfirmButton';
 import { InstallmentRow } from '../payments/InstallmentRow';
 import { groupOf, inGroups } from '../schedule/groups';
@@ -15,7 +16,7 @@ function footer({ lease, items }) {
 }
 
 export default function ScheduleScreen({ navigation, route }) {
-  const { leaseId } = route.params;
+  const { leaseId, created } = route.params;
   const query = useSchedule(leaseId);
   const items = useMemo(() => inGroups(query.data?.items ?? []), [query.data]);
   const openLease = {
@@ -32,6 +33,7 @@ export default function ScheduleScreen({ navigation, route }) {
           list={{ ...query, items }}
           header={
             <>
+              {created && <PayToPrompt lease={schedule.lease} />}
               <ScheduleTotals schedule={schedule} />
               <ScheduleActions schedule={schedule} />
               <CreditActions lease={schedule.lease} />
