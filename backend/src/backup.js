@@ -1,97 +1,139 @@
 // A backup is itself a SQLite store, whichever engine it came from, so the same migrations open it.
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { copyFile, mkdir, mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { OperatorError } from './config.js';
 import { batchesOf, copyRecords } from './database/copy.js';
 import { hasRow } from './database/filters.js';
-import { folderStore } from './files/store.js';
+import { formatOf, migrate } from './database/migrate.js';
 import { digest } from './secrets.js';
-import { DATABASE_FILE, openStore } from './store.js';
+import { filesFolder, markFolder } from './store-identity.js';
+import { databaseFile, openFiles, withDatabase, withOwnDatabase } from './store.js';
 
-async function withStore(config, work) {
-  const store = await openStore(config);
+// Whoever signed out after the backup would be signed in again.
+const SIGN_IN_TABLES = ['sessions', 'tokens', 'signInCodes'];
+
+/** A store's file as `{bytes}`, or its `{fault}`. */
+async function readChecked(config, { id, hash }) {
   try {
-    return await work(store);
-  } finally {
-    await store.database.db.destroy();
+    const bytes = await readFile(join(filesFolder(config), id));
+    return digest(bytes) === hash ? { bytes } : { fault: 'is damaged' };
+  } catch ({ code }) {
+    return { fault: code === 'ENOENT' ? 'is missing' : `can't be read (${code})` };
   }
 }
 
-async function copyFiles(db, source, target) {
-  let count = 0;
+/** Copies the files that `db` names and `to` lacks. Gives the count of `files` there, and the `bad`. */
+async function copyFiles(db, from, to) {
+  const target = await openFiles(to);
+  const outcome = { files: 0, bad: [] };
+  async function copy(file) {
+    if ((await readChecked(to, file)).bytes) return undefined;
+    const { bytes, fault } = await readChecked(from, file);
+    if (bytes) await target.save(file.id, bytes);
+    return fault;
+  }
   for await (const batch of batchesOf(db, 'files')) {
-    for (const { id, hash } of batch) {
-      const bytes = await source.read(id).catch((error) => {
-        throw new OperatorError(`The file ${id} can't be read (${error.code}).`);
-      });
-      if (digest(bytes) !== hash) throw new OperatorError(`The file ${id} is damaged.`);
-      await target.save(id, bytes);
-      count += 1;
+    for (const file of batch) {
+      const fault = await copy(file);
+      if (fault) outcome.bad.push({ id: file.id, fault });
+      else outcome.files += 1;
     }
   }
-  return count;
+  return outcome;
 }
 
-const copySnapshot = (source, trx, database) =>
-  source
+/** The copy keeps the source's format, so the version that is running can restore it too. */
+const copySnapshot = (source, database) =>
+  source.db
     .transaction()
     .setAccessMode('read only')
     .setIsolationLevel('repeatable read')
-    .execute((snapshot) => copyRecords(snapshot, trx, { database }));
-
-export async function backup(config, folder) {
-  if (!config.databaseUrl && !existsSync(join(config.dataDir, DATABASE_FILE))) {
-    throw new OperatorError(
-      `There is no store in ${config.dataDir}. Set DATA_DIR or DATABASE_URL.`,
-    );
-  }
-  await mkdir(folder, { recursive: true, mode: 0o700 });
-  if ((await readdir(folder)).length > 0) throw new OperatorError(`${folder} is not empty.`);
-
-  // The database takes its place last, so a backup that was cut short can't pass for a whole one.
-  const unfinished = join(folder, 'unfinished');
-  const counts = await withStore(config, (source) =>
-    withStore({ dataDir: unfinished }, async ({ database, files }) => ({
-      records: await database.db
+    .execute(async (snapshot) => {
+      await migrate(database, await formatOf(source, snapshot));
+      return database.db
         .transaction()
-        .execute((trx) => copySnapshot(source.database.db, trx, database)),
-      files: await copyFiles(database.db, source.files, files),
-    })),
-  );
-  for (const name of ['files', DATABASE_FILE])
-    await rename(join(unfinished, name), join(folder, name));
-  await rm(unfinished, { recursive: true });
-  return counts;
+        .execute((trx) => copyRecords(snapshot, trx, { database, except: SIGN_IN_TABLES }));
+    });
+
+async function unknownTo({ db }, fileIds) {
+  const unknown = [];
+  for (const id of fileIds) {
+    if (!(await hasRow(db.selectFrom('files').where('id', '=', id)))) unknown.push(id);
+  }
+  return unknown;
 }
 
-async function load(saved, savedFiles, { database, files }) {
-  const { db } = database;
+/** A file that was deleted since the snapshot calls for a later snapshot, which doesn't name it. */
+async function copyLiveStore(source, from, copy, to) {
+  const records = await copySnapshot(source, copy);
+  const { files, bad } = await copyFiles(copy.db, from, to);
+  const badIds = bad.map(({ id }) => id);
+  if ((await unknownTo(source, badIds)).length === 0) return { records, files, bad };
+
+  const outcome = await copyLiveStore(source, from, copy, to);
+  for (const id of await unknownTo(copy, await readdir(filesFolder(to))))
+    await rm(join(filesFolder(to), id), { recursive: true });
+  return outcome;
+}
+
+export const backup = (config, folder) =>
+  withOwnDatabase(
+    config,
+    async (source) => {
+      await mkdir(folder, { recursive: true, mode: 0o700 });
+      if ((await readdir(folder)).length > 0) throw new OperatorError(`${folder} is not empty.`);
+
+      // The database takes its place last, so a backup that was cut short can't pass for a whole one.
+      const unfinished = { dataDir: join(folder, 'unfinished') };
+      const outcome = await withDatabase(unfinished, (copy) =>
+        copyLiveStore(source, config, copy, unfinished),
+      );
+      for (const partOf of [filesFolder, databaseFile])
+        await rename(partOf(unfinished), partOf({ dataDir: folder }));
+      await rm(unfinished.dataDir, { recursive: true });
+      return outcome;
+    },
+    { readOnly: true },
+  );
+
+async function refuseAccounts(db) {
   if (await hasRow(db.selectFrom('users')))
     throw new OperatorError('This store already has accounts. Restore into an empty one.');
-  const fileCount = await copyFiles(saved, savedFiles, files);
-  const records = await db.transaction().execute(async (trx) => {
-    // A server that ran with no accounts leaves only these behind.
-    for (const table of ['jobRuns', 'signInCodes', 'codeSends', 'sessions'])
-      await trx.deleteFrom(table).execute();
-    return copyRecords(saved, trx, { database });
+}
+
+async function load(saved, from, database, to) {
+  if (await formatOf(database)) await refuseAccounts(database.db);
+  await migrate(database);
+  const { files, bad } = await copyFiles(saved.db, from, to);
+  return database.db.transaction().execute(async (trx) => {
+    // A server left running may have signed someone up while the files were copied.
+    await refuseAccounts(trx);
+    const records = await copyRecords(saved.db, trx, { database, except: SIGN_IN_TABLES });
+    // The new id shuts out the database that had this folder. It is written before the commit,
+    // since a restore can be run again only while the store has no accounts.
+    const id = randomUUID();
+    await trx.updateTable('storeIdentity').set({ id }).execute();
+    await markFolder(to, id);
+    return { records, files, bad };
   });
-  return { records, files: fileCount };
 }
 
 export async function restore(config, folder) {
-  if (!existsSync(join(folder, DATABASE_FILE)))
+  const from = { dataDir: folder };
+  if (!existsSync(databaseFile(from)))
     throw new OperatorError(`${folder} holds no finished backup.`);
-  // Opening migrates, so a copy is opened and the backup stays as it was made.
-  const scratch = await mkdtemp(join(tmpdir(), 'rental-lease-restore-'));
+  // A copy is upgraded, so that the backup stays as it was made.
+  const scratch = { dataDir: await mkdtemp(join(tmpdir(), 'rental-lease-restore-')) };
   try {
-    await copyFile(join(folder, DATABASE_FILE), join(scratch, DATABASE_FILE));
-    const savedFiles = await folderStore(join(folder, 'files'));
-    return await withStore({ dataDir: scratch }, (saved) =>
-      withStore(config, (target) => load(saved.database.db, savedFiles, target)),
-    );
+    await copyFile(databaseFile(from), databaseFile(scratch));
+    return await withDatabase(scratch, async (saved) => {
+      await migrate(saved);
+      return withDatabase(config, (database) => load(saved, from, database, config));
+    });
   } finally {
-    await rm(scratch, { recursive: true });
+    await rm(scratch.dataDir, { recursive: true });
   }
 }

@@ -187,5 +187,5 @@ test('the sweep removes spent codes, tokens, keys and unattached files, and noth
   await server.runDailyJob();
   assert.deepEqual(await counts(), [0, 0, 0, 0, 0, 1]);
   const left = await readdir(join(server.parts.config.dataDir, 'files'));
-  assert.deepEqual(left.sort(), [unknown, receiptPath]);
+  assert.deepEqual(left.sort(), ['.store-id', unknown, receiptPath]);
 });

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Migrator } from 'kysely';
 import { readConfig } from '../src/config.js';
 import { newId } from '../src/database/ids.js';
-import { createFirstTables } from '../src/database/migrations/0001-first-tables.js';
-import { openDatabase } from '../src/store.js';
+import { migrate } from '../src/database/migrate.js';
+import { withDatabase } from '../src/store.js';
 import { clientFor, newPhone, verifiedSession } from './support/client.js';
 import { emptyStore, startServer } from './support/server.js';
 import { LEASE_A, UNIT } from './support/tenancy.js';
@@ -14,10 +13,9 @@ const NOW = '2025-05-15T09:00:00.000Z';
 const INVOICES = 501;
 
 /** A store of the first format, whose documents read their tenant and unit from their lease. */
-async function storeWithInvoices(env, phone) {
-  const { db, columnTypes } = await openDatabase(readConfig(env));
-  const migrations = { '0001-first-tables': { up: (trx) => createFirstTables(trx, columnTypes) } };
-  await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+async function storeWithInvoices(database, phone) {
+  const { db } = database;
+  await migrate(database, '0001-first-tables');
 
   const [landlordId, unitId, leaseId] = [newId(), newId(), newId()];
   const insert = (table, rows) =>
@@ -50,14 +48,15 @@ async function storeWithInvoices(env, phone) {
     issuerName: 'Owner',
   });
   await insert('documents', Array.from({ length: INVOICES }, invoice));
-  await db.destroy();
   return { unitId, leaseId };
 }
 
 test('a document from before the upgrade keeps what it showed through later edits', async (t) => {
   const { env, remove } = await emptyStore();
   const phone = newPhone();
-  const { unitId, leaseId } = await storeWithInvoices(env, phone);
+  const { unitId, leaseId } = await withDatabase(readConfig(env), (database) =>
+    storeWithInvoices(database, phone),
+  );
   const server = await startServer({ env, now: NOW });
   t.after(() => server.close().then(remove));
 

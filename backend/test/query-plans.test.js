@@ -1,7 +1,7 @@
 // Faults of scale that small test data would never show.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import Database from 'better-sqlite3';
+import { DatabaseSync } from '@photostructure/sqlite';
 import { routes } from '../src/routes/index.js';
 import { clientFor } from './support/client.js';
 import { everyRoute } from './support/every-route.js';
@@ -15,13 +15,13 @@ async function serverInMemory(t) {
 
 function planOf({ this: connection, arguments: [text] }) {
   const blanks = Array(text.split('?').length - 1).fill(null);
-  const steps = connection.prepare(`explain query plan ${text}`).all(blanks);
+  const steps = connection.prepare(`explain query plan ${text}`).all(...blanks);
   return steps.map(({ detail }) => `${detail} in: ${text}`);
 }
 
 /** SQLite's steps for each statement that `work` is the first to run, with its foreign key checks. */
 async function stepsOf(t, work) {
-  const prepare = t.mock.method(Database.prototype, 'prepare');
+  const prepare = t.mock.method(DatabaseSync.prototype, 'prepare');
   await work();
   const statements = prepare.mock.calls;
   prepare.mock.restore();

@@ -16,12 +16,14 @@ export async function* batchesOf(db, table, key = ['id']) {
 }
 
 /**
- * Copies all records but those of the tables in `except`, between open transactions of either
- * engine. `database` is the target's. A row may name a later one, so keys are checked at the end.
+ * Replaces the target's records with the source's, on either engine, and leaves the tables in
+ * `except` empty. `target` is a transaction of `database`, whose format is the source's. A row may
+ * name a later one, so keys are checked at the end.
  */
 export async function copyRecords(source, target, { database, except = [] }) {
   const tables = await tablesOf(database, target);
   return database.withDeferredKeys(target, async () => {
+    for (const { name } of tables.toReversed()) await target.deleteFrom(name).execute();
     let count = 0;
     for (const { name, key } of tables.filter(({ name }) => !except.includes(name))) {
       for await (const rows of batchesOf(source, name, key)) {

@@ -8,6 +8,7 @@ import { splitPayments } from './migrations/0005-split-payments.js';
 import { addAccountDetails } from './migrations/0006-account-details.js';
 import { extendNotices } from './migrations/0007-notices.js';
 import { identifyStore } from './migrations/0008-store-identity.js';
+import { hasTable } from './tables.js';
 
 // A released migration never changes. A new one goes at the end.
 const MIGRATIONS = {
@@ -21,8 +22,22 @@ const MIGRATIONS = {
   '0008-store-identity': identifyStore,
 };
 
-/** Brings a store up to date in one transaction, and leaves a newer version's store untouched. */
-export async function migrate({ db, columnTypes }) {
+export const CURRENT_FORMAT = Object.keys(MIGRATIONS).at(-1);
+
+/** The name of a database's last migration, or null if it has had none. Refuses a newer version's. */
+export async function formatOf(database, transaction = database.db) {
+  if (!(await hasTable(database, 'kysely_migration', transaction))) return null;
+  const rows = await transaction.selectFrom('kysely_migration').select('name').execute();
+  const names = rows.map(({ name }) => name).sort();
+  if (names.some((name) => !MIGRATIONS[name]))
+    throw new OperatorError('This store was made by a newer version. Upgrade to open it.');
+  return names.at(-1) ?? null;
+}
+
+/** Brings a database to a format, in one transaction. */
+export async function migrate(database, format = CURRENT_FORMAT) {
+  if ((await formatOf(database)) === format) return;
+  const { db, columnTypes } = database;
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, apply]) => [
       name,
@@ -30,9 +45,6 @@ export async function migrate({ db, columnTypes }) {
     ]),
   );
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
-  if (/previously executed migration .* is missing/.test(error?.message)) {
-    throw new OperatorError('This store was made by a newer version. Upgrade to open it.');
-  }
+  const { error } = await migrator.migrateTo(format);
   if (error) throw error;
 }

@@ -1,5 +1,7 @@
+import { getSystemErrorMap } from 'node:util';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { OperatorError } from '../config.js';
 import { createTurns } from '../turns.js';
 import { isDatabaseUnreachable } from './failures.js';
 
@@ -99,9 +101,26 @@ async function withDeferredKeys(transaction, work) {
   return result;
 }
 
+/** The system's reason in words. A host with several addresses gives an error for each. */
+function causeOf(error) {
+  const { errno, message, address, port, hostname } = error.errors?.[0] ?? error;
+  const [, reason] = getSystemErrorMap().get(errno) ?? [];
+  const place = [hostname ?? address, port].filter(Boolean).join(':');
+  return reason && place ? `${reason} (${place})` : message;
+}
+
+async function connectOnce(pool) {
+  try {
+    (await pool.connect()).release();
+  } catch (error) {
+    throw new OperatorError(`The database in DATABASE_URL can't be reached: ${causeOf(error)}`);
+  }
+}
+
 /** A `patient` one puts no time limit on a query, as a migration or a restore needs. */
-export function openPostgres(url, { patient = false } = {}) {
+export async function openPostgres(url, { patient = false } = {}) {
   const pool = openPool(url, patient ? 0 : STALL_MS);
+  await connectOnce(pool);
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
   return {
     db,

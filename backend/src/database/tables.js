@@ -21,3 +21,6 @@ export async function tablesOf({ db, keysQuery }, transaction = db) {
   for (const name of rows.map(({ table }) => table).sort()) add(name);
   return [...tables.values()];
 }
+
+export const hasTable = async ({ db, keysQuery }, name, transaction = db) =>
+  (await keysQuery.execute(transaction)).rows.some(({ table }) => table === name);

@@ -13,9 +13,10 @@ import { openMemoryStore, openStore } from '../../src/store.js';
 import { createTestDatabase } from './postgres.js';
 
 /** Settings for an empty store: on PostgreSQL under `npm run test:postgres`, else on SQLite. */
-export async function emptyStore() {
+export async function emptyStore(settings) {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'rental-lease-'));
-  const DATABASE_URL = process.env.TEST_POSTGRES_URL && (await createTestDatabase());
+  const DATABASE_URL =
+    settings?.DATABASE_URL ?? (process.env.TEST_POSTGRES_URL && (await createTestDatabase()));
   return {
     env: { DATA_DIR, DATABASE_URL },
     remove: () => rm(DATA_DIR, { recursive: true, force: true }),

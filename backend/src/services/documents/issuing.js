@@ -6,12 +6,15 @@ import { searchTextOf } from '../../database/filters.js';
 import { newId } from '../../database/ids.js';
 import { selectLeases, unitOf } from '../common/access.js';
 
-async function nextNumber({ db, user }, type) {
+/** Uses up a landlord's next `count` automatic numbers of a type, and gives the last of them. */
+export async function advanceCounter(db, landlordId, type, count = 1) {
   const { issued } = await db
     .insertInto('documentCounters')
-    .values({ id: `${user.id}:${type}`, issued: 1 })
+    .values({ id: `${landlordId}:${type}`, issued: count })
     .onConflict((clash) =>
-      clash.column('id').doUpdateSet((eb) => ({ issued: eb('documentCounters.issued', '+', 1) })),
+      clash
+        .column('id')
+        .doUpdateSet((eb) => ({ issued: eb('documentCounters.issued', '+', count) })),
     )
     .returning('issued')
     .executeTakeFirst();
@@ -94,7 +97,7 @@ export async function issueDocument(context, document, lease, payerId) {
   const details = { lines, waived, credit, method, reference, paidOn, refundOf };
   const row = {
     id: newId(),
-    number: document.number ?? (await nextNumber(context, type)),
+    number: document.number ?? (await advanceCounter(db, user.id, type)),
     type,
     origin,
     amount,
