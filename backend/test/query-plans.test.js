@@ -1,7 +1,7 @@
 // Faults of scale that small test data would never show.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DatabaseSync } from '@photostructure/sqlite';
+import { CompiledQuery } from 'kysely';
 import { routes } from '../src/routes/index.js';
 import { clientFor } from './support/client.js';
 import { everyRoute } from './support/every-route.js';
@@ -13,20 +13,29 @@ async function serverInMemory(t) {
   return server;
 }
 
-function planOf({ this: connection, arguments: [text] }) {
-  const blanks = Array(text.split('?').length - 1).fill(null);
-  const steps = connection.prepare(`explain query plan ${text}`).all(...blanks);
-  return steps.map(({ detail }) => `${detail} in: ${text}`);
-}
-
-/** SQLite's steps for each statement that `work` is the first to run, with its foreign key checks. */
-async function stepsOf(t, work) {
-  const prepare = t.mock.method(DatabaseSync.prototype, 'prepare');
+/** SQLite's steps for each statement that `work` runs, with its foreign key checks. */
+async function stepsOf({ db }, work) {
+  const connection = await db.getExecutor().provideConnection(async (only) => only);
+  const { executeQuery } = connection;
+  const statements = new Map();
+  connection.executeQuery = (query) => {
+    statements.set(query.sql, query.parameters);
+    return executeQuery.call(connection, query);
+  };
   await work();
-  const statements = prepare.mock.calls;
-  prepare.mock.restore();
-  assert.ok(statements.length > 0);
-  return statements.flatMap(planOf);
+  connection.executeQuery = executeQuery;
+  assert.ok(statements.size > 0);
+
+  const steps = [];
+  for (const [text, parameters] of statements) {
+    // A search that fits no lease. SQLite plans a scan, but stops before its first row.
+    if (/ (where|and) false\b/.test(text)) continue;
+    const { rows } = await db.executeQuery(
+      CompiledQuery.raw(`explain query plan ${text}`, parameters),
+    );
+    steps.push(...rows.map(({ detail }) => `${detail} in: ${text}`));
+  }
+  return steps;
 }
 
 // It looks for the person's number and name in what was stored for everyone else.
@@ -34,7 +43,7 @@ const isDeletion = ({ method, url }) => method === 'DELETE' && url === '/me';
 
 test('no route but the deletion of an account reads a whole table', async (t) => {
   const server = await serverInMemory(t);
-  const steps = await stepsOf(t, async () => {
+  const steps = await stepsOf(server, async () => {
     for (const { method, url } of routes.filter((route) => !isDeletion(route))) {
       const { a, calls } = await everyRoute(server);
       const { path = url, body, by = clientFor(server) } = calls[`${method} ${url}`];
@@ -44,6 +53,11 @@ test('no route but the deletion of an account reads a whole table', async (t) =>
         'q=شقة',
         `unitId=${a.unit.id}`,
         `leaseId=${a.lease.id}`,
+        `installmentId=${a.installments[0].id}`,
+        'q=15000',
+        'q=RV-000001',
+        'from=2025-01-01&to=2025-03-31',
+        'vacant=true',
         'payable=true',
       ]) {
         for (const person of [a.landlord, a.tenant]) await person.get(`${url}?${query}`);
@@ -57,22 +71,28 @@ test('no route but the deletion of an account reads a whole table', async (t) =>
 });
 
 test("a page of a landlord's list is read in order, without sorting all of its rows", async (t) => {
-  const { a } = await everyRoute(await serverInMemory(t));
+  const server = await serverInMemory(t);
+  const { a } = await everyRoute(server);
   const lists = [
     '/units',
+    '/units?vacant=true',
+    '/units?order=building',
     '/leases',
     '/installments',
     '/installments?overdue=true',
     '/installments?status=paid',
     '/confirmations',
     '/confirmations?status=under_review',
+    '/confirmations?q=15000',
     '/documents',
+    '/documents?q=شقة',
     '/documents?type=invoice',
     '/offers',
     '/requests',
     '/requests?status=closed',
+    '/notifications',
   ];
-  const steps = await stepsOf(t, () => Promise.all(lists.map((list) => a.landlord.get(list))));
+  const steps = await stepsOf(server, () => Promise.all(lists.map((list) => a.landlord.get(list))));
   assert.deepEqual(
     steps.filter((step) => /^USE TEMP B-TREE.* limit /.test(step)),
     [],
