@@ -1,10 +1,13 @@
 /** Every stated limit. Each sits above what people really bring. */
 export const limits = {
   bodyBytes: 256 * 1024,
+  stallSeconds: 30,
   fileBytes: 10 * 1024 * 1024,
   imagePixels: 120_000_000,
   pdfPages: 1000,
   uploadsPerDay: 300,
+  uploadMiBPerDay: 500,
+  uploadsInFlight: 64,
   requestPhotos: 5,
   halalas: 999_999_999_999,
   termMonths: 600,
@@ -15,6 +18,7 @@ export const limits = {
   referenceLength: 60,
   termsLength: 4000,
   tableRows: 1200,
+  exportRows: 30_000,
   reasonLength: 500,
   descriptionLength: 1000,
   remindDaysBefore: 30,

@@ -3,11 +3,13 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
 import { MINUTE } from '../../rules/dates.js';
 import { limits } from '../../rules/limits.js';
-import { addBodyParsers } from './http/bodies.js';
+import { acceptJson } from './http/bodies.js';
+import { closeConnectionsWhenDone } from './http/closing.js';
 import { replyWithError } from './http/errors.js';
 import { mountRoutes } from './http/mount.js';
 import { describeRoutes } from './http/openapi.js';
 import { addSecurityHeaders } from './http/security.js';
+import { acceptUploads } from './http/uploads.js';
 import { serveWebApp } from './http/web.js';
 import { Refusal } from './refusal.js';
 import { routes } from './routes/index.js';
@@ -28,6 +30,7 @@ export async function buildApp(parts) {
     requestTimeout: 15 * MINUTE,
     frameworkErrors: replyWithError,
   });
+  closeConnectionsWhenDone(app);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) =>
     replyWithError(new Refusal(404, 'not_found'), request, reply),
@@ -45,7 +48,8 @@ export async function buildApp(parts) {
       syncThreshold: 128 * 1024,
       globalDecompression: false,
     });
-    await addBodyParsers(api);
+    acceptJson(api);
+    await acceptUploads(api, parts);
     mountRoutes(api, routes, { ...parts, log: app.log });
   });
   await serveWebApp(app);

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import proxyAddr from '@fastify/proxy-addr';
 import * as z from 'zod';
 
 /** A fault that the operator can mend, shown without a stack trace. */
@@ -17,6 +18,17 @@ const parsedWith = (parse, message) =>
 const commaList = z.string().transform((text) => text.split(',').map((item) => item.trim()));
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
+
+const proxy = z.string().superRefine((address, context) => {
+  try {
+    // A bare number would pass for an address, where a count of hops was meant.
+    proxyAddr.compile(/^\d+$/.test(address) ? '' : address);
+  } catch {
+    context.addIssue(
+      `"${address}" is not an IP address, a CIDR range, loopback, linklocal or uniquelocal`,
+    );
+  }
+});
 
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -40,7 +52,7 @@ const settings = z.object({
   SMS_SUCCESS: parsedWith((text) => new RegExp(text), 'must be a regular expression').optional(),
   SMS_NEW_NUMBERS_PER_HOUR: z.coerce.number().int().min(0).optional(),
   RATE_LIMIT: z.coerce.number().int().min(0).default(600),
-  TRUST_PROXY: commaList.default(['loopback']),
+  TRUST_PROXY: commaList.pipe(z.array(proxy)).default(['loopback']),
   CORS_ORIGINS: commaList.default([]),
   PRIVACY_URL: webAddress.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),

@@ -2,8 +2,8 @@ import { checkInput } from '../../rules/schemas/check.js';
 
 /** A request that the server turns down on purpose. Its code names a text in rules/text. */
 export class Refusal extends Error {
-  constructor(status, code, { values, problems, recordId, retryAfter } = {}) {
-    super(code);
+  constructor(status, code, { values, problems, recordId, retryAfter, cause } = {}) {
+    super(code, { cause });
     Object.assign(this, { status, code, values, problems, recordId, retryAfter });
   }
 }

@@ -216,5 +216,5 @@ test('a sample receipt is a photo that an upload would accept', async () => {
     payeeName: 'عبدالله',
     reference: 'FT1',
   });
-  assert.equal((await workshop.inspect(receipt)).contentType, 'image/jpeg');
+  assert.equal((await workshop.inspect(() => receipt)).contentType, 'image/jpeg');
 });

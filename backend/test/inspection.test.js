@@ -1,18 +1,33 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { after, describe, test } from 'node:test';
 import sharp from 'sharp';
 import { limits } from '../../rules/limits.js';
 import { createWorkshop } from '../src/files/workshop.js';
-import { isUpright, makeHeic, makePdf, makePhoto } from './support/sample-files.js';
+import {
+  isUpright,
+  makeDeepPng,
+  makeHeic,
+  makeInterlacedPng,
+  makePdf,
+  makePhoto,
+} from './support/sample-files.js';
 
 const workshop = createWorkshop();
 after(() => workshop.close());
 
 async function stored(upload) {
-  const { bytes, contentType } = await workshop.inspect(await upload);
+  const { bytes, contentType } = await workshop.inspect(() => upload);
   assert.ok(Buffer.isBuffer(bytes));
   assert.equal(contentType, 'image/jpeg');
   return { bytes, ...(await sharp(bytes).metadata()) };
+}
+
+async function assertTrueRed({ bytes, icc }) {
+  const corner = await sharp(bytes).raw().toBuffer();
+  const error = [220, 38, 38].map((part, index) => Math.abs(corner[index] - part));
+  assert.ok(Math.max(...error) <= 4, `The red mark became ${corner.subarray(0, 3).join()}.`);
+  assert.equal(icc, undefined);
 }
 
 describe('photos', () => {
@@ -28,6 +43,60 @@ describe('photos', () => {
     const photo = await stored(makeHeic());
     assert.deepEqual([photo.format, photo.width, photo.height], ['jpeg', 300, 400]);
     assert.ok(await isUpright(photo.bytes));
+  });
+
+  test('a HEIC of two pictures gives its primary one', async () => {
+    const photo = await stored(makeHeic('second-primary'));
+    assert.deepEqual([photo.width, photo.height], [150, 200]);
+    await assertTrueRed(photo);
+  });
+
+  const inP3 = async () =>
+    sharp(await makePhoto())
+      .withIccProfile('p3')
+      .toBuffer();
+  const deepDot = (colour, profile) => {
+    const rows = Buffer.from([0, ...[...colour, 255].flatMap((part) => [part, part])]);
+    return makeDeepPng({ width: 1, height: 1, rows, profile });
+  };
+  const coloured = {
+    'a HEIC with a P3 profile': () => makeHeic('p3-profile'),
+    'a HEIC that only names P3': () => makeHeic('p3-named'),
+    'a JPEG in P3': inP3,
+    'a 16-bit PNG': () => deepDot([220, 38, 38]),
+    'a 16-bit PNG in P3': async () =>
+      deepDot([202, 58, 50], (await sharp(await inP3()).metadata()).icc),
+  };
+  for (const [name, make] of Object.entries(coloured))
+    test(`${name} keeps its colours`, async () => assertTrueRed(await stored(make())));
+
+  for (const [format, options] of [['jpeg'], ['jpeg', { progressive: true }], ['png']]) {
+    test(`a ${options ? 'progressive ' : ''}${format} that lacks its last bytes is accepted`, async () => {
+      const whole = await sharp(await makePhoto())
+        .toFormat(format, options)
+        .toBuffer();
+      for (const missing of [1, 2, 300]) {
+        const photo = await stored(whole.subarray(0, -missing));
+        assert.deepEqual([photo.width, photo.height], [600, 800]);
+        await assertTrueRed(photo);
+      }
+    });
+  }
+
+  test('a PNG whose pixels start after long metadata is accepted', async () => {
+    const xmp = `<x>${randomBytes(200_000).toString('hex')}</x>`;
+    await assertTrueRed(
+      await stored(
+        sharp(await makePhoto())
+          .withXmp(xmp)
+          .png()
+          .toBuffer(),
+      ),
+    );
+  });
+
+  test("an interlaced PNG of a camera's size is accepted", async () => {
+    assert.equal((await stored(makeInterlacedPng(3600))).width, 1600);
   });
 
   for (const orientation of [3, 6, 8]) {
@@ -70,7 +139,10 @@ describe('PDFs', () => {
   };
   for (const [name, bytes] of Object.entries(accepted)) {
     test(`${name} is stored byte for byte`, async () => {
-      assert.deepEqual(await workshop.inspect(bytes), { bytes, contentType: 'application/pdf' });
+      assert.deepEqual(await workshop.inspect(() => bytes), {
+        bytes,
+        contentType: 'application/pdf',
+      });
     });
   }
 });
@@ -100,11 +172,13 @@ describe('refusals', () => {
     ['a PDF with no pages', 'file_damaged', () => makePdf({ pages: 0 })],
     ['a locked PDF', 'pdf_password', () => makePdf({ password: 'secret' })],
     ['a PDF with too many pages', 'pdf_pages', () => makePdf({ pages: limits.pdfPages + 1 })],
+    ['a PNG that needs 800 MB to decode', 'image_pixels', () => makeInterlacedPng(10_000)],
     ['too many pixels', 'image_pixels', claimHugeSize],
   ];
   for (const [name, refusal, make] of cases) {
     test(`${name} gives ${refusal}`, async () => {
-      assert.deepEqual(await workshop.inspect(await make()), { refusal });
+      const bytes = await make();
+      assert.deepEqual(await workshop.inspect(() => bytes), { refusal });
     });
   }
 });

@@ -10,18 +10,28 @@ function openLane(t, options) {
 
 test('tasks take turns in one other process', async (t) => {
   const lane = openLane(t);
-  const ids = await Promise.all([1, 2, 3].map(() => lane.run('processId')));
-  assert.equal(new Set(ids).size, 1);
-  assert.notEqual(ids[0], process.pid);
+  const outcomes = await Promise.all([1, 2, 3].map((owner) => lane.run(owner, 'processId')));
+  const ids = new Set(outcomes.map(({ result }) => result));
+  assert.equal(ids.size, 1);
+  assert.ok(outcomes[0].result > 0 && !ids.has(process.pid));
 });
 
-for (const task of ['crash', 'hang']) {
-  test(`a ${task} fails its own task, and the one behind it still runs`, async (t) => {
-    const lane = openLane(t, { taskMs: 5_000 });
-    const results = await Promise.allSettled([lane.run(task), lane.run('processId')]);
+test("an owner's many tasks delay another's by one, and are read only in their turn", async (t) => {
+  const lane = openLane(t);
+  const order = [];
+  const run = (owner) => lane.run(owner, 'processId', () => order.push(owner));
+  await Promise.all([...'aaaab'].map(run));
+  assert.equal(order.join(''), 'abaaa');
+});
+
+const failures = { crash: 'lost', hang: 'lost', hoard: 'memory', refuse: 'threw' };
+for (const [task, failure] of Object.entries(failures)) {
+  test(`"${task}" fails as ${failure}, and the task behind it still runs`, async (t) => {
+    const lane = openLane(t, task === 'hang' ? { taskMs: 5_000 } : {});
+    const outcomes = await Promise.all([lane.run('a', task), lane.run('b', 'processId')]);
     assert.deepEqual(
-      results.map(({ status }) => status),
-      ['rejected', 'fulfilled'],
+      outcomes.map((outcome) => outcome.failure),
+      [failure, undefined],
     );
   });
 }
@@ -29,5 +39,5 @@ for (const task of ['crash', 'hang']) {
 test('a closed lane starts no process', async (t) => {
   const lane = openLane(t);
   await lane.close();
-  await assert.rejects(lane.run('processId'), /closed/);
+  await assert.rejects(lane.run('a', 'processId'), /closed/);
 });

@@ -60,14 +60,17 @@ test('a picture, even one already drawn, is only for those who may read its file
 });
 
 test('a picture is drawn once, and goes with its file', async (t) => {
-  const { files, workshop } = server.parts;
-  const drawing = t.mock.method(workshop, 'drawPicture');
+  const { files } = server.parts;
+  const reading = t.mock.method(files, 'read');
   const path = await owner.upload();
   await Promise.all([pictureOf(path, 'thumb'), pictureOf(path, 'thumb')]);
   await pictureOf(path, 'thumb');
-  assert.equal(drawing.mock.callCount(), 1);
+  assert.equal(reading.mock.callCount(), 1);
 
   server.clock.advance(8 * DAY);
   await server.runDailyJob();
-  await assert.rejects(files.picture(path, 'thumb', assert.fail), { code: 'ENOENT' });
+  await assert.rejects(
+    files.picture(path, 'thumb', () => files.read(path)),
+    { code: 'ENOENT' },
+  );
 });

@@ -8,6 +8,7 @@ import { splitPayments } from './migrations/0005-split-payments.js';
 import { addAccountDetails } from './migrations/0006-account-details.js';
 import { extendNotices } from './migrations/0007-notices.js';
 import { identifyStore } from './migrations/0008-store-identity.js';
+import { addFileSizes } from './migrations/0009-file-sizes.js';
 import { hasTable } from './tables.js';
 
 // A released migration never changes. A new one goes at the end.
@@ -20,6 +21,7 @@ const MIGRATIONS = {
   '0006-account-details': addAccountDetails,
   '0007-notices': extendNotices,
   '0008-store-identity': identifyStore,
+  '0009-file-sizes': addFileSizes,
 };
 
 export const CURRENT_FORMAT = Object.keys(MIGRATIONS).at(-1);

@@ -5,6 +5,9 @@ const PHOTO_EXTENSIONS = new Set(['jpg', 'png', 'apng', 'webp', 'avif']);
 const PDF_HEADER_WINDOW = 1024;
 const BRAND_LIST_WINDOW = 64;
 
+/** As much of a file as tells its kind. */
+export const HEAD_BYTES = 64 * 1024;
+
 /** 'photo', 'heic', 'pdf' or null, going by the content alone. */
 export async function detectKind(bytes) {
   const { ext } = (await fileTypeFromBuffer(bytes)) ?? {};

@@ -13,17 +13,16 @@ export function withPictures(store) {
     maxSize: CACHE_BYTES,
     sizeCalculation: (bytes) => bytes.length,
     fetchMethod: (key, stale, { context: draw }) => draw(),
-    // Whoever asked still gets a picture that lost its place while it was being drawn.
-    ignoreFetchAbort: true,
+    allowStaleOnFetchAbort: true,
   });
   return {
     ...store,
-    /** Requests that come together share one call of `draw(bytes)`. */
-    picture: (path, size, draw) =>
-      pictures.fetch(`${path}/${size}`, { context: async () => draw(await store.read(path)) }),
-    remove(path) {
+    /** Requests that come together share one `draw()`. One that loses its place draws its own. */
+    picture: async (path, size, draw) =>
+      (await pictures.fetch(`${path}/${size}`, { context: draw })) ?? draw(),
+    async remove(path) {
+      await store.remove(path);
       for (const size of PICTURE_SIZES) pictures.delete(`${path}/${size}`);
-      return store.remove(path);
     },
   };
 }

@@ -1,5 +1,6 @@
 // Where file bytes live: a folder, or memory for the demo.
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { mkdir, open, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { withPictures } from './picture-cache.js';
 
@@ -25,6 +26,11 @@ export async function folderStore(folder) {
       }
     },
     read: (path) => readFile(join(folder, path)),
+    /** `{bytes, size}` for a reply. They are a stream, so that a slow reader holds no memory. */
+    async download(path) {
+      const { size } = await stat(join(folder, path));
+      return { bytes: createReadStream(join(folder, path)), size };
+    },
     remove,
   });
 }
@@ -34,6 +40,7 @@ export function memoryStore() {
   return withPictures({
     save: async (path, bytes) => void files.set(path, bytes),
     read: async (path) => files.get(path),
+    download: async (path) => ({ bytes: files.get(path) }),
     remove: async (path) => void files.delete(path),
   });
 }

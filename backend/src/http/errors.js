@@ -21,8 +21,9 @@ export const logFault = (log, error, during) =>
 
 export function replyWithError(error, request, reply) {
   const { status, code, values, problems, recordId, retryAfter } = asRefusal(error);
-  if (status >= 500 && !(error instanceof Refusal))
-    logFault(request.log, error, `${request.method} ${request.routeOptions.url}`);
+  const fault = error instanceof Refusal ? error.cause : error;
+  if (status >= 500 && fault)
+    logFault(request.log, fault, `${request.method} ${request.routeOptions.url}`);
   if (retryAfter) reply.header('retry-after', retryAfter);
   const locale = localeOf(request);
   return reply.status(status).send({

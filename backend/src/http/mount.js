@@ -2,7 +2,6 @@
 import * as z from 'zod';
 import { checkInput } from '../../../rules/schemas/check.js';
 import { found, parse } from '../refusal.js';
-import { errorReply, noContent } from '../routes/common.js';
 import { createContext } from '../services/common/context.js';
 import { oncePerKey } from '../services/common/idempotency.js';
 import { createGuard } from './guard.js';
@@ -14,7 +13,8 @@ function validatorCompiler({ schema, httpPart }) {
   return (input) => ({ value: parse(schema, input ?? {}) });
 }
 
-function sendFile(reply, { bytes, contentType, fileName }) {
+function sendFile(reply, { bytes, size, contentType, fileName }) {
+  if (size) reply.header('content-length', size);
   if (fileName)
     reply.header('content-disposition', `inline; filename*=UTF-8''${encodeURIComponent(fileName)}`);
   return reply.type(contentType).send(bytes);
@@ -52,31 +52,10 @@ function handlerFor(route, parts) {
   };
 }
 
-function schemaOf({
-  summary,
-  tag,
-  access,
-  params,
-  query,
-  body,
-  reply,
-  status = 200,
-  upload,
-  download,
-}) {
-  const parts = { params, querystring: query, body };
-  return {
-    ...Object.fromEntries(Object.entries(parts).filter(([, schema]) => schema)),
-    summary,
-    tags: [tag],
-    security: access === 'public' ? [] : [{ accessToken: [] }],
-    consumes: upload && ['multipart/form-data'],
-    response: {
-      ...(reply ? { [status]: reply } : { [download ? 200 : 204]: download ?? noContent }),
-      default: errorReply,
-    },
-  };
-}
+const inputSchemasOf = ({ params, query, body }) =>
+  Object.fromEntries(
+    Object.entries({ params, querystring: query, body }).filter(([, schema]) => schema),
+  );
 
 export function mountRoutes(app, routes, parts) {
   const guardFor = createGuard(app, parts);
@@ -92,7 +71,8 @@ export function mountRoutes(app, routes, parts) {
     app.route({
       method,
       url,
-      schema: schemaOf(route),
+      schema: inputSchemasOf(route),
+      config: { apiRoute: route },
       onRequest: guardFor(route),
       handler: handlerFor(route, parts),
     });

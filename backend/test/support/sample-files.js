@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { crc32, deflateSync } from 'node:zlib';
 import sharp from 'sharp';
 
 export { makePdf, PDF_PAGE_COLOURS } from './sample-pdf.js';
@@ -55,11 +56,38 @@ export async function makePhoto({
 }
 
 /**
- * A white HEIC with the same red mark: 'small' is 300 × 400 and '12mp' is 3,024 × 4,032. They are
- * files because sharp has no HEVC encoder; ImageMagick's `convert` drew them.
+ * A white HEIC with the same red mark: 'small' is 300 × 400 and '12mp' is 3,024 × 4,032. At 150 × 200,
+ * 'second-primary' follows a blue picture, and 'p3-profile' and 'p3-named' are in Display P3. They
+ * are files because sharp has no HEVC encoder.
  */
-export const makeHeic = (size = 'small') =>
-  readFileSync(new URL(`./heic/${size}.heic`, import.meta.url));
+export const makeHeic = (name = 'small') =>
+  readFileSync(new URL(`./heic/${name}.heic`, import.meta.url));
+
+/** A PNG of 16-bit RGBA, from its rows as they are before compression. */
+export function makeDeepPng({ width, height, rows, interlaced = false, profile }) {
+  const number = (value) => Buffer.from(Uint32Array.of(value).buffer).swap32();
+  const chunk = (name, ...parts) => {
+    const body = Buffer.concat([Buffer.from(name), ...parts]);
+    return [number(body.length - 4), body, number(crc32(body))];
+  };
+  return Buffer.concat([
+    Buffer.from('89504e470d0a1a0a', 'hex'),
+    ...chunk('IHDR', number(width), number(height), Buffer.from([16, 6, 0, 0, interlaced])),
+    ...(profile ? chunk('iCCP', Buffer.from('icc\0\0'), deflateSync(profile)) : []),
+    ...chunk('IDAT', deflateSync(rows, { level: 1 })),
+    ...chunk('IEND'),
+  ]);
+}
+
+/** A light file that takes 8 bytes a pixel to decode, all at once. */
+export const makeInterlacedPng = (side) =>
+  makeDeepPng({
+    width: side,
+    height: side,
+    interlaced: true,
+    // The seven passes have 15 rows for each 8 of the picture, and each row starts with a byte.
+    rows: Buffer.alloc(side * side * 8 + (side / 8) * 15),
+  });
 
 /** Whether the red mark is at the top left of the pixels as stored, whatever the metadata says. */
 export async function isUpright(bytes) {

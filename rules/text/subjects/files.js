@@ -11,12 +11,12 @@ export const errors = {
     "That kind of file isn't supported. Attach a photo (JPEG, PNG, WebP, HEIC or AVIF) or a PDF.",
   ],
   file_damaged: [
-    'تعذّر فتح الملف، وقد يكون تالفًا. احفظه من جديد أو أرفق لقطة شاشة له.',
-    "The file doesn't open and may be damaged. Save it again, or attach a screenshot of it.",
+    'تعذّر فتح الملف، وقد يكون تالفًا. نزّله أو احفظه من جديد، ثم أرفقه.',
+    "The file doesn't open and may be damaged. Download or save it again, and attach that.",
   ],
   pdf_password: [
-    'ملف PDF محمي بكلمة مرور. احفظ نسخة بلا كلمة مرور أو أرفق لقطة شاشة له.',
-    'The PDF needs a password. Save a copy without one, or attach a screenshot of it.',
+    'ملف PDF محمي بكلمة مرور. افتحه واحفظ نسخة منه بلا كلمة مرور، ثم أرفقها.',
+    'The PDF needs a password. Open it, save a copy without one, and attach that.',
   ],
   pdf_pages: [
     'يتجاوز الملف {pdfPages} صفحة. أرفق الصفحات المطلوبة فقط.',
@@ -29,6 +29,18 @@ export const errors = {
   file_too_large: [
     'حجم الملف أكبر من 10 ميغابايت. أرفق ملفًا أصغر.',
     'The file is over 10 MB. Attach a smaller one.',
+  ],
+  pdf_too_heavy: [
+    'محتوى ملف PDF أثقل من أن يُفتح. احفظ نسخة أخف منه.',
+    'The PDF is too heavy to open. Save a lighter copy of it.',
+  ],
+  worker_lost: [
+    'تعذّر على الخادم تجهيز الملف. حاول مجددًا.',
+    "The server couldn't finish preparing the file. Try again.",
+  ],
+  too_many_upload_bytes: [
+    'بلغت الحد اليومي لحجم الملفات ({uploadMiBPerDay} ميغابايت). حاول غدًا.',
+    "You have reached today's limit of {uploadMiBPerDay} MB of files. Try again tomorrow.",
   ],
   too_many_uploads: [
     'بلغت الحد اليومي للملفات ({uploadsPerDay}). حاول غدًا.',

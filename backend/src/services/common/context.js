@@ -13,6 +13,7 @@ export function createContext(
   const context = {
     ...parts,
     db,
+    workshop: parts.workshop?.forAccount(user?.id),
     user,
     session,
     locale,

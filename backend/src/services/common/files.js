@@ -1,53 +1,29 @@
 // A file is its uploader's while it is loose. Once attached, the records that name it say who may read it.
 import { randomBytes } from 'node:crypto';
-import { DAY } from '../../../../rules/dates.js';
-import { limits } from '../../../../rules/limits.js';
-import { countOf, hasRow } from '../../database/filters.js';
-import { found, invalid, Refusal } from '../../refusal.js';
+import { hasRow } from '../../database/filters.js';
+import { found, invalid } from '../../refusal.js';
 import { digest } from '../../secrets.js';
 import { visibleTo } from './access.js';
 
 export const PDF = 'application/pdf';
 
-/** The bytes are safe on disk before the record exists, so no record is ever without its file. */
-export async function storeFile({ db, files, user, now }, { bytes, contentType }, source) {
+/** Comes before `recordFile`, so that no record is ever without its file. */
+export async function saveBytes({ files }, { bytes, contentType }) {
   const id = randomBytes(20).toString('hex');
   await files.save(id, bytes);
-  await db
+  return { id, contentType, hash: digest(bytes), size: bytes.length };
+}
+
+export const recordFile = ({ db, user, now }, saved, source) =>
+  db
     .insertInto('files')
-    .values({
-      id,
-      uploaderId: user.id,
-      source,
-      contentType,
-      hash: digest(bytes),
-      looseSince: now,
-      createdAt: now,
-    })
+    .values({ ...saved, uploaderId: user.id, source, looseSince: now, createdAt: now })
     .execute();
-  return id;
-}
 
-async function refuseOverDailyLimit({ db, user, fromNow }) {
-  const uploads = db
-    .selectFrom('files')
-    .where('uploaderId', '=', user.id)
-    .where('createdAt', '>', fromNow(-DAY))
-    .where('source', '=', 'uploaded');
-  const { count } = await countOf(uploads).executeTakeFirst();
-  if (count >= limits.uploadsPerDay) throw new Refusal(429, 'too_many_uploads');
-}
-
-/** Takes a function for the bytes, so that a refusal needn't wait for them. */
-export async function uploadFile(context, readBytes) {
-  if (context.config.rateLimit > 0) await refuseOverDailyLimit(context);
-  context.workshop.warm();
-  const inspected = await context.workshop.inspect(await readBytes());
-  if (inspected.refusal) throw invalid('file', inspected.refusal);
-  return {
-    path: await storeFile(context, inspected, 'uploaded'),
-    contentType: inspected.contentType,
-  };
+export async function storeFile(context, file, source) {
+  const saved = await saveBytes(context, file);
+  await recordFile(context, saved, source);
+  return saved.id;
 }
 
 /** Only its uploader can attach a file. `kind` is 'pdf' or 'photo', or left out for either. */
@@ -95,9 +71,9 @@ export async function readFile(context, path, size) {
     await db.selectFrom('files').selectAll().where('id', '=', path).executeTakeFirst(),
   );
   found(await mayRead(context, file));
-  if (!size) return { bytes: await files.read(path), contentType: file.contentType };
+  if (!size) return { ...(await files.download(path)), contentType: file.contentType };
   const kind = file.contentType === PDF ? 'pdf' : 'photo';
-  const draw = (bytes) => workshop.drawPicture(kind, bytes, size);
+  const draw = () => workshop.drawPicture(kind, () => files.read(path), size);
   return { bytes: await files.picture(path, size, draw), contentType: 'image/jpeg' };
 }
 

@@ -5,6 +5,7 @@
 //   3. the server's count of codes sent to numbers with no account
 //   4. landlords: all of their units, leases, money, offers and document numbers
 //   5. a session: its tokens
+//   6. an account's uploads of the day
 //
 // Several of one kind are taken in one call, which sorts them.
 import { findLease, findUnit } from './access.js';
@@ -27,6 +28,8 @@ export const lockLandlordOf = ({ db, lock }, table, id) =>
 
 /** `id` may be a query that gives it. */
 export const lockSession = ({ lock }, id) => lock(id);
+
+export const lockUploads = ({ lock, user }) => lock(`uploads of ${user.id}`);
 
 /** Reads a lease under its landlord's lock. */
 export async function lockLease(context, id) {

@@ -104,12 +104,12 @@ export async function listDocuments(
 export async function readDocumentPdf(context, id) {
   const document = await readDocument(context, id);
   const { pdfPath, voidedAt, number } = document;
-  const bytes = pdfPath
-    ? await context.files.read(pdfPath)
-    : await context.workshop.drawDocument({
+  const file = pdfPath
+    ? await context.files.download(pdfPath)
+    : { bytes: await context.workshop.drawDocument({
         ...document,
         locale: context.locale,
         voidedOn: voidedAt && todayInRiyadh(voidedAt),
-      });
-  return { bytes, contentType: PDF, fileName: `${number}.pdf` };
+      }) };
+  return { ...file, contentType: PDF, fileName: `${number}.pdf` };
 }
