@@ -188,6 +188,20 @@ test('an approval corrects the amount and the date, and both sides see both', as
   await expectFigures(tenantPage, { المستحق: '3,000.00' });
 });
 
+test('a correction says what it takes off a later installment', async ({ openApp, seed }) => {
+  const { tenant, landlord, installments } = await seed.tenancy();
+  await seed.confirmation(landlord, installments[0], { amount: '16000', receiptPath: '' });
+  await seed.confirmation(tenant, installments[1]);
+  const page = await openApp(landlord);
+  await openReview(page);
+  await button(page, 'اعتماد').click();
+  await button(page, 'تصحيح المبلغ أو التاريخ').click();
+  await field(page, 'المبلغ كما في البنك').fill('14000');
+  await see(page, /يعود 1,000.00.*مستحقًا من الدفعة 3/);
+  await button(page, 'تأكيد الاعتماد').click();
+  await see(page, /تم اعتماد سداد 14,000.00/);
+});
+
 test("a reversed payment's waiver is no longer shown", async ({ openApp, seed }) => {
   const { tenant, landlord, installments } = await seed.tenancy();
   const { id } = await seed.confirmation(tenant, installments[0], { amount: '14990' });

@@ -66,10 +66,10 @@ export function shiftBetween(before, after, apart = []) {
   return shift;
 }
 
-export function effectOfPlan({ parts, reached, short, without, approved }) {
+export function effectOfPlan({ parts, reached, short, before, without, approved }) {
   const after = new Map(installmentsOf(approved).map((row) => [row.id, row]));
   const last = reached.at(-1);
-  const reachedIds = reached.map(({ installment }) => installment.id);
+  const idsOf = (some) => some.map(({ installment }) => installment.id);
   return keyed({
     due: toDecimal(sumOf(parts, ({ installment }) => installment.balance)),
     reachesLast: last === parts.at(-1),
@@ -82,8 +82,11 @@ export function effectOfPlan({ parts, reached, short, without, approved }) {
       .map(({ row, installment, amount }) => paidLine(row, Math.min(amount, installment.balance))),
     unreached: parts
       .filter((part) => !reached.includes(part))
-      .map(({ installment }) => lineOn(installment, installment.balance)),
-    covers: shiftBetween(without, approved, reachedIds).covers,
+      .map(({ installment }) => after.get(installment.id))
+      .filter(({ balance }) => balance > 0)
+      .map((row) => lineOn(row, row.balance)),
+    covers: shiftBetween(without, approved, idsOf(reached)).covers,
+    reopens: shiftBetween(before, approved, idsOf(parts)).reopens,
     credit: creditGained(without, approved),
   });
 }
@@ -91,15 +94,9 @@ export function effectOfPlan({ parts, reached, short, without, approved }) {
 /**
  * Approving `amount` on some installments, in place of any payment that waits on them. `lines` are
  * those of them that it reaches, `short` is what the last of these lacks, and `covers` lists the
- * other installments that gain by it.
+ * other installments that gain by it. `reopens` lose the surplus that a larger claim gave them.
  */
-export const paymentEffect = (ledgers, payment) =>
-  effectOfPlan(
-    planPayment([ledgers].flat(), {
-      ...payment,
-      installmentIds: payment.installmentIds ?? [payment.installmentId],
-    }),
-  );
+export const paymentEffect = (ledgers, payment) => effectOfPlan(planPayment(ledgers, payment));
 
 /** The further unpaid installments that `amount` pays in full, oldest first. */
 export function installmentsCovered(ledgers, { installmentIds, amount }) {
@@ -156,7 +153,6 @@ export function terminationEffect(ledger, terminatedOn) {
     owed: installments.filter(({ balance }) => balance > 0).map((row) => lineOn(row, row.balance)),
     ...shiftBetween([ledger], [after]),
     staysOwed: toDecimal(totals.remaining),
-    paidAhead: toDecimal(totals.credit),
     credit: toDecimal(totals.credit),
     blocked: takesSpentCredit(ledger, after),
   });

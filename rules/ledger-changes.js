@@ -46,7 +46,7 @@ function shareOut(installments, amount) {
  * A payment of `amount` on some installments, in place of any that waits on them.
  *   parts    [{installment, amount, waived}] by due date. `reached` are those that it reaches
  *   short    what the last one reached still lacks, which `shortfall` keeps or waives
- *   without, waiting, approved   the ledgers in each of those states of the payment
+ *   before, without, waiting, approved   the ledgers now, and in each state of the payment
  */
 export function planPayment(ledgers, { id = 'new', installmentIds, amount, paidOn, shortfall }) {
   const named = new Set(installmentIds);
@@ -69,7 +69,7 @@ export function planPayment(ledgers, { id = 'new', installmentIds, amount, paidO
   const short = isLet ? Math.max(0, lastIn(waiting).balance - last.amount) : 0;
   if (shortfall === 'waive') last.waived = short;
   const approved = withParts(without, reached, { id, paidOn, status: 'approved' });
-  return { parts, reached, short, without, waiting, approved };
+  return { parts, reached, short, before: ledgers, without, waiting, approved };
 }
 
 const credited = ({ payments, inflows = [] }) =>

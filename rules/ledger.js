@@ -182,7 +182,3 @@ export function tracePayment(ledgers, paymentId) {
     spent: sumOf(leftovers, ({ spent }) => spent),
   };
 }
-
-/** The ids of the installments that a waiting or approved payment names, which can't be edited. */
-export const pinnedInstallments = ({ payments }) =>
-  new Set(payments.map(({ installmentId }) => installmentId));

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../../rules/dates.js';
+import { ledgerOfSchedule, paymentEffect } from '../../rules/effects.js';
 import { toDecimal, toHalalas } from '../../rules/money.js';
 import { assertBooksBalance, total } from './support/books.js';
 import { startServer } from './support/server.js';
@@ -27,7 +28,14 @@ function pay(person, scene, step, more) {
   return payment && person.call('POST', '/confirmations', { ...payment, ...more });
 }
 
-async function decide({ a, payments }, { pick, shortfall }, status, more) {
+/** A correction's effect, as the app works it out from the schedules. */
+const correctedEffect = (schedules, { lines }, { amount, paidOn }, shortfall) =>
+  paymentEffect(schedules.map(ledgerOfSchedule), {
+    installmentIds: lines.map(({ installmentId }) => installmentId),
+    ...{ amount: toHalalas(amount), paidOn, shortfall },
+  });
+
+async function decide({ a, payments, schedules }, { pick, shortfall }, status, correction) {
   const from = status === 'reversed' ? 'approved' : 'under_review';
   const { id } =
     any(
@@ -36,17 +44,21 @@ async function decide({ a, payments }, { pick, shortfall }, status, more) {
     ) ?? {};
   if (!id) return null;
   const path = `/confirmations/${id}`;
-  const { effects, allocations } = await a.landlord.get(path);
-  const shown = status === 'reversed' ? effects.reversal : effects[shortfall];
+  const payment = await a.landlord.get(path);
+  const shown = correction
+    ? correctedEffect(schedules, payment, correction, shortfall)
+    : payment.effects[status === 'reversed' ? 'reversal' : shortfall];
   const reply = await (status === 'withdrawn' ? a.tenant : a.landlord).call('PATCH', path, {
     ...{ status, shortfall, rejectReason: 'x', reverseReason: 'x' },
-    ...(more ?? { expectedEffect: shown.key }),
+    ...correction,
+    expectedEffect: shown.key,
   });
   // What was shown beforehand is what happened.
   assert.equal(reply.status, shown.blocked ? 409 : 200, JSON.stringify(reply.body));
-  if (status === 'approved' && !more) {
+  if (status === 'approved') {
     assert.equal(reply.body.waived, shown.waived);
-    if (shortfall === 'keep') assert.deepEqual(reply.body.allocations, allocations);
+    if (shortfall === 'keep' && !correction)
+      assert.deepEqual(reply.body.allocations, payment.allocations);
   }
   return reply;
 }

@@ -61,6 +61,16 @@ test('a claim that pushes surplus on, and its rejection, both say so', async () 
   assert.match((await noticesOf(a.tenant))[0].body, /installment 2\.\nDue again: installment 3\./);
 });
 
+test('a correction that takes pushed surplus back says so', async () => {
+  const a = await newTenancy(server);
+  await a.record(1, '16000');
+  const claim = await a.submit(2, '15000');
+  assert.equal((await a.states())[2], 'unpaid 14000.00');
+  await a.approve(claim, { amount: '14000' });
+  assert.deepEqual((await a.states()).slice(1, 3), ['paid 0.00', 'unpaid 15000.00']);
+  assert.match((await noticesOf(a.tenant))[0].body, /Due again: installment 3\./);
+});
+
 test('rent paid ahead for time after a termination pays what is still owed', async () => {
   const a = await newTenancy(server);
   await a.record(1, '15000');

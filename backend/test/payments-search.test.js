@@ -12,7 +12,10 @@ const idsFor = async (person, query) =>
   (await person.list(`/confirmations?${new URLSearchParams(query)}`)).map(({ id }) => id);
 
 test('a payment is found by its amount, reference, voucher, note or any of its units', async () => {
-  const tenant = await signUp(server, 'tenant', { fullName: 'عبد الله الشهري' });
+  const tenant = await signUp(server, 'tenant', {
+    fullName: 'عبد الله الشهري',
+    phone: '+966512345678',
+  });
   const { a, flat } = await twoTenancies(server, { tenant });
   const whole = await a.record(1, '15000', { reference: 'FT25 0115X' });
   const split = await a.approve(await a.submit(2, '24000.50', naming([a, 2], [flat, 2])));
@@ -44,6 +47,20 @@ test('a payment is found by its amount, reference, voucher, note or any of its u
   }
   assert.deepEqual(await idsFor(a.landlord, { q: 'عبدالله' }), [noted.id, split.id, whole.id]);
   assert.deepEqual(await idsFor(a.landlord, { q: 'عبدالله', status: 'rejected' }), [noted.id]);
+});
+
+test("an amount isn't taken for part of a phone number, though a flat may share it", async () => {
+  const a = await newTenancy(server);
+  const tenant = await signUp(server, 'tenant', { phone: '+966500009876' });
+  const [caller, flat] = [
+    await newTenancy(server, { landlord: a.landlord, tenant }),
+    await newTenancy(server, { landlord: a.landlord }),
+  ];
+  await a.landlord.patch(`/units/${flat.unit.id}`, { name: 'شقة 5000' });
+  const sum = await a.record(1, '5000', { shortfall: 'keep' });
+  const [ofCaller, ofFlat] = [await caller.record(1, '15000'), await flat.record(1, '15000')];
+  assert.deepEqual(await idsFor(a.landlord, { q: '5000' }), [ofFlat.id, sum.id]);
+  assert.deepEqual(await idsFor(a.landlord, { q: '009876' }), [ofCaller.id]);
 });
 
 test('a search that fits very many payments pages through exactly those', async () => {

@@ -39,7 +39,7 @@ const approvalEffect = z.object({
   staysDue: decimal,
   lines: z.array(paidLine).describe('The named installments that it reaches'),
   unreached: z.array(effectLine),
-  covers: shift.shape.covers,
+  ...shift.shape,
   credit: decimal,
   key: effectKey,
 });

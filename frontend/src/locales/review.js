@@ -62,7 +62,8 @@ export const ar = {
   reverse: 'إلغاء الاعتماد',
   reverseHint: 'يبقى السداد في السجل، ويصل السبب إلى المستأجر.',
   reverseYes: 'نعم، إلغاء الاعتماد',
-  reverseBlocked: 'استُرد من هذا السداد رصيد أو نُقل إلى عقد آخر. ألغِ ذلك من جدول سداد الدفعات أولًا.',
+  reverseBlocked:
+    'يعتمد على هذا السداد رصيد سبق ردّه أو نقله إلى عقد آخر. ألغِ ذلك من جدول سداد الدفعات أولًا.',
   reversed: 'تم إلغاء الاعتماد.',
   recordTitle: 'تسجيل سداد',
   record: 'تسجيل وإصدار السند',
@@ -154,7 +155,7 @@ export const en = {
   reverseHint: 'The payment stays on record, and the tenant is told why.',
   reverseYes: 'Yes, reverse',
   reverseBlocked:
-    'Credit from this payment was refunded or moved. Reverse that on the payment schedule first.',
+    'Credit that depends on this payment was refunded or moved. Reverse that on the payment schedule first.',
   reversed: 'Approval reversed.',
   recordTitle: 'Record payment',
   record: 'Record and issue voucher',

@@ -109,7 +109,7 @@ export async function approve(context, subject, input) {
     { leases, payment, lines: reached },
     {
       event: payment.source === 'tenant' ? 'approved' : openingEvent(payment),
-      shift: { covers: effect.covers, reopens: effect.unreached },
+      shift: { covers: effect.covers, reopens: [...effect.unreached, ...effect.reopens] },
       values: {
         claimedAmount: correction.claimedAmount ? toDecimal(correction.claimedAmount) : undefined,
         ...(correction.claimedPaidOn && {

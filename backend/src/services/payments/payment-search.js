@@ -3,8 +3,8 @@ import { automaticNumber } from '../../../../rules/document-numbers.js';
 import { readAmount } from '../../../../rules/money.js';
 import { searchPatterns } from '../../../../rules/search.js';
 import { tidyFigures } from '../../../../rules/typing.js';
-import { unindexed } from '../../database/filters.js';
-import { visibleAs } from '../common/access.js';
+import { searched, unindexed } from '../../database/filters.js';
+import { unitsOf, visibleAs } from '../common/access.js';
 import { visibleMatching } from '../common/lease-search.js';
 import { referenceKeyOf } from './twins.js';
 
@@ -38,6 +38,18 @@ async function withVoucher({ db, user }, role, q) {
   return voucher?.confirmationId ? withColumn('id', voucher.confirmationId) : null;
 }
 
+/** 5000 is part of many phone numbers. Where it is the amount of a payment, it isn't read as that. */
+async function isAmountReceived(context, halalas) {
+  if (!(halalas >= LEAST_AMOUNT_AMONG_WORDS)) return false;
+  const payments = idsFitting(context, { payment: withColumn('amount', halalas) });
+  return Boolean(await payments.limit(1).executeTakeFirst());
+}
+
+function withUnit(context, q) {
+  const units = searched(unitsOf(context).clearSelect().select('id'), q, ['units.searchText']);
+  return (eb) => eb('leases.unitId', 'in', units);
+}
+
 /** The readings of what was typed. Each has a condition on a payment, on its leases, or both. */
 async function readingsOf(context, role, q) {
   const leasesWith = (words) => visibleMatching(context, { role, table: 'leases', q: words });
@@ -50,9 +62,10 @@ async function readingsOf(context, role, q) {
     halalas && withColumn('amount', halalas),
     await withVoucher(context, role, q),
   ];
+  const skipsPhones = role === 'landlord' && (await isAmountReceived(context, halalas));
   const readings = [
     ...ofPayment.filter(Boolean).map((payment) => ({ payment })),
-    { lease: await leasesWith(q) },
+    { lease: skipsPhones ? withUnit(context, q) : await leasesWith(q) },
   ];
   if (!sum || halalas) return readings;
   const lease = await leasesWith(words.filter((word) => word !== sum).join(' '));

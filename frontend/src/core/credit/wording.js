@@ -1,5 +1,5 @@
-import { installmentNumbers } from 'rental-lease-management/rules/text/installment-names';
-import { currentLocale, t } from '../../locales';
+import { t } from '../../locales';
+import { byLease, installmentNames } from '../payments/wording';
 
 /** What an outflow is, as seen from one of its leases. */
 export function outflowTitle({ kind, toLeaseId }, lease) {
@@ -10,12 +10,9 @@ export function outflowTitle({ kind, toLeaseId }, lease) {
 /** The installments that money moves onto and off. `unitOf(line)` names a lease where two are meant. */
 export function shiftLines({ covers = [], reopens = [] }, format, unitOf = () => null) {
   const sentences = (key, lines) =>
-    [...new Set(lines.map(({ leaseId }) => leaseId))].map((leaseId) => {
-      const own = lines.filter((line) => line.leaseId === leaseId);
-      const seqs = own.map(({ seq }) => seq);
+    byLease(lines).map((own) => {
       const unit = unitOf(own[0]);
-      const installments =
-        installmentNumbers(seqs, currentLocale()) + (unit ? ` (${format.unit(unit)})` : '');
+      const installments = installmentNames(own) + (unit ? ` (${format.unit(unit)})` : '');
       return t(key, { installments, amount: format.money(own[0].amount) });
     });
   const [whole, parts] = [true, false].map((full) =>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { toDecimal, toHalalas } from 'rental-lease-management/rules/money';
+import { sumOf, toDecimal, toHalalas } from 'rental-lease-management/rules/money';
 import { Button, Card, IconLine, PagedList, Row, Screen, Stack, Text } from '../../components';
 import { Figures } from '../../components/Figures';
 import { t } from '../../locales';
@@ -16,7 +16,7 @@ const share = { flexGrow: 1 };
 function Summary({ lease, overdue }) {
   const format = useFormat();
   const navigation = useNavigation();
-  const amount = toDecimal(overdue.reduce((sum, { balance }) => sum + toHalalas(balance), 0));
+  const amount = toDecimal(sumOf(overdue, ({ balance }) => toHalalas(balance)));
   const arrears = { ...lease, amount, count: overdue.length, oldestDueDate: overdue[0]?.dueDate };
   const reachable = lease.party === 'landlord' && Boolean(lease.tenantPhone) && !lease.declinedAt;
   return (

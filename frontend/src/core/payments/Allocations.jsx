@@ -3,7 +3,7 @@ import { Badge, CompactRow } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
 import { RowsSection } from './RowsSection';
-import { byLease, installmentName, isPositive, purposeOf, stands } from './wording';
+import { installmentName, isPositive, purposeOf, stands, unitsIn } from './wording';
 
 /** Where the money went, then the installments that it names without reaching. */
 function rowsOf(payment) {
@@ -34,7 +34,7 @@ export function Allocations({ payment, onLeave }) {
   const format = useFormat();
   const { party, status, credit = '0.00', creditSpent = '0.00', waived } = payment;
   const rows = rowsOf(payment);
-  const severalUnits = byLease(rows).length > 1;
+  const severalUnits = unitsIn(rows).length > 1;
   const counts = stands(payment);
   function open({ installmentId }) {
     onLeave?.();

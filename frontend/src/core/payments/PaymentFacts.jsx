@@ -3,7 +3,7 @@ import { Card, DetailRows } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
 import { tenantOf } from '../leases/tenantOf';
-import { byLease, isPositive, referenceLabel } from './wording';
+import { isPositive, referenceLabel, unitsIn } from './wording';
 
 export function PaymentFacts({ payment }) {
   const format = useFormat();
@@ -14,8 +14,8 @@ export function PaymentFacts({ payment }) {
       : { label: format.label('role', 'landlord'), value: landlordName && isolate(landlordName) },
     {
       label: t('payments.unit'),
-      value: byLease(lines)
-        .map(([{ unit }]) => format.unit(unit))
+      value: unitsIn(lines)
+        .map((unit) => format.unit(unit))
         .join('\n'),
     },
     { label: t('payments.paidOn'), date: payment.paidOn },

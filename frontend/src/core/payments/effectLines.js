@@ -22,28 +22,32 @@ const amountLine = (key, decimal, { format }) =>
 const rowsLine = (key, rows, { lines }) =>
   rows.length > 0 && t(key, { installments: namesAmong(rows, lines) });
 
+const partLine = (name, row, { lines, format }) =>
+  t(`payments.effect.${name}`, {
+    installments: namesAmong([row], lines),
+    amount: format.money(row.amount),
+  });
+
 const whole = (rows) => rows.filter(({ inFull }) => inFull);
 
 function coverLines(covers, reader) {
   const parts = covers.filter(({ inFull }) => !inFull);
   return [
     rowsLine('payments.effect.covers', whole(covers), reader),
-    ...parts.map((row) =>
-      t('payments.effect.coversPart', {
-        installments: namesAmong([row], reader.lines),
-        amount: reader.format.money(row.amount),
-      }),
-    ),
+    ...parts.map((row) => partLine('coversPart', row, reader)),
   ];
 }
 
+const reopenLines = (reopens, reader) => reopens.map((row) => partLine('reopensPart', row, reader));
+
 const paragraph = (sentences) => sentences.filter(Boolean).join('\n');
 
-const differenceLines = ({ staysDue, waived, unreached, covers, credit }, reader) => [
+const differenceLines = ({ staysDue, waived, unreached, covers, reopens, credit }, reader) => [
   amountLine('payments.effect.staysDue', staysDue, reader),
   amountLine('payments.effect.waived', waived, reader),
   rowsLine('payments.effect.unreached', unreached, reader),
   ...coverLines(covers, reader),
+  ...reopenLines(reopens, reader),
   amountLine(`payments.effect.credit.${reader.party}`, credit, reader),
 ];
 

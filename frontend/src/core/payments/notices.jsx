@@ -30,11 +30,11 @@ function Twin({ twin, onPress }) {
   const format = useFormat();
   const { amount, paidOn, status, unit } = twin;
   const what = [format.money(amount), format.label('confirmationStatus', status)];
-  const whose = [tenantOf(twin), format.unit(unit), installmentName(twin), format.date(paidOn)];
+  const whose = [tenantOf(twin), format.unit(unit), installmentName(twin)];
   return (
     <Touchable onPress={onPress} style={styles.link}>
       <Text variant="caption" color="red" style={styles.fill}>
-        {`${what.join(' · ')}\n${whose.join(' · ')}`}
+        {[what.join(' · '), whose.join(' · '), format.dated(paidOn)].join('\n')}
       </Text>
       <Icon name="chevron-right" color="red" />
     </Touchable>
@@ -100,7 +100,7 @@ export const correctionsIn = ({ amount, paidOn, claimedAmount, claimedPaidOn }, 
     claimedPaidOn &&
       claimedPaidOn !== paidOn &&
       t('payments.correctedDate', {
-        date: format.date(paidOn),
+        date: `${format.date(paidOn)} (${format.hijri(paidOn)})`,
         claimed: format.date(claimedPaidOn),
       }),
   ].filter(Boolean);

@@ -1,4 +1,5 @@
 import { isolate } from 'rental-lease-management/rules/format';
+import { groupedBy } from 'rental-lease-management/rules/grouping';
 import { toHalalas } from 'rental-lease-management/rules/money';
 import {
   installmentNumbers,
@@ -28,15 +29,15 @@ export const installmentNames = (rows) =>
 const capitalised = (text) => text.replace(/^./, (letter) => letter.toUpperCase());
 
 /** Rows with a `leaseId`, as one list for each lease. */
-export const byLease = (rows) =>
-  [...new Set(rows.map(({ leaseId }) => leaseId))].map((id) =>
-    rows.filter(({ leaseId }) => leaseId === id),
-  );
+export const byLease = (rows) => [...groupedBy(rows, 'leaseId').values()];
 
-/** The units of a payment's lines, each once, without their buildings. */
+/** The units of some lines, each once: a lease shares its unit with its renewal. */
+export const unitsIn = (lines) => [...new Map(lines.map(({ unit }) => [unit.id, unit])).values()];
+
+/** A payment's units by name, without their buildings. */
 export const unitsOf = ({ lines }) =>
-  byLease(lines)
-    .map(([{ unit }]) => isolate(unit.name))
+  unitsIn(lines)
+    .map(({ name }) => isolate(name))
     .join(' + ');
 
 /** What a payment is for: one installment, with its period, or several. */

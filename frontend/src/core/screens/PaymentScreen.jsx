@@ -13,7 +13,7 @@ import { PaymentTimeline } from '../payments/PaymentTimeline';
 import { ScheduleLink } from '../payments/ScheduleLink';
 import { Undoing } from '../payments/Undoing';
 import { useSeen } from '../payments/useSeen';
-import { byLease, paymentName, shownAmount, unitsOf } from '../payments/wording';
+import { paymentName, shownAmount, unitsIn, unitsOf } from '../payments/wording';
 
 const ICONS = {
   under_review: 'timer-sand',
@@ -37,7 +37,7 @@ function Outcome({ payment }) {
           {paymentName(payment)}
         </Text>
         <Text color="secondary" align="center">
-          {byLease(payment.lines).length > 1 ? unitsOf(payment) : format.unit(payment.unit)}
+          {unitsIn(payment.lines).length > 1 ? unitsOf(payment) : format.unit(payment.unit)}
         </Text>
       </Stack>
       <PaymentBadge payment={payment} />

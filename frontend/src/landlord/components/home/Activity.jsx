@@ -31,8 +31,8 @@ function ActivityRow({ record }) {
     <CompactRow
       icon={icon}
       tone={toneOf(status)}
-      title={title}
-      text={[tenantName && isolate(tenantName), format.unit(unit)].filter(Boolean).join(' · ')}
+      title={`${title} · ${isolate(unit.name)}`}
+      text={isolate(tenantName ?? unit.buildingName)}
       caption={format.moment(createdAt)}
       amount={amount}
       badge={<Badge status={status} label={statusText} />}

@@ -27,7 +27,7 @@ export function ArrearsRow({ arrears }) {
         style={styles.main}
       >
         <Row spread style={styles.besideControls}>
-          <Text variant="strong" style={styles.fill}>
+          <Text variant="strong" numberOfLines={2} style={styles.fill}>
             {tenant}
           </Text>
           <Amount value={amount} variant="strong" color="red" />

@@ -82,19 +82,21 @@ export function ApproveSheet({ payment, onDone, onConflict, onClose }) {
     amount: format.money(amount ?? payment.amount),
     tenant: tenantOf(payment),
   });
-  const footer = (
+  const failure = form.failure && <Notice tone="red" text={form.failure.text} />;
+  // A short amount has its two buttons beside what each would do, and they need the room.
+  const footer = isShort ? (
+    failure
+  ) : (
     <>
-      {form.failure && <Notice tone="red" text={form.failure.text} />}
+      {failure}
       <Row gap={12} align="stretch">
-        {!isShort && (
-          <SubmitButton
-            grow
-            title={t('review.confirmApproval')}
-            busy={form.busy}
-            disabled={awaitsPreview}
-            onPress={approval.approve}
-          />
-        )}
+        <SubmitButton
+          grow
+          title={t('review.confirmApproval')}
+          busy={form.busy}
+          disabled={awaitsPreview}
+          onPress={approval.approve}
+        />
         <Button grow variant="outline" title={t('common.cancel')} onPress={onClose} />
       </Row>
     </>
