@@ -19,13 +19,15 @@ const faultOf = (kind, { failure }) =>
 
 /** `read(length?)` gives a file's bytes, or its first ones. */
 function workFor(owner, lanes) {
-  const drawing = (task) => async (values) =>
-    asBuffer(resultOf(await lanes.drawing.run(owner, task, () => values)));
+  const making = (lane) => (task) => async (values) =>
+    asBuffer(resultOf(await lane.run(owner, task, () => values)));
+  const drawing = making(lanes.drawing);
 
   async function inspectAs(kind, read) {
     if (kind === 'heic') return lanes.large.run(owner, 'inspectHeic', read);
     const outcome = await lanes[kind].run(owner, 'inspect', read);
-    const needsRoom = outcome.result?.needsRoom || (kind === 'photo' && outcome.failure === 'memory');
+    const needsRoom =
+      outcome.result?.needsRoom || (kind === 'photo' && outcome.failure === 'memory');
     return needsRoom ? lanes.large.run(owner, 'storePhoto', read) : outcome;
   }
 
@@ -57,7 +59,7 @@ function workFor(owner, lanes) {
     drawOffer: drawing('drawOffer'),
     drawDocument: drawing('drawDocument'),
     drawStatement: drawing('drawStatement'),
-    writePaymentsSheet: drawing('writePaymentsSheet'),
+    writePaymentsSheet: making(lanes.sheets)('writePaymentsSheet'),
     drawSampleReceipt: drawing('drawSampleReceipt'),
 
     /** Starts a photo worker ahead of need, as when an upload begins to arrive. Never throws. */
@@ -79,6 +81,7 @@ export function createWorkshop() {
     large: createLane(taskModule('large'), { memoryMiB: 512, idleMs: 3_000, taskMs: 60_000 }),
     pdf: createLane(taskModule('pdf'), { memoryMiB: 384 }),
     drawing: createLane(taskModule('drawing'), { memoryMiB: 1024 }),
+    sheets: createLane(taskModule('sheets'), { memoryMiB: 512, idleMs: 3_000 }),
   };
   return {
     ...workFor(null, lanes),

@@ -1,5 +1,6 @@
 // The accountant's file: a row for each payment and each refund, and nothing else, so that it can
 // be sorted, filtered and summed.
+import writeExcelFile from 'write-excel-file/node';
 import { addDays } from '../../../rules/dates.js';
 import { formatHijri } from '../../../rules/format.js';
 import { installmentPurpose } from '../../../rules/text/installment-names.js';
@@ -69,9 +70,7 @@ function columnsIn(locale) {
 }
 
 /** Refunds are below zero, so that the amounts sum to what the landlord kept. */
-export async function writePaymentsSheet({ entries, locale }) {
-  // Loaded here, so that the first voucher of the day doesn't wait for it.
-  const { default: writeExcelFile } = await import('write-excel-file/node');
+export function writePaymentsSheet({ entries, locale }) {
   const columns = columnsIn(locale);
   const rows = entries.map((entry) => {
     const whole = { ...entry, lines: linesOf(entry) };

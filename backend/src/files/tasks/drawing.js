@@ -2,4 +2,3 @@ export { drawDocument } from '../../pdf/document.js';
 export { drawOffer } from '../../pdf/offer.js';
 export { drawSampleReceipt } from '../../pdf/sample-receipt.js';
 export { drawStatement } from '../../pdf/statement.js';
-export { writePaymentsSheet } from '../../sheets/payments.js';

@@ -1,11 +1,9 @@
 // Files that sum up money: a lease's statement, and the accountant's spreadsheet.
+import { limits } from '../../../../rules/limits.js';
 import { invalid } from '../../refusal.js';
 import { PDF } from '../common/files.js';
 
 export const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
-// A year of monthly rent from 2,000 units is 24,000 rows. The workbook is built in memory.
-const MOST_ROWS = 30_000;
 
 /** Takes what `readStatement` gives, so that the paper can't differ from the screen. */
 export async function statementPdf({ workshop, locale }, statement) {
@@ -50,7 +48,7 @@ const refundsIn = (context, period) =>
 
 const byDate = (first, second) => (first.paidOn + first.id < second.paidOn + second.id ? -1 : 1);
 
-export async function exportPayments(context, { from, to }, max = MOST_ROWS) {
+export async function exportPayments(context, { from, to }, max = limits.exportRows) {
   const period = { from, to, max };
   const { locale, workshop } = context;
   const entries = [...(await paymentsIn(context, period)), ...(await refundsIn(context, period))];

@@ -1,0 +1,1 @@
+export { writePaymentsSheet } from '../../sheets/payments.js';
