@@ -9,7 +9,6 @@ const typed = (text) => text && isolate(text);
 export function DocumentFacts({ document }) {
   const format = useFormat();
   const { type, unit, tenantName, accountName, tenantPhone, method, refundOf } = document;
-  const tenant = [tenantName, accountName].filter(Boolean).map(isolate).join('\n');
   const rows = [
     { label: t('documents.type'), value: format.label('documentType', type) },
     { label: t('documents.number'), value: isolate(document.number) },
@@ -22,8 +21,9 @@ export function DocumentFacts({ document }) {
     { label: t(`documents.parties.${type}`), value: typed(document.partyName) },
     {
       label: format.label('role', 'tenant'),
-      value: tenant || (tenantPhone && format.phone(tenantPhone)),
+      value: typed(tenantName) ?? (tenantPhone && format.phone(tenantPhone)),
     },
+    { label: t('documents.accountName'), value: typed(accountName) },
     { label: format.label('role', 'landlord'), value: typed(document.landlordName) },
     { label: t('documents.unit'), value: unit && format.unit(unit) },
     (refundOf || document.installment) && {
