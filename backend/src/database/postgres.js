@@ -135,5 +135,6 @@ export async function openPostgres(url, { patient = false } = {}) {
     withDeferredKeys,
     // Old rows and the write-ahead log are the database server's to recycle.
     purgeDeleted: () => {},
+    rewrite: () => {},
   };
 }

@@ -127,5 +127,11 @@ export function openSqlite(file, { readOnly = false } = {}) {
       return work();
     },
     purgeDeleted: () => db.connection().execute(async () => purgeDeleted(connection)),
+    // A row that moved between pages can leave a copy in their unused space, which only this clears.
+    rewrite: () =>
+      db.connection().execute(async () => {
+        connection.exec('vacuum');
+        purgeDeleted(connection);
+      }),
   };
 }

@@ -3,6 +3,15 @@ import { reminderDayAt } from '../../../../rules/reminders.js';
 import { sendReminders } from './reminders.js';
 import { sweep } from './sweep.js';
 
+/** It holds up every request, so it is done once for all of a day's deleted accounts. */
+async function rewriteAfterDeletions({ db, database }, lastDay) {
+  const { latest } = await db
+    .selectFrom('users')
+    .select(({ fn }) => fn.max('deletedAt').as('latest'))
+    .executeTakeFirst();
+  if (latest && reminderDayAt(latest) >= lastDay) await database.rewrite();
+}
+
 /**
  * Does nothing unless a 09:00 in Riyadh has passed since its last run. Any process may run it.
  * Each day that ran has a row, so that a run under a clock that was ahead holds up no other.
@@ -19,6 +28,7 @@ export async function runDailyJob(context) {
 
   await sendReminders(context, { day, lastDay: lastDay ?? '' });
   await sweep(context);
+  await rewriteAfterDeletions(context, lastDay ?? '');
   // Tomorrow's row may be that of a process whose clock is a little ahead.
   await db.deleteFrom('jobRuns').where('lastDay', '>', addDays(day, 1)).execute();
   await db
