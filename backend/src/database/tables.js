@@ -14,7 +14,7 @@ export async function tablesOf({ db, keysQuery }, transaction = db) {
     const own = rows.filter(({ table }) => table === name);
     const references = own.filter(({ parent }) => parent);
     const key = own.filter(({ parent }) => !parent).map(({ column }) => column);
-    for (const { parent } of references) add(parent);
+    for (const parent of references.map((reference) => reference.parent).sort()) add(parent);
     tables.set(name, { name, key, references });
   }
 

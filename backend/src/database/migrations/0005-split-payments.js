@@ -76,14 +76,14 @@ async function makeNotesSearchable(db) {
   }
 }
 
-/** The ledger's rule as of this format, for a terminated lease. Later rules must not change it. */
-function settleTerminated(terminatedOn, installments, payments) {
+/** The ledger's rule as of this format. Later rules must not change it. */
+function settle(terminatedOn, installments, payments) {
   const sum = (items, field) => items.reduce((total, item) => total + item[field], 0);
   const withStatus = (wanted) => payments.filter(({ status }) => status === wanted);
   const approved = withStatus('approved').map((payment) => ({ ...payment, left: payment.amount }));
   const rows = installments.map(({ id, dueDate, amount }) => {
     const claim = withStatus('under_review').find((payment) => payment.installmentId === id);
-    const isLet = dueDate <= terminatedOn;
+    const isLet = !terminatedOn || dueDate <= terminatedOn;
     const status = (claim && 'pending_review') || (isLet ? 'unpaid' : 'cancelled');
     const balance = status === 'cancelled' ? 0 : amount;
     return { id, isLet, claim: claim?.amount ?? 0, status, paid: 0, waived: 0, balance, on: '' };
@@ -113,24 +113,27 @@ function settleTerminated(terminatedOn, installments, payments) {
   return { rows, totals };
 }
 
-/** Until now, an installment paid ahead stayed paid after a termination, beside any arrears. */
-async function freeRentPaidPastTermination(db) {
+// Until now, an installment paid ahead stayed paid after a termination, beside any arrears.
+const PAID_PAST_TERMINATION = sql`exists (select 1 from installments
+  where "leaseId" = leases.id and "dueDate" > leases."terminatedOn" and status = 'paid')`;
+
+// Money was used by payment date, and now is in the order accepted. That can change only `paidAt`.
+const ACCEPTED_OUT_OF_ORDER = sql`id in (
+  select "leaseId" from (
+    select "leaseId", "paidOn",
+      lag("paidOn") over (partition by "leaseId" order by "reviewedAt", id) as previous
+    from confirmations where status = 'approved') as accepted
+  where "paidOn" < previous)`;
+
+async function settleByNewRules(db) {
   const ofLease = (table, id) => db.selectFrom(table).selectAll().where('leaseId', '=', id);
   const affected = db
     .selectFrom('leases')
     .select(['id', 'terminatedOn'])
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('installments')
-          .select('installments.id')
-          .whereRef('leaseId', '=', 'leases.id')
-          .whereRef('dueDate', '>', 'leases.terminatedOn')
-          .where('status', '=', 'paid'),
-      ),
-    );
+    .where(({ or }) => or([PAID_PAST_TERMINATION, ACCEPTED_OUT_OF_ORDER]));
   for await (const leases of inBatches(affected)) {
     for (const { id, terminatedOn } of leases) {
-      const { rows, totals } = settleTerminated(
+      const { rows, totals } = settle(
         terminatedOn,
         await ofLease('installments', id).where('retiredAt', 'is', null).orderBy('seq').execute(),
         await ofLease('confirmations', id).orderBy('reviewedAt').orderBy('id').execute(),
@@ -164,7 +167,7 @@ export async function splitPayments(db, columnTypes) {
     select id, id, "installmentId", "leaseId", amount, "dueAmount", waived from confirmations
   `.execute(db);
   await makeNotesSearchable(db);
-  await freeRentPaidPastTermination(db);
+  await settleByNewRules(db);
 
   for (const { on, columns, unique, whereSet } of INDEXES) {
     let index = db.schema
