@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { MINUTE } from '../../rules/dates.js';
-import { assertRefused, clientFor, signUp } from './support/client.js';
+import { assertRefused, clientFor, newPhone, signUp } from './support/client.js';
 import { readPdf } from './support/read-pdf.js';
 import { everythingStored, startServer } from './support/server.js';
-import { LEASE_A, newTenancy, OFFER, REQUEST } from './support/tenancy.js';
+import { LEASE_A, newTenancy, OFFER, REQUEST, UNIT } from './support/tenancy.js';
 
 let server;
 before(async () => (server = await startServer({ now: '2025-05-15T09:00:00Z' })));
@@ -149,4 +149,16 @@ test('the tenant of a deleted landlord is told, and is asked for no rent that ca
   assert.equal(titles.length, 2, 'The other is of the withdrawn payment');
   const home = await a.tenant.get('/home');
   assert.deepEqual([home.overdueCount, home.nextDue], [0, null]);
+});
+
+test('of a deletion and a new lease sent at once, one wins', async () => {
+  for (let round = 0; round < 10; round++) {
+    const landlord = await signUp(server, 'landlord');
+    const { id: unitId } = await landlord.post('/units', UNIT);
+    const replies = await Promise.all([
+      landlord.call('DELETE', '/me'),
+      landlord.call('POST', '/leases', { ...LEASE_A, unitId, tenantPhone: newPhone() }),
+    ]);
+    assert.match(replies.map(({ status }) => status).join(), /^(204,401|409,201)$/);
+  }
 });

@@ -112,6 +112,23 @@ test('a move and a Profile setup on one number at once leave it one account', as
   }
 });
 
+test('of two devices that move one account at once, one wins and stays signed in', async () => {
+  for (let round = 0; round < 10; round++) {
+    const person = await signUp(server, 'tenant');
+    server.clock.advance(MINUTE);
+    const other = clientFor(server, (await verifiedSession(server, person.phone)).accessToken);
+    const devices = [person, other];
+    const answers = [await codeFor(person, newPhone()), await codeFor(other, newPhone())];
+    const replies = await Promise.all(
+      devices.map((device, index) => device.call('POST', '/me/phone', answers[index])),
+    );
+    const statuses = replies.map(({ status }) => status);
+    assert.deepEqual(statuses.toSorted(), [200, 401]);
+    const winner = statuses.indexOf(200);
+    assert.equal((await devices[winner].get('/me')).phone, answers[winner].phone);
+  }
+});
+
 test('an account in use is never asked its name, nor freed', async () => {
   const person = await signUp(server, 'tenant');
   server.clock.advance(20 * DAY);

@@ -5,10 +5,10 @@ import { readConfig } from '../src/config.js';
 import { clientFor, newPhone, signUp } from './support/client.js';
 import { startServer } from './support/server.js';
 
-async function serverWith(t, env) {
+async function serverWith(t, env, parts) {
   const log = [];
   const logStream = { write: (line) => log.push(line) };
-  const server = await startServer({ now: '2025-01-01T09:00:00Z', env, logStream });
+  const server = await startServer({ now: '2025-01-01T09:00:00Z', env, logStream, ...parts });
   t.after(server.close);
   return Object.assign(server, { log });
 }
@@ -47,6 +47,25 @@ test('a flood of new numbers stops at the cap, locks no account out, and reveals
   server.clock.advance(HOUR + MINUTE);
   assert.equal((await call('send', { phone: unknown })).uncertain, false);
   assert.equal(server.messages.at(-1).to, unknown);
+});
+
+test('at the cap, a slow or refusing gateway reveals no account either', async (t) => {
+  let refuse;
+  const texts = [];
+  const sendSms = (message) =>
+    texts.push(message) > 1 && new Promise((_, reject) => (refuse = reject));
+  const server = await serverWith(t, { SMS_NEW_NUMBERS_PER_HOUR: '1' }, { sendSms });
+  server.lastCode = () => texts.at(-1).text.match(/\d{6}/)[0];
+  const known = await signUp(server, 'tenant');
+  const unknown = newPhone();
+  server.clock.advance(MINUTE);
+  const send = async (phone) =>
+    (await clientFor(server).call('POST', '/auth/otp/send', { phone })).body;
+
+  assert.deepEqual(await send(known.phone), await send(unknown));
+  refuse(new Error('The SMS gateway answered 400.'));
+  assert.deepEqual(await send(known.phone), await send(unknown));
+  assert.match(server.log.at(-1), /answered 400/);
 });
 
 // The addresses are from the ranges kept for documentation, and are only ever a header's text.

@@ -48,6 +48,22 @@ test('two devices that signed in with a new number share the one account', async
   assert.equal((await first.get('/me')).id, second.id);
 });
 
+test("a sign-in left at Profile setup doesn't open the account of the number's next holder", async () => {
+  const phone = newPhone();
+  const seller = await verifiedSession(server, phone);
+  server.clock.advance(2 * HOUR);
+  await signUp(server, 'tenant', { phone });
+  assertRefused(await refresh(seller.refreshToken), 401, 'no_session');
+});
+
+test('Profile setup can be finished the next day', async () => {
+  const { refreshToken } = await verifiedSession(server, newPhone());
+  server.clock.advance(DAY);
+  const person = clientFor(server, (await refresh(refreshToken)).body.accessToken);
+  const me = await person.post('/me', { fullName: 'سارة الحربي', role: 'tenant' });
+  assert.deepEqual(await person.get('/me'), me);
+});
+
 test('a code works once, for five minutes, typed in any digits', async () => {
   const phone = newPhone();
   await send(`0${phone.slice(4)}`);

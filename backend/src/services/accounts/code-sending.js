@@ -100,16 +100,20 @@ async function deliver({ db, sendSms, log }, sendId, message) {
 
 /**
  * `target` is `{phone, movingUserId?}`. Past the cap on new numbers, one with no account gets no
- * text, yet the reply that a known number gets, since a refusal would tell the two apart.
+ * text, yet the reply that a known number gets. Neither waits for the gateway then, since its
+ * delay or refusal would tell the two apart.
  */
 export async function sendCode(context, target) {
-  const { demo, locale } = context;
+  const { demo, locale, log, sendSms } = context;
   const { id, flooded, heldBack } = await reserveSend(context, target);
   const code = demo?.code ?? String(randomInt(1_000_000)).padStart(6, '0');
   const text = inLanguage((target.movingUserId ? moveMessage : signInMessage)(code), locale);
-  const taken = !heldBack && (await deliver(context, id, { to: target.phone, text }));
+  const message = { to: target.phone, text };
+  const taken = !flooded && (await deliver(context, id, message));
   await context.transact((inner) =>
     storeCode(inner, target, heldBack ? randomToken() : code, context.fromNow(CODE_LIFE)),
   );
-  return { resendAfter: limits.resendSeconds, uncertain: flooded || !taken };
+  if (flooded && !heldBack)
+    Promise.resolve(sendSms(message)).catch((error) => log.error(error.message));
+  return { resendAfter: limits.resendSeconds, uncertain: !taken };
 }

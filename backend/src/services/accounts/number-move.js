@@ -70,6 +70,8 @@ export const changeNumber = answering(async (context, { phone, code }) => {
   const account = await accountById(context, user.id);
   // The move was made, and its reply lost.
   if (account.phone === phone) return presentUser(account);
+  // Another device has just moved or deleted the account, which ended this session.
+  if (account.phone !== user.phone) throw new Refusal(401, 'no_session');
 
   const saved = await readCode(context, { phone, movingUserId: user.id });
   if (!saved.accepts(code)) return wrongTry(context, phone, saved);

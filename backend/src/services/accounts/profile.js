@@ -5,6 +5,7 @@ import { linkLeases } from '../leases/lease-links.js';
 import { lockLandlords, lockPhones } from '../common/locks.js';
 import { accountById, presentUser, updateAccount } from './account-rows.js';
 import { changePayTo } from './pay-to-change.js';
+import { joinWaitingSessions } from './sessions.js';
 
 const DEFAULT_REMIND_DAYS = 3;
 
@@ -12,13 +13,7 @@ export const createProfile = action(async (context, { fullName, role, locale = '
   const { db, session, now } = context;
   const { userId: id, newPhone: phone } = session;
   await lockPhones(context, phone);
-  // Every device that signed in with this number joins the one account.
-  const joined = await db
-    .updateTable('sessions')
-    .set({ userId: id, newPhone: null })
-    .where('newPhone', '=', phone)
-    .executeTakeFirst();
-  if (!joined.numUpdatedRows) throw conflict('profile_exists');
+  if (!(await joinWaitingSessions(context))) throw conflict('profile_exists');
 
   await db
     .insertInto('users')

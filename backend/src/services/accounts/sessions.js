@@ -1,4 +1,4 @@
-import { DAY, earlierOf, MINUTE } from '../../../../rules/dates.js';
+import { DAY, earlierOf, HOUR, MINUTE } from '../../../../rules/dates.js';
 import { compiledOnce } from '../../database/compiled.js';
 import { newId } from '../../database/ids.js';
 import { Refusal } from '../../refusal.js';
@@ -74,6 +74,23 @@ export async function endSessions(context, matches, keptId) {
     await lockSession(context, id);
     await deleteSession(context.db, id);
   }
+}
+
+/**
+ * Gives the caller's new account to the sessions waiting on its number, and returns whether there
+ * were any. Another device's joins only within an hour of its code, since numbers change hands.
+ */
+export async function joinWaitingSessions(context) {
+  const { db, session, fromNow } = context;
+  const waiting = (eb) => eb('newPhone', '=', session.newPhone);
+  const stale = (eb) => waiting(eb).and('expiresAt', '<', fromNow(SESSION_LIFE - HOUR));
+  await endSessions(context, stale, session.id);
+  const joined = await db
+    .updateTable('sessions')
+    .set({ userId: session.userId, newPhone: null })
+    .where(waiting)
+    .executeTakeFirst();
+  return joined.numUpdatedRows > 0;
 }
 
 const rotateTokens = action(async (context, refreshToken) => {

@@ -8,6 +8,8 @@
 //   6. an account's uploads of the day
 //
 // Several of one kind are taken in one call, which sorts them.
+import { hasRow } from '../../database/filters.js';
+import { Refusal } from '../../refusal.js';
 import { findLease, findUnit } from './access.js';
 
 async function lockAll({ lock }, names) {
@@ -39,6 +41,13 @@ export async function lockLease(context, id) {
 
 /** Reads one of the caller's units under their lock. */
 export async function lockUnit(context, id) {
-  await lockLandlords(context, context.user.id);
+  const { db, user } = context;
+  await lockLandlords(context, user.id);
+  // The lock's last holder may have deleted the account, which must then gain no lease or offer.
+  const deleted = db
+    .selectFrom('users')
+    .where('id', '=', user.id)
+    .where('deletedAt', 'is not', null);
+  if (await hasRow(deleted)) throw new Refusal(401, 'no_session');
   return findUnit(context, id);
 }
