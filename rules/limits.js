@@ -4,6 +4,7 @@ export const limits = {
   stallSeconds: 30,
   fileBytes: 10 * 1024 * 1024,
   imagePixels: 120_000_000,
+  decodingMiB: 512,
   pdfPages: 1000,
   uploadsPerDay: 300,
   uploadMiBPerDay: 500,

@@ -172,7 +172,12 @@ describe('refusals', () => {
     ['a PDF with no pages', 'file_damaged', () => makePdf({ pages: 0 })],
     ['a locked PDF', 'pdf_password', () => makePdf({ password: 'secret' })],
     ['a PDF with too many pages', 'pdf_pages', () => makePdf({ pages: limits.pdfPages + 1 })],
-    ['a PNG that needs 800 MB to decode', 'image_pixels', () => makeInterlacedPng(10_000)],
+    ['a PNG that outgrows its worker', 'image_pixels', () => makeInterlacedPng(8160)],
+    [
+      'a PNG whose header shows that it would',
+      'image_pixels',
+      () => makeDeepPng({ width: 10_000, height: 10_000, interlaced: true, rows: Buffer.alloc(1) }),
+    ],
     ['too many pixels', 'image_pixels', claimHugeSize],
   ];
   for (const [name, refusal, make] of cases) {

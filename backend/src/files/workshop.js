@@ -1,3 +1,4 @@
+import { limits } from '../../../rules/limits.js';
 import { Refusal } from '../refusal.js';
 import { detectKind, HEAD_BYTES } from './detect-kind.js';
 import { createLane } from './lane.js';
@@ -78,7 +79,11 @@ export function createWorkshop() {
   const lanes = {
     photo: createLane(taskModule('photo'), { workers: 2 }),
     // What must be decoded whole takes memory that only the end of its process gives back.
-    large: createLane(taskModule('large'), { memoryMiB: 512, idleMs: 3_000, taskMs: 60_000 }),
+    large: createLane(taskModule('large'), {
+      memoryMiB: limits.decodingMiB,
+      idleMs: 3_000,
+      taskMs: 60_000,
+    }),
     pdf: createLane(taskModule('pdf'), { memoryMiB: 384 }),
     drawing: createLane(taskModule('drawing'), { memoryMiB: 1024 }),
     sheets: createLane(taskModule('sheets'), { memoryMiB: 512, idleMs: 3_000 }),

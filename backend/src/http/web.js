@@ -13,6 +13,7 @@ export async function serveWebApp(app) {
   await app.register(serveStatic, {
     root: WEB_FOLDER,
     preCompressed: true,
+    dotfiles: 'ignore',
     cacheControl: false,
     setHeaders: (reply, path) =>
       reply.header(
@@ -21,5 +22,5 @@ export async function serveWebApp(app) {
       ),
   });
   // The app's own screens, which it tells apart by itself.
-  app.get('/app/*', { schema: { hide: true } }, (_, reply) => reply.sendFile('index.html'));
+  for (const url of ['/app', '/app/*']) app.get(url, (_, reply) => reply.sendFile('index.html'));
 }

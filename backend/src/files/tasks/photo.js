@@ -3,10 +3,10 @@ import { limits } from '../../../../rules/limits.js';
 import { keptPhotoSize } from '../../../../rules/photo-size.js';
 import { encodePicture, pictureSize } from './pictures.js';
 
-// No upload is ever opened twice.
+// Nothing of one file is of use for the next.
 sharp.cache(false);
 
-const SMALL_PIXELS = 8_000_000;
+const SMALL_MIB = 32;
 
 export const hasTooManyPixels = ({ width, height }) => width * height > limits.imagePixels;
 
@@ -30,10 +30,12 @@ async function lacksMuch(bytes) {
 }
 
 export async function storePhoto(bytes) {
-  const { autoOrient: uprightSize } = await open(bytes).metadata();
-  // Left to itself, sharp keeps a 16-bit picture, such as an iPhone's screenshot, in P3.
-  const store = (image) =>
-    toStoredPhoto(shrunk(image.autoOrient().pipelineColourspace('srgb'), uprightSize));
+  const { autoOrient: uprightSize, space } = await open(bytes).metadata();
+  function store(image) {
+    // Left to itself, sharp keeps a 16-bit picture, such as an iPhone's screenshot, in P3.
+    if (space === 'rgb16') image.pipelineColourspace('srgb');
+    return toStoredPhoto(shrunk(image.autoOrient(), uprightSize));
+  }
   try {
     return await store(open(bytes));
   } catch (error) {
@@ -43,12 +45,18 @@ export async function storePhoto(bytes) {
   }
 }
 
+/** Most photos are shrunk a few rows at a time, but an interlaced one or an AVIF is held whole. */
+function leastMiBToDecode({ isProgressive, format, width, height, channels, depth }) {
+  if (!isProgressive && format !== 'heif') return 0;
+  return (width * height * channels * (depth === 'ushort' ? 2 : 1)) / 2 ** 20;
+}
+
 export async function inspect(bytes) {
   const header = await open(bytes).metadata();
   if (hasTooManyPixels(header)) return { refusal: 'image_pixels' };
-  const isDecodedWhole = header.isProgressive || header.format === 'heif';
-  if (isDecodedWhole && header.width * header.height > SMALL_PIXELS) return { needsRoom: true };
-  return storePhoto(bytes);
+  const least = leastMiBToDecode(header);
+  if (least > limits.decodingMiB) return { refusal: 'image_pixels' };
+  return least > SMALL_MIB ? { needsRoom: true } : storePhoto(bytes);
 }
 
 export async function drawPicture({ bytes, size }) {
