@@ -39,6 +39,9 @@ const SIDES = {
   'frontend/src': ['backend'],
 };
 
+// These put a side together, so none of its folders may import them.
+const ENTRY_POINTS = ['(app|backup|cli|server|store)\\.js', 'App', 'Root', 'src'];
+
 function foldersAbove(folder) {
   const side = Object.keys(SIDES).find((name) => folder.startsWith(name));
   const later = Object.entries(LAYERS).flatMap(([parent, layers]) => {
@@ -51,7 +54,7 @@ function foldersAbove(folder) {
           .flat()
           .filter((name) => !isOwn(name));
   });
-  return [...SIDES[side], ...later];
+  return [...SIDES[side], ...later, ...ENTRY_POINTS];
 }
 
 const layered = [
@@ -73,9 +76,12 @@ const layered = [
 });
 
 const ADDRESS = '/^\\u002f[a-z]/';
-const namesNoAddress = [`Literal[value=${ADDRESS}]`, `TemplateElement[value.raw=${ADDRESS}]`].map(
-  (selector) => ({ selector, message: "The server's addresses belong in services/api." }),
-);
+const namesNoAddress = [
+  `Literal[value=${ADDRESS}]`,
+  `TemplateElement[value.raw=${ADDRESS}]`,
+  "ImportSpecifier[imported.name='client']",
+  "ImportDeclaration[source.value='axios']",
+].map((selector) => ({ selector, message: 'Requests to the server belong in services/.' }));
 
 export default [
   { ignores: ['web/', 'data*/', 'test-results/', 'frontend/{.expo,android,ios,dist}/'] },
@@ -106,8 +112,7 @@ export default [
   },
   ...layered,
   {
-    files: ['frontend/src/{components,core,tenant,landlord}/**'],
-    ignores: ['**/pdfjs.web.js'],
+    files: ['frontend/src/{components,contexts,core,tenant,landlord}/**'],
     rules: { 'no-restricted-syntax': ['error', ...namesNoAddress] },
   },
 ];

@@ -1,40 +1,67 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { goOffline, goOnline, openApp, press, seed, type } from './support/app';
+import { holdReply } from './native/network';
+import {
+  goOffline,
+  goOnline,
+  openApp,
+  press,
+  requests,
+  restartApp,
+  seed,
+  type,
+} from './support/app';
+import { leaveAndReturn } from './support/foreground';
 
-// A bare list over a real route stands in for Units, to try the kit by itself.
-jest.mock('../src/landlord/screens/UnitsScreen', () => {
-  const { useState } = require('react');
-  const { ListCard, PagedList, Screen, SearchField } = require('../src/components');
-  const { usePagedList } = require('../src/services/api/queries');
-  return function SampleList() {
-    const [q, setQ] = useState('');
-    const list = usePagedList('/units', { q, limit: 2 });
-    return (
-      <Screen title="Sample" query={list} scroll={false}>
-        <PagedList
-          list={list}
-          header={<SearchField placeholder="Find" onSearch={setQ} />}
-          filtered={Boolean(q)}
-          empty={{ title: 'No units' }}
-          renderItem={(unit) => <ListCard title={unit.name} />}
-        />
-      </Screen>
-    );
-  };
-});
+const PAGE = 50;
 
-test('a list pages to its last row, and a search that finds nothing says so', async () => {
+const list = () => screen.UNSAFE_getByType(FlatList);
+const names = () => list().props.data.map(({ name }) => name);
+const expectRows = (count) => waitFor(() => expect(names()).toHaveLength(count));
+const reachEnd = () => fireEvent(list(), 'endReached');
+
+async function openUnits(count) {
   const landlord = await seed.landlord();
-  for (const name of ['Shop 1', 'Shop 2', 'Shop 3']) await seed.unit(landlord, { name });
+  const units = [];
+  for (let number = 1; number <= count; number += 1) {
+    units.push(await seed.unit(landlord, { name: `محل ${number}` }));
+  }
   await openApp(landlord);
   await press('الوحدات', 'tab');
-  expect(await screen.findAllByText(/^Shop/)).toHaveLength(2);
-  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
-  await waitFor(() => expect(screen.getAllByText(/^Shop/)).toHaveLength(3));
+  await expectRows(Math.min(count, PAGE));
+  return { landlord, units };
+}
 
-  await type('Find', 'villa');
+test('a list pages to its last row, and a search that finds nothing says so', async () => {
+  await openUnits(PAGE + 1);
+  reachEnd();
+  await expectRows(PAGE + 1);
+  await type(/^ابحث/, 'فيلا');
   expect(await screen.findByText('لا توجد نتائج')).toBeVisible();
+});
+
+test('an end that is reached during a refresh is paged after it', async () => {
+  await openUnits(PAGE + 1);
+  const release = holdReply('GET /units');
+  requests.length = 0;
+  await leaveAndReturn();
+  await waitFor(() => expect(requests).toContain('GET /units'));
+  reachEnd();
+  release();
+  await expectRows(PAGE + 1);
+});
+
+test('a stored list that was scrolled to its end offline is refreshed on reconnecting', async () => {
+  const { landlord, units } = await openUnits(PAGE + 1);
+  await goOffline();
+  await landlord.api.patch(`/units/${units[0].id}`, { name: 'محل 0' });
+  await restartApp({ stored: 'محل 50' });
+  await press('الوحدات', 'tab');
+  await expectRows(PAGE);
+  reachEnd();
+  await goOnline();
+  await expectRows(PAGE + 1);
+  expect(names()[0]).toBe('محل 0');
 });
 
 test('a list that was never fetched is not shown as empty while offline', async () => {
@@ -42,8 +69,33 @@ test('a list that was never fetched is not shown as empty while offline', async 
   await goOffline();
   await press('الوحدات', 'tab');
   expect(await screen.findByText('لم تُحمَّل هذه البيانات بعد')).toBeVisible();
-  expect(screen.queryByText('No units')).toBeNull();
+  expect(screen.queryByText('لا توجد وحدات بعد')).toBeNull();
 
   await goOnline();
-  expect(await screen.findByText('No units')).toBeVisible();
+  expect(await screen.findByText('لا توجد وحدات بعد')).toBeVisible();
+});
+
+test('offline, a search and a filter work on the rows held', async () => {
+  const { landlord } = await seed.tenancy();
+  await seed.unit(landlord, { name: 'محل 5' });
+  await openApp(landlord);
+  await press('الوحدات', 'tab');
+  await expectRows(2);
+  await goOffline();
+  await press('الشاغرة', 'radio');
+  await waitFor(() => expect(names()).toEqual(['محل 5']));
+  await press('الكل', 'radio');
+  await type(/^ابحث/, 'شقه');
+  await waitFor(() => expect(names()).toEqual(['شقة 12']));
+});
+
+test('a slow load shows a spinner', async () => {
+  await openApp(await seed.landlord());
+  const release = holdReply('GET /units');
+  await press('الوحدات', 'tab');
+  const spinner = () => screen.queryByTestId('slow-load', { includeHiddenElements: true });
+  await waitFor(() => expect(spinner()).not.toBeNull());
+  await act(async () => release());
+  await screen.findByText('لا توجد وحدات بعد');
+  expect(screen.queryByRole('progressbar')).toBeNull();
 });

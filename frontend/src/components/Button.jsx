@@ -51,10 +51,14 @@ export function SubmitButton({ disabled, ...props }) {
   return <CommitButton {...props} disabled={disabled || !online} />;
 }
 
-export function IconButton({ icon, color = 'secondary', count, ...props }) {
+export function IconButton({ icon, color = 'secondary', count, held, ...props }) {
   const styles = useStyles();
   return (
-    <Touchable {...props} style={[styles.iconButton, props.disabled && styles.faded, props.style]}>
+    <Touchable
+      {...props}
+      disabled={props.disabled || held}
+      style={[styles.iconButton, props.disabled && styles.faded, props.style]}
+    >
       <Icon name={icon} size={24} color={color} />
       <CountBubble count={count} style={styles.corner} />
     </Touchable>

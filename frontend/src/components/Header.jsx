@@ -2,6 +2,8 @@ import { useNavigation, useRoute, useNavigationState } from '@react-navigation/n
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../locales';
+import { useJustArrived } from '../navigation/arrival';
+import { useOnline } from '../services/api/connection';
 import { useCounts } from '../services/api/home';
 import { createStyles } from '../styles';
 import { IconButton } from './Button';
@@ -21,7 +23,21 @@ function Bell() {
   );
 }
 
-/** Tabs get the bell and pushed screens get Back. `actions` are `{icon, label, onPress}`. */
+/** It lies where the bell was, and follows the rules of a `SubmitButton`. */
+function SubmitAction({ disabled, ...props }) {
+  const online = useOnline();
+  return <IconButton {...props} held={useJustArrived()} disabled={disabled || !online} />;
+}
+
+function Action({ submits, ...props }) {
+  const Control = submits ? SubmitAction : IconButton;
+  return <Control color="onPrimary" {...props} />;
+}
+
+/**
+ * Tabs get the bell and pushed screens get Back. `actions` are `{icon, label, onPress}`, with
+ * `submits` for one that writes to the server.
+ */
 export function Header({ title, actions = [] }) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -30,7 +46,7 @@ export function Header({ title, actions = [] }) {
   const isFirst = useNavigationState((state) => state.routes[0].key === key);
   const buttons = actions
     .filter(Boolean)
-    .map((action) => <IconButton key={action.label} color="onPrimary" {...action} />);
+    .map((action) => <Action key={action.label} {...action} />);
   // Both sides are as wide as the wider, which keeps the title centred.
   const side = [styles.side, { width: 44 * (isTab ? 1 : Math.max(buttons.length, 1)) }];
   return (

@@ -78,7 +78,7 @@ export function PagedList({ list, renderItem, header, empty, filtered, flush, gr
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={usePullToRefresh()}
-      onEndReached={list.isFetching || list.isFetchNextPageError ? undefined : loadMore}
+      onEndReached={list.isFetchNextPageError ? undefined : loadMore}
       ListHeaderComponent={header ? <Stack style={flush && styles.inset}>{header}</Stack> : null}
       ListFooterComponent={<MoreRows list={list} />}
       ListEmptyComponent={

@@ -1,8 +1,9 @@
 import { useNavigationState } from '@react-navigation/native';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../styles';
 import { Button } from './Button';
+import { FieldScroller } from './FieldScroller';
 import { Header } from './Header';
 import { hasData, QueryState } from './states';
 import { SyncBanner } from './SyncBanner';
@@ -14,7 +15,7 @@ import { usePullToRefresh } from './usePullToRefresh';
  * `create` is a list's "New" button, `{title, onPress}`, which floats in the same corner on all.
  */
 export function Screen(props) {
-  const { title, actions, query, footer, create, scroll = true, scrollRef, children } = props;
+  const { title, actions, query, footer, create, scroll = true, children } = props;
   const styles = useStyles();
   const refreshControl = usePullToRefresh();
   const isTab = useNavigationState((state) => state.type === 'tab');
@@ -31,15 +32,14 @@ export function Screen(props) {
       <SyncBanner query={query} />
       <View style={styles.fill}>
         {scroll || (waits && !hasData(query)) ? (
-          <ScrollView
-            ref={scrollRef}
+          <FieldScroller
             tabIndex={0}
             contentContainerStyle={[styles.content, Boolean(create) && styles.aboveCreate]}
             keyboardShouldPersistTaps="handled"
             refreshControl={query && refreshControl}
           >
             {content}
-          </ScrollView>
+          </FieldScroller>
         ) : (
           content
         )}

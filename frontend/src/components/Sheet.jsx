@@ -1,11 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { currentDirection, t } from '../locales';
 import { noteArrival, useJustArrived } from '../navigation/arrival';
 import { COLUMN_WIDTH, createStyles } from '../styles';
 import { Button, CommitButton, IconButton, SubmitButton } from './Button';
 import { Direction } from './Direction';
+import { FieldScroller } from './FieldScroller';
 import { Row } from './layout';
 import { Text } from './Text';
 
@@ -28,6 +30,8 @@ function Backdrop({ onPress }) {
 export function Sheet({ visible, title, onClose, onDismiss, footer, tall, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // A notice or a link can open another screen, which this one's sheet must not lie over.
+  const isInView = useIsFocused();
   return (
     <Modal
       transparent
@@ -35,7 +39,7 @@ export function Sheet({ visible, title, onClose, onDismiss, footer, tall, childr
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      visible={Boolean(visible)}
+      visible={Boolean(visible) && isInView}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
@@ -51,9 +55,12 @@ export function Sheet({ visible, title, onClose, onDismiss, footer, tall, childr
           {tall ? (
             <View style={styles.fill}>{children}</View>
           ) : (
-            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <FieldScroller
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+            >
               {children}
-            </ScrollView>
+            </FieldScroller>
           )}
           {footer ? <View style={styles.content}>{footer}</View> : null}
           <View style={{ height: bottom }} />

@@ -16,10 +16,12 @@ export function TextBox({ label, invalid, ltr, start, end, inputRef, onBlur, ...
   useImperativeHandle(inputRef, () => field.current, []);
   const locked = useLocked();
   const direction = currentDirection();
-  // Unlike text, an input's alignment isn't mirrored for it.
+  // Typed text takes its own direction, so that `12-B` doesn't turn into `B-12`.
+  const textDirection = input.value ? undefined : direction;
   const flow = {
+    // Unlike text, an input's alignment isn't mirrored for it.
     textAlign: direction === 'rtl' ? 'right' : 'left',
-    writingDirection: ltr ? 'ltr' : direction,
+    writingDirection: ltr ? 'ltr' : textDirection,
   };
   return (
     <Input
@@ -41,7 +43,7 @@ export function TextBox({ label, invalid, ltr, start, end, inputRef, onBlur, ...
             onBlur?.();
           }}
           style={[styles.input, flow, input.multiline && styles.multiline]}
-          // An iPhone lifts a field above the keyboard only if the field itself doesn't scroll.
+          // It grows with its text, so that a swipe on it moves the form.
           scrollEnabled={input.multiline ? false : undefined}
           {...input}
         />

@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { failureText } from '../services/api/client';
 import { useWrite } from '../services/api/queries';
 import { Notice } from './Notice';
 import { SettingsRow } from './settings';
 import { ConfirmDialog } from './Sheet';
+import { useFailure } from './useFailure';
 
 /** Asks, then sends `request`. A refusal shows inside, since an open sheet covers toasts. */
 export function WriteDialog({ request, doneText, onDone, onClose, children, ...dialog }) {
-  const [failure, setFailure] = useState(null);
+  const { failure, report } = useFailure();
   const write = useWrite(() => request, {
     doneText,
-    onError: (error) => setFailure(failureText(error)),
+    onError: (error) => report(error),
     onDone() {
       onClose();
       onDone?.();
@@ -25,7 +25,7 @@ export function WriteDialog({ request, doneText, onDone, onClose, children, ...d
       onClose={onClose}
     >
       {children}
-      {failure && <Notice tone="red" text={failure} />}
+      {failure && <Notice tone="red" text={failure.text} />}
     </ConfirmDialog>
   );
 }

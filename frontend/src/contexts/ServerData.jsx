@@ -1,8 +1,10 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import { isUnreachable } from '../services/api/client';
-import { storedCacheOptions } from '../services/api/storedCache';
+import { refresh, watchChanges } from '../services/api/freshness';
+import { forgetRecord, recordAt } from '../services/api/heldRows';
+import { isRefused, storedCacheOptions } from '../services/api/storedCache';
 import { useToday } from '../services/device/today';
 
 const defaultOptions = {
@@ -12,17 +14,24 @@ const defaultOptions = {
   mutations: { gcTime: Infinity, networkMode: 'always' },
 };
 
+function createCache() {
+  function onError(error, { queryKey: [path] }) {
+    const [, id] = recordAt(path);
+    if (id && isRefused(error)) forgetRecord(cache, id);
+  }
+  const cache = new QueryClient({ defaultOptions, queryCache: new QueryCache({ onError }) });
+  return cache;
+}
+
 /** One account's cache. Mount it with the account as its key, so that nothing carries over. */
 export function ServerData({ userId, children }) {
-  const [client] = useState(() => new QueryClient({ defaultOptions }));
+  const [client] = useState(createCache);
   const [stored] = useState(() => userId && storedCacheOptions(userId));
   // What is overdue, and every count of days, changes at midnight.
   const today = useToday();
   const [firstDay] = useState(today);
-  useEffect(
-    () => void (today !== firstDay && client.invalidateQueries()),
-    [client, today, firstDay],
-  );
+  useEffect(() => void (today !== firstDay && refresh(client)), [client, today, firstDay]);
+  useEffect(() => watchChanges(client), [client]);
   if (!stored) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
   return (
     <PersistQueryClientProvider client={client} persistOptions={stored}>

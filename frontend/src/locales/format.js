@@ -1,4 +1,5 @@
 import { getCalendars } from 'expo-localization';
+import { AppState } from 'react-native';
 import {
   formatDate,
   formatHijri,
@@ -14,6 +15,8 @@ import { useStore } from '../utils/store';
 
 // Asking the system takes too long to do for each row of a list.
 let uses24Hours;
+// The user may be coming back from the system's settings.
+AppState.addEventListener('change', () => (uses24Hours = undefined));
 const clock = () => ({ hours24: (uses24Hours ??= Boolean(getCalendars()[0]?.uses24hourClock)) });
 
 const formatIn = (language) => ({

@@ -58,6 +58,7 @@ export const ADDRESSES = {
     TerminateLease: 'leases/:id/terminate',
     Requests: 'requests',
     DocumentEditor: 'document-editor',
+    DocumentsExport: 'export',
     Offers: 'offers',
     Offer: 'offers/:id',
     OfferEditor: 'offer-editor',
@@ -85,9 +86,12 @@ export function addressOf({ role, name, params = {} }) {
   return `/app/${role}${getPathFromState({ routes: [{ name, params: plain }] }, CONFIGS[role])}`;
 }
 
+// A chat app may add a query or a fragment of its own.
+const LINK = /^(?:[\w-]+:\/)?\/+app\/(tenant|landlord)(\/[\w/-]*(?:\?[^#]*)?)(?:#|$)/;
+
 /** The `{role, name, params}` that a link or a path names, or null. */
 export function placeOf(link) {
-  const [, role, path] = link?.match(/^(?:[\w-]+:\/)?\/+app\/(tenant|landlord)(\/[^#%]*)$/) ?? [];
+  const [, role, path] = link?.match(LINK) ?? [];
   const route = role && getStateFromPath(path, CONFIGS[role])?.routes[0];
   if (!route) return null;
   const given = Object.entries(route.params ?? {});

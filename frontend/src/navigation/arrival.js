@@ -2,7 +2,7 @@
 import { useEffect, useState } from 'react';
 import { createStore, useStore } from '../utils/store';
 
-const HOLD_MS = 500;
+export const HOLD_MS = 500;
 
 const sceneIsNew = createStore(false);
 let timer;

@@ -1,8 +1,19 @@
 import { isTab } from './addresses';
 
 const OPENING = ['NAVIGATE', 'PUSH', 'REPLACE'];
+const LEAVING = ['GO_BACK', 'REPLACE'];
 
-const recordOf = (params = {}) => params.id ?? JSON.stringify(params);
+const recordOf = (params = {}) => params.id ?? params.leaseId ?? JSON.stringify(params);
+
+/**
+ * A form leaves when its reply comes, and by then the user may have gone back, or opened a notice
+ * over it. The library would close whichever screen is on top.
+ */
+function afterLateLeaving(state, { type, source }) {
+  if (!source || !LEAVING.includes(type) || source === state.routes.at(-1).key) return null;
+  const routes = state.routes.filter(({ key }) => key !== source);
+  return routes.length < state.routes.length ? { ...state, routes, index: state.index - 1 } : state;
+}
 
 /**
  * The stack's rule: each record has a screen of its own, and opening one that is already open goes
@@ -10,6 +21,8 @@ const recordOf = (params = {}) => params.id ?? JSON.stringify(params);
  */
 export const keepOrder = (router) => ({
   getStateForAction(state, action, options) {
+    const late = afterLateLeaving(state, action);
+    if (late) return late;
     const apply = (from, type, payload) =>
       router.getStateForAction(from, { ...action, type, payload }, options);
     if (!OPENING.includes(action.type)) return apply(state, action.type, action.payload);

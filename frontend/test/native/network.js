@@ -6,6 +6,8 @@ const httpAdapter = axios.getAdapter('http');
 const listeners = new Set();
 let connected = true;
 let faults = [];
+const holds = new Map();
+const bodies = [];
 
 /** Each request that the app has tried, as "POST /units". */
 export const requests = [];
@@ -30,7 +32,19 @@ export const loseRequest = (name) => faults.push({ name, arrives: false });
 /** The next request of this name is carried out, but its reply is lost. */
 export const loseReply = (name) => faults.push({ name, arrives: true });
 
+/** Requests of this name are carried out, but get no reply until the returned function is called. */
+export function holdReply(name) {
+  let release;
+  holds.set(name, new Promise((resolve) => (release = resolve)));
+  return release;
+}
+
+export const sentBodies = (name) =>
+  bodies.filter((sent) => sent.name === name).map(({ data }) => JSON.parse(data));
+
 export function resetNetwork() {
+  holds.clear();
+  bodies.length = 0;
   connected = true;
   faults = [];
   requests.length = 0;
@@ -50,8 +64,9 @@ axios.defaults.proxy = false;
 axios.defaults.adapter = async (config) => {
   const name = `${config.method.toUpperCase()} ${config.url}`;
   requests.push(name);
+  bodies.push({ name, data: config.data });
   const fault = faults.find((candidate) => candidate.name === name);
-  if (connected && !fault) return overHttp(config);
+  if (connected && !fault) return overHttp(config).finally(() => holds.get(name));
   faults = faults.filter((other) => other !== fault);
   if (fault?.arrives) await overHttp(config);
   throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);

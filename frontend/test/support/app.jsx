@@ -3,8 +3,7 @@ import { act, fireEvent, render, screen, waitFor, within } from '@testing-librar
 import { Modal } from 'react-native';
 import { toLocalDate } from 'rental-lease-management/rules/dates';
 import { createSeed } from '../../../e2e/support/seed';
-import App from '../../App';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import '../../App';
 import { setConnected } from '../native/network';
 import { secureItems } from '../native/secureStore';
 
@@ -13,7 +12,9 @@ export { loseReply, loseRequest, requests } from '../native/network';
 
 export const seed = createSeed(process.env.TEST_SERVER_URL);
 
-async function launch() {
+// The app is looked up at each use, since a cold start loads it anew.
+export async function launch() {
+  const { default: App } = require('../../App');
   render(<App />);
   await screen.findAllByRole('heading');
 }
@@ -44,7 +45,10 @@ export const goOffline = () => act(async () => setConnected(false));
 
 export const goOnline = () => act(async () => setConnected(true));
 
-export const goTo = (name, params) => act(async () => navigationRef.navigate(name, params));
+export function goTo(name, params) {
+  const { navigationRef } = require('../../src/navigation/navigationRef');
+  return act(async () => navigationRef.navigate(name, params));
+}
 
 /** The open sheet, since it covers all else, or the whole screen. */
 function reachable() {

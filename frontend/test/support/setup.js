@@ -26,6 +26,7 @@ jest.mock('expo-background-task', () => require('../native/background').backgrou
 jest.mock('expo-task-manager', () => require('../native/background').taskManager);
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-screens', () => require('../native/screens').screens);
 jest.mock('react-native-pdf', () => require('../native/Pdf'));
 jest.mock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,
@@ -55,4 +56,5 @@ afterEach(async () => {
   resetNetwork();
   resetNotifications();
   require('../../src/services/api/connection').online.set(true);
+  expect(require('../native/screens').reorderings.splice(0)).toEqual([]);
 });

@@ -4,6 +4,7 @@ import { t } from '../../locales';
 import { useTheme } from '../../styles';
 import { useFormat } from '../../locales/format';
 import { Icon } from '../Icon';
+import { useLocked } from '../Locked';
 import { Text } from '../Text';
 import { useBoxStyles } from '../TextBox';
 
@@ -25,6 +26,7 @@ export function DateInput({ label, value, onChange, min, max = '9999-12-31', inv
         type="date"
         aria-label={label}
         aria-invalid={Boolean(invalid)}
+        disabled={useLocked()}
         {...{ min, max }}
         value={value ?? ''}
         onChange={(event) => onChange(event.target.value)}

@@ -1,13 +1,14 @@
-import { useRef, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { checkInput, fieldErrors } from 'rental-lease-management/rules/schemas/check';
 import { currentLocale, t } from '../../locales';
-import { failureText } from '../../services/api/client';
-import { useRefresh } from '../../services/api/queries';
+import { followChange } from '../../services/api/freshness';
 import { isKeyTaken, readFirstTry, sendWithKey } from '../../services/api/writes';
 import { showToast } from '../../utils/toast';
 import { useUploads } from '../attachments/useUploads';
+import { useFailure } from '../useFailure';
 import { useBase, withoutUntouched } from './changes';
 import { useDraft } from './useDraft';
 
@@ -53,11 +54,16 @@ export function useServerForm(options) {
   const base = useBase(form, defaults, edit);
   const draft = useDraft(options.draft, form, { base, edit, prefill });
   const uploads = useUploads(form, Boolean(options.draft));
-  const refresh = useRefresh();
+  const cache = useQueryClient();
   const running = useRef(false);
   const [shown] = useState(() => new Set());
   const [stage, setStage] = useState('idle');
-  const [failure, setFailure] = useState(null);
+  const { failure, report, dismiss } = useFailure();
+
+  // A refusal was about the values sent. Only the user's own edits have a `type`.
+  const onEdit = useEffectEvent(({ type }) => type && failure?.error.response && dismiss());
+  const { watch } = form;
+  useEffect(() => watch((_, change) => onEdit(change)).unsubscribe, [watch]);
 
   async function send(data, { fresh } = {}) {
     try {
@@ -73,12 +79,11 @@ export function useServerForm(options) {
     }
   }
 
-  function showFailure(error) {
-    if (error.response?.status === 409) refresh();
-    if (onError?.(error)) return;
+  function explain(error) {
+    if (onError?.(error)) return true;
     const fields = Object.entries(error.fields ?? error.response?.data?.fields ?? {});
     fields.forEach(([name, message]) => form.setError(name, { message }));
-    if (fields.length === 0) setFailure({ text: failureText(error), error });
+    return fields.length > 0;
   }
 
   async function complete(input) {
@@ -89,18 +94,18 @@ export function useServerForm(options) {
     try {
       const record = await uploads.send(body, (data) => send(data));
       await draft.clear();
-      await onDone?.(record);
+      await followChange(cache, record, () => onDone?.(record));
       uploads.release(values);
-      refresh(record);
     } catch (error) {
-      showFailure(error);
+      if (error.response?.status === 409) followChange(cache);
+      report(error, explain);
     }
   }
 
   async function submit() {
     if (running.current) return;
     running.current = true;
-    setFailure(null);
+    dismiss();
     setStage('checking');
     try {
       await uploads.prepared();
@@ -114,7 +119,7 @@ export function useServerForm(options) {
   async function discard() {
     uploads.release();
     form.reset({ ...base });
-    setFailure(null);
+    dismiss();
     await draft.clear();
   }
 

@@ -1,5 +1,4 @@
-// scripts/web/pdfjs.js fills this folder.
-const HOME = '/pdfjs/';
+import { PDFJS_HOME as HOME } from '../../config/pdfjs';
 
 let worker;
 let failedLoads = 0;

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { followChange } from '../../services/api/freshness';
 import { PushService } from '../../services/push/PushService';
 import { useReminderAlarms } from '../../services/push/useReminderAlarms';
 import { openNotice } from './openNotice';
@@ -15,7 +16,7 @@ export function NoticeWatcher({ user }) {
     const stopOpening = push.onOpen((notice) => openNotice(notice, cache));
     const stopReceiving = push.onReceive((notices, { atOpening }) => {
       // At opening, the first screen is already fetching for itself.
-      if (!atOpening) cache.invalidateQueries();
+      if (!atOpening) followChange(cache);
     });
     return () => {
       stopOpening();

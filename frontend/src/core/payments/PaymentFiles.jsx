@@ -4,6 +4,7 @@ import { leftToRight } from 'rental-lease-management/rules/format';
 import { Badge, Button, Card, IconTile, Row, Stack, Text } from '../../components';
 import { FileThumbnail } from '../../components/attachments';
 import { t } from '../../locales';
+import { documentFile } from '../../services/api/documents';
 import { fileUrl, shareFile } from '../../services/files';
 import { useFormat } from '../../locales/format';
 
@@ -12,11 +13,11 @@ export function VoucherCard({ payment: { documentId, documentNumber, status, upd
   const [sharing, setSharing] = useState(false);
   const title = useFormat().label('documentType', 'receipt_voucher');
   const voided = status === 'reversed';
-  const file = {
-    url: `/documents/${documentId}/pdf`,
-    fileName: `${title} ${documentNumber}`,
-    version: voided ? updatedAt : undefined,
-  };
+  const file = documentFile({
+    id: documentId,
+    number: `${title} ${documentNumber}`,
+    voidedAt: voided ? updatedAt : undefined,
+  });
 
   async function share() {
     setSharing(true);

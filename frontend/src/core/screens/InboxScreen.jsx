@@ -1,6 +1,5 @@
 import { PagedList, Screen } from '../../components';
 import { t } from '../../locales';
-import { useOnline } from '../../services/api/connection';
 import { useCounts } from '../../services/api/home';
 import { useMarkAllRead, useNotifications } from '../../services/api/notifications';
 import { NoticeRow } from '../inbox/NoticeRow';
@@ -8,12 +7,12 @@ import { NoticeRow } from '../inbox/NoticeRow';
 export default function InboxScreen() {
   const list = useNotifications();
   const markAll = useMarkAllRead();
-  const online = useOnline();
   const anyUnread = useCounts().unread > 0 || list.items?.some((notice) => !notice.read);
   const markAllAction = anyUnread && {
     icon: 'check-all',
     label: t('inbox.markAllRead'),
-    disabled: !online || markAll.busy,
+    submits: true,
+    disabled: markAll.busy,
     onPress: markAll.run,
   };
   return (

@@ -3,7 +3,7 @@ import { serverUrl } from '../../config/server';
 import { currentLocale, t } from '../../locales';
 import { online } from './connection';
 import { tellOtherTabs } from '../session/otherTabs';
-import { forgetSessionEverywhere } from '../session/session';
+import { forgetSessionEverywhere, session } from '../session/session';
 import { loadTokens, replaceTokens, tokens } from '../session/tokens';
 
 /** The app's one HTTP client. Pass `anonymous: true` to send a request without the session. */
@@ -59,9 +59,14 @@ function renewOnce() {
 
 client.interceptors.request.use((request) => {
   request.headers.set('Accept-Language', currentLocale());
+  request.senderId ??= session.get().user?.id;
   if (tokens.get() && !request.anonymous) request.headers.set('Authorization', bearer());
   return request;
 });
+
+// What one account asked for is never sent again with the tokens of the next to sign in.
+const isSignedIn = ({ senderId }) =>
+  Boolean(tokens.get()) && (!senderId || senderId === session.get().user?.id);
 
 client.interceptors.response.use(
   (response) => {
@@ -73,12 +78,17 @@ client.interceptors.response.use(
     else if (error.response) online.set(true);
 
     const request = error.config;
-    if (error.response?.status !== 401 || request.anonymous || request.repeated || !tokens.get()) {
+    if (
+      error.response?.status !== 401 ||
+      request.anonymous ||
+      request.repeated ||
+      !isSignedIn(request)
+    ) {
       throw error;
     }
     // A 401 that arrives after another request's refresh needs only the new token.
     const repeated = request.headers.get('Authorization') === bearer() && (await renewOnce());
-    if (!tokens.get()) throw error;
+    if (!isSignedIn(request)) throw error;
     return client.request({ ...request, repeated });
   },
 );

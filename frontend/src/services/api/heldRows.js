@@ -1,9 +1,12 @@
 // What the cached lists already say about a record, or about a narrower list.
+import { sumOf, toDecimal, toHalalas } from 'rental-lease-management/rules/money';
 import { matchesSearch } from 'rental-lease-management/rules/search';
 import { rowsOfPages } from './pages';
 
 const SEARCHED_FIELD = /^(.*name|city|number|description|note|reference|amount)$/i;
-const PAGE_FIELDS = ['items', 'nextCursor', 'fetchedAt', 'stale'];
+
+/** `[list, id]` for the path of a record. */
+export const recordAt = (path) => path.match(/^(\/\w+)\/([\da-f-]{36})$/)?.slice(1) ?? [];
 
 const listsAt = (cache, path) =>
   cache
@@ -37,22 +40,30 @@ function searchedTexts(record) {
 /** A filter that is named after a field holds one of its values, or several between commas. */
 const fieldFits = (row, [name, wanted]) => String(wanted).split(',').includes(String(row[name]));
 
-const passes = (row, filter) =>
-  filter[0] === 'q' ? matchesSearch(filter[1], ...searchedTexts(row)) : fieldFits(row, filter);
+const OTHER_FILTERS = {
+  q: (row, text) => matchesSearch(text, ...searchedTexts(row)),
+  vacant: (unit) => !unit.activeLease && !unit.upcomingLease,
+};
 
-/** The rows of a wider list that pass `params`, if its rows can tell. Its totals couldn't. */
+const passes = (row, [name, wanted]) =>
+  name in OTHER_FILTERS ? OTHER_FILTERS[name](row, wanted) : fieldFits(row, [name, wanted]);
+
+const totalOf = (rows) => toDecimal(sumOf(rows, (row) => toHalalas(row.amount)));
+
+/** The rows of a wider list that pass `params`, if its rows can tell. */
 function narrowed({ queryKey: [, held], state: { data } }, params) {
   const isWider = Object.entries(held).every(([name, value]) => params[name] === value);
-  const isPlain = data.pages && Object.keys(data.pages[0]).every((f) => PAGE_FIELDS.includes(f));
-  if (!isWider || !isPlain) return null;
+  if (!isWider || !data.pages) return null;
   const filters = Object.entries(params).filter(([name]) => !(name in held));
   const rows = rowsOfPages(data.pages);
-  if (!rows.every((row) => filters.every(([name]) => name === 'q' || name in row))) return null;
+  const canTell = (row) => filters.every(([name]) => name in OTHER_FILTERS || name in row);
+  if (!rows.every(canTell)) return null;
   const items = rows.filter((row) => filters.every((filter) => passes(row, filter)));
   const { nextCursor } = data.pages.at(-1);
-  // What was looked for may be among the rows never fetched.
-  if (nextCursor && items.length === 0) return null;
-  return { items, nextCursor, fetchedAt: data.pages[0].fetchedAt };
+  const { total, fetchedAt } = data.pages[0];
+  // What was looked for, or a part of the total, may be among the rows never fetched.
+  if (nextCursor && (items.length === 0 || total)) return null;
+  return { items, nextCursor, fetchedAt, total: total && totalOf(items) };
 }
 
 /** One page that stands in for a filtered list while the server can't be asked. */
@@ -83,5 +94,24 @@ export function patchCopies(cache, record) {
     if (pages?.some((page, index) => page !== data.pages[index])) {
       cache.setQueryData(queryKey, { pages }, { updatedAt });
     }
+  }
+}
+
+/**
+ * Drops what is held about a record that is gone, or is no longer the user's to read. Screens in
+ * view are left to fetch for themselves.
+ */
+export function forgetRecord(cache, id) {
+  const mentions = (value) => JSON.stringify(value).includes(id);
+  const without = (page) => ({ ...page, items: page.items.filter((row) => !mentions(row)) });
+  for (const query of cache.getQueryCache().getAll()) {
+    const { data, error } = query.state;
+    const isItsOwn = mentions(query.queryKey);
+    if (!data || (query.isActive() && !error) || !(isItsOwn || mentions(data))) continue;
+    const rest =
+      data.pages && !isItsOwn
+        ? { data: { pages: data.pages.map(without) } }
+        : { data: undefined, dataUpdatedAt: 0 };
+    query.setState({ ...rest, isInvalidated: true });
   }
 }

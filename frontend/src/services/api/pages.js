@@ -19,13 +19,13 @@ export function rowsOfPages(pages) {
   );
 }
 
-/** `[first, last]`: the pages that hold these rows. Rows of another making could be from any. */
+/** `[first, last]`: the pages that hold these rows, or else the first. Without `rows`, all. */
 export function pagesHolding(pages, rows) {
-  if (rows?.length === 0) return [0, 0];
-  const keys = new Set(rows?.map(rowKey));
+  if (!rows) return [0, Math.max(pages.length - 1, 0)];
+  const keys = new Set(rows.map(rowKey));
   const holds = pages.map((page) => page.items.some((row) => keys.has(rowKey(row))));
   const first = holds.indexOf(true);
-  return first < 0 ? [0, Math.max(pages.length - 1, 0)] : [first, holds.lastIndexOf(true)];
+  return first < 0 ? [0, 0] : [first, holds.lastIndexOf(true)];
 }
 
 export const markStale = (pages) => pages.map((page) => ({ ...page, stale: true }));

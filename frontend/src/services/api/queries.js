@@ -5,12 +5,15 @@ import { showToast } from '../../utils/toast';
 import { useSession } from '../session/useSession';
 import { failureText } from './client';
 import { useOnline } from './connection';
-import { newestRow, pageFromHeldRows, patchCopies } from './heldRows';
+import { followChange } from './freshness';
+import { newestRow, pageFromHeldRows, recordAt } from './heldRows';
 import { fillPages, markStale, pagesHolding, read, rowsOfPages } from './pages';
 import { createSender } from './writes';
 
 // The rows of these lists are enough to draw their records' screens.
 const ROW_IS_ENOUGH = ['/leases', '/requests', '/units', '/documents'];
+// These lack only their history, and are better than an empty screen.
+const ROW_DOES_OFFLINE = [...ROW_IS_ENOUGH, '/installments', '/confirmations'];
 
 // A covered screen doesn't fetch. It catches up when it comes back into view.
 function useRequest(path, params) {
@@ -26,15 +29,16 @@ function useRequest(path, params) {
 export function useRecord(path, params, options) {
   const cache = useQueryClient();
   const { role } = useSession();
+  const drawnFromRows = useOnline() ? ROW_IS_ENOUGH : ROW_DOES_OFFLINE;
   const query = useQuery({
     ...useRequest(path, params),
     queryFn: ({ queryKey, signal }) => read(...queryKey, signal),
     ...options,
   });
-  const [, list, id] = (path || '').match(/^(\/\w+)\/([\da-f-]{36})$/) ?? [];
+  const [list, id] = recordAt(path || '');
   const listed = list && newestRow(cache, list, id, role);
   const isNewer = listed?.fetchedAt > query.dataUpdatedAt;
-  const row = isNewer && (query.data || ROW_IS_ENOUGH.includes(list)) ? listed.row : null;
+  const row = isNewer && (query.data || drawnFromRows.includes(list)) ? listed.row : null;
   const own = row && query.data;
   const data = useMemo(() => row && { ...own, ...row }, [own, row]);
   if (!data) return query;
@@ -49,6 +53,8 @@ export function usePagedList(path, params, options) {
   const cache = useQueryClient();
   const online = useOnline();
   const inView = useRef(null);
+  // The cursor of a page that was asked for, which may have to wait for a refresh to end.
+  const awaited = useRef(null);
   // The pages being added or caught up. Any other fetch is a refresh.
   const wanted = useRef(null);
   const [failedAt, setFailedAt] = useState(null);
@@ -64,21 +70,27 @@ export function usePagedList(path, params, options) {
     },
   });
   const pages = query.data?.pages;
+  const nextCursor = pages?.at(-1).nextCursor;
 
   async function fetchPages(range) {
     wanted.current = { pages, range };
     const { isError, errorUpdatedAt } = await query.refetch({ cancelRefetch: false });
-    wanted.current = null;
+    if (wanted.current?.pages === pages) wanted.current = null;
     setFailedAt(isError && range[0] === pages.length ? errorUpdatedAt : null);
   }
 
-  function catchUp() {
-    if (!pages || !request.subscribed || query.fetchStatus !== 'idle' || query.isError) return;
+  function catchUp({ afterError } = {}) {
+    const isIdle = cache.getQueryState(request.queryKey)?.fetchStatus === 'idle';
+    if (!pages || !request.subscribed || !isIdle || (query.isError && !afterError)) return;
     const [first, last] = pagesHolding(pages, inView.current);
     if (pages.slice(first, last + 1).some((page) => page.stale)) fetchPages([first, last]);
+    else if (nextCursor && nextCursor === awaited.current) fetchPages([pages.length, pages.length]);
   }
-  const onSettled = useEffectEvent(catchUp);
-  useEffect(() => onSettled(), [query.fetchStatus]);
+  const onSettled = useEffectEvent(() => {
+    if (nextCursor !== awaited.current) awaited.current = null;
+    catchUp();
+  });
+  useEffect(() => onSettled(), [query.fetchStatus, pages]);
 
   const held = !online && path ? pageFromHeldRows(cache, request.queryKey) : null;
   const standsIn = held && (!pages || (!held.nextCursor && held.fetchedAt > pages[0].fetchedAt));
@@ -87,32 +99,25 @@ export function usePagedList(path, params, options) {
   const list = {
     ...query,
     items: ownItems,
-    hasNextPage: Boolean(pages?.at(-1).nextCursor),
+    hasNextPage: Boolean(nextCursor),
     isFetchNextPageError,
     isRefetchError: query.isRefetchError && !isFetchNextPageError,
-    fetchNextPage: () => pages && fetchPages([pages.length, pages.length]),
+    fetchNextPage() {
+      awaited.current = nextCursor;
+      catchUp({ afterError: true });
+    },
     showRows(rows) {
       inView.current = rows;
       catchUp();
     },
   };
   if (!standsIn) return list;
-  const { items, nextCursor, fetchedAt: dataUpdatedAt } = held;
   return {
     ...list,
     data: { pages: [held] },
-    items,
-    dataUpdatedAt,
-    hasNextPage: Boolean(nextCursor),
-  };
-}
-
-/** Returns a function that shows a written record at once and refetches what is in view. */
-export function useRefresh() {
-  const cache = useQueryClient();
-  return (record) => {
-    if (record?.id) patchCopies(cache, record);
-    cache.invalidateQueries();
+    items: held.items,
+    dataUpdatedAt: held.fetchedAt,
+    hasNextPage: Boolean(held.nextCursor),
   };
 }
 
@@ -121,21 +126,22 @@ export function useRefresh() {
  * second tap, and a failure shows as a toast unless `onError` takes it.
  */
 export function useWrite(describe, { onDone, onError, doneText } = {}) {
-  const refresh = useRefresh();
+  const cache = useQueryClient();
   const running = useRef(false);
   const [send] = useState(createSender);
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (input) => send(describe(input)),
-    async onSuccess(record, input) {
+    onSuccess(record, input) {
       if (doneText) showToast(doneText);
-      await onDone?.(record, input);
+      return followChange(cache, record, () => onDone?.(record, input));
     },
-    onError: onError ?? ((error) => showToast(failureText(error), 'red')),
-    // A refusal often means that the record changed, so that refreshes too.
-    onSettled(record) {
-      running.current = false;
-      refresh(record);
+    onError(error, input) {
+      // A refusal often means that the record changed.
+      followChange(cache);
+      if (onError) onError(error, input);
+      else showToast(failureText(error), 'red');
     },
+    onSettled: () => void (running.current = false),
   });
   function run(input) {
     if (running.current) return;

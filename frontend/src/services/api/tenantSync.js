@@ -3,6 +3,7 @@ import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { MINUTE } from 'rental-lease-management/rules/dates';
 import { useOnline } from './connection';
+import { forgetRecord } from './heldRows';
 import { fillPages, read, rowsOfPages } from './pages';
 import { STORED_PAGES } from './storedCache';
 
@@ -10,23 +11,44 @@ import { STORED_PAGES } from './storedCache';
 const DELAY_MS = 1000;
 const FRESH_FOR = 5 * MINUTE;
 const TENANT = { as: 'tenant' };
+const HOME = ['/home', TENANT];
+const LEASES = ['/leases', TENANT];
+const SCHEDULES = ['/installments', TENANT];
 
 const asRecord = ({ queryKey, signal }) => read(...queryKey, signal);
 const asList = (context) => fillPages(context, [], [0, STORED_PAGES - 1]);
 
+/** A lease whose number was corrected, or that its tenant declined, must not stay on their phone. */
+function forgetLostLeases(cache) {
+  const pages = cache.getQueryData(LEASES)?.pages;
+  if (!pages || pages.at(-1).nextCursor) return;
+  const listed = new Set(rowsOfPages(pages).map(({ id }) => id));
+  for (const { queryKey, state } of cache.getQueryCache().findAll({ queryKey: SCHEDULES })) {
+    const { leaseId } = queryKey[1];
+    const isOlder = state.data && state.dataUpdatedAt < pages[0].fetchedAt;
+    if (leaseId && isOlder && !listed.has(leaseId)) forgetRecord(cache, leaseId);
+  }
+}
+
 /** One request at a time. What was fetched after `since`, and not written to since, is skipped. */
 async function sync(cache, since, signal) {
-  async function keep(queryKey, queryFn) {
+  async function keep(queryKey, queryFn, staleTime = Math.min(Date.now() - since, FRESH_FOR)) {
     if (signal.aborted) return [];
-    const staleTime = Math.min(Date.now() - since, FRESH_FOR);
-    await cache.prefetchQuery({ queryKey, queryFn, staleTime });
+    // A screen in view fetches for itself, and may hold more pages than are kept here.
+    const shown = cache.getQueryCache().find({ queryKey, type: 'active' });
+    if (shown) await shown.promise?.catch(() => {});
+    else await cache.prefetchQuery({ queryKey, queryFn, staleTime });
     return rowsOfPages(cache.getQueryData(queryKey)?.pages ?? []);
   }
+  // Not by `since`, which Home's own news moves.
+  await keep(HOME, asRecord, FRESH_FOR);
   await keep(['/notifications', {}], asList);
-  const leases = await keep(['/leases', TENANT], asList);
+  const leases = await keep(LEASES, asList);
+  forgetLostLeases(cache);
   const requests = await keep(['/requests', TENANT], asList);
   for (const { id } of leases) await keep(['/installments', { ...TENANT, leaseId: id }], asRecord);
   await keep(['/installments', { ...TENANT, payable: true }], asList);
+  await keep(['/installments', { ...TENANT, overdue: true }], asList);
   await keep(['/confirmations', TENANT], asList);
   for (const { id, status, updatedAt } of requests) {
     const queryKey = [`/requests/${id}/comments`, TENANT];
@@ -45,7 +67,7 @@ export function useTenantSync() {
   useEffect(() => {
     if (!online || restoring) return;
     let since = Date.now();
-    let home = cache.getQueryData(['/home', TENANT]);
+    let home = cache.getQueryData(HOME);
     let run, timer;
     function stop() {
       clearTimeout(timer);

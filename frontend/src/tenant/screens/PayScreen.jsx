@@ -47,7 +47,8 @@ export default function PayScreen() {
   const payable = usePayable();
   const past = usePayments();
   const paging = !payable.items || payable.hasNextPage ? payable : past;
-  const list = { ...paging, data: payable.data, items: rowsOf(payable, past) };
+  const showRows = (rows) => [payable, past].forEach((part) => part.showRows(rows));
+  const list = { ...paging, showRows, data: payable.data, items: rowsOf(payable, past) };
 
   function renderRow({ id, first, installment, payment }) {
     if (payment) return <PaymentRow payment={payment} />;

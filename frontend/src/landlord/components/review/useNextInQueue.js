@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { usePayments } from '../../../services/api/payments';
 
 /**
@@ -11,6 +11,9 @@ export function useNextInQueue({ id, q, decided, inQueue }) {
     (each) => each.id === id || (each.status === 'under_review' && !decided.includes(each.id)),
   );
   const following = waiting[waiting.findIndex((each) => each.id === id) + 1];
+
+  // Only its page is fetched again after a decision, however much of the queue is held.
+  useLayoutEffect(() => queue.showRows([following ?? { id }]));
 
   const { fetchNextPage } = queue;
   const needsMore = !following && queue.hasNextPage && !queue.isFetching && !queue.isError;
