@@ -4,48 +4,41 @@ import { fileURLToPath } from 'node:url';
 import { format, resolveConfig } from 'prettier';
 import * as z from 'zod';
 import { routes } from '../backend/src/routes/index.js';
+import { describeInput, describeReply, describeShapes } from './api-shapes.js';
 
 export const API_DOC = fileURLToPath(new URL('../docs/api.md', import.meta.url));
 
 const HEADING = '## Routes';
 const ACCESS = { public: ' Needs no sign-in.', session: ' Needs no profile.' };
 
+const LINE_LENGTH = 92;
+
 const code = (text) => `\`${text}\``;
+// No line starts with a number, which Markdown could take for a list.
+const linesOf = (text) => text.match(new RegExp(`\\S.{0,${LINE_LENGTH}}(?= \\D|$)|\\S+`, 'g'));
 
-function fieldsOf({ properties, required = [] }) {
-  const fields = Object.entries(properties).map(([name, field]) => {
-    const shape = shapeOf(field);
-    return `${name}${required.includes(name) ? '' : '?'}${shape && `: ${shape}`}`;
-  });
-  return `{${fields.join(', ')}}`;
+/** Breaks between fields, each line in code marks of its own. */
+function item(label, shape, indent) {
+  const lines = [''];
+  for (const field of shape.split(/(?<=,) /)) {
+    const used = (lines.length === 1 ? label.length : 0) + lines.at(-1).length;
+    if (lines.at(-1) && used + field.length > LINE_LENGTH) lines.push('');
+    lines.push(`${lines.pop()} ${field}`.trim());
+  }
+  return `${indent}- ${label} ${lines.map(code).join(`\n${indent}  `)}`;
 }
-
-/** Empty for a plain value, whose name says enough. */
-function shapeOf(schema) {
-  const choices = schema.anyOf ?? schema.oneOf;
-  if (choices) return choices.map(shapeOf).filter(Boolean).join(' or ');
-  if (schema.properties) return fieldsOf(schema);
-  if (schema.items) return `[${shapeOf(schema.items) || '…'}]`;
-  return (schema.enum ?? [schema.const]).join('|');
-}
-
-const describe = (schema, io) => shapeOf(z.toJSONSchema(schema, { io, unrepresentable: 'any' }));
 
 function sectionOf(route) {
   const { method, url, summary, access, query, body, reply, download, status = 200 } = route;
-  const first = routes.find((other) => other.reply === reply);
+  const title = `**${code(`${method} ${url}`)}** ${summary}.${ACCESS[access] ?? ''}`;
   const lines = [
-    query && `Query: ${code(describe(query, 'input'))}`,
-    body && `Body: ${code(describe(body, 'input'))}`,
-    download && 'Reply 200: the file',
-    !download && !reply && 'Reply 204',
-    reply && first === route && `Reply ${status}: ${code(describe(reply, 'output'))}`,
-    reply && first !== route && `Reply ${status}: as for ${code(`${first.method} ${first.url}`)}`,
+    `- ${linesOf(title).join('\n  ')}`,
+    query && item('Query:', describeInput(query), '  '),
+    body && item('Body:', describeInput(body), '  '),
+    reply && item(`Reply ${status}:`, describeReply(reply), '  '),
+    !reply && `  - Reply ${download ? '200: the file' : '204'}`,
   ];
-  return [
-    `- **${code(`${method} ${url}`)}** ${summary}.${ACCESS[access] ?? ''}`,
-    ...lines.filter(Boolean).map((line) => `  - ${line}`),
-  ].join('\n');
+  return lines.filter(Boolean).join('\n');
 }
 
 export async function freshApiDoc() {
@@ -54,8 +47,12 @@ export async function freshApiDoc() {
     const sections = routes.filter((route) => route.tag === tag).map(sectionOf);
     return `### ${tag[0].toUpperCase()}${tag.slice(1)}\n\n${sections.join('\n')}`;
   });
+  const shapes = describeShapes().map(([name, shape]) => item(`**${name}**`, shape, ''));
   const options = { ...(await resolveConfig(API_DOC)), filepath: API_DOC };
-  return format([conventions, HEADING, ...groups].join('\n\n'), options);
+  return format(
+    [conventions, HEADING, ...groups, '## Shapes', shapes.join('\n')].join('\n\n'),
+    options,
+  );
 }
 
 if (realpathSync(process.argv[1]) === fileURLToPath(import.meta.url)) {

@@ -7,7 +7,7 @@ import { isUpright, makePdf, makePhoto, PDF_PAGE_COLOURS } from './support/sampl
 import { startServer } from './support/server.js';
 import { newTenancy } from './support/tenancy.js';
 
-const server = await startServer();
+const server = await startServer({ env: { LOG_LEVEL: 'silent' } });
 after(server.close);
 const owner = await signUp(server, 'tenant');
 
@@ -57,6 +57,15 @@ test('a picture, even one already drawn, is only for those who may read its file
     assertRefused(await clientFor(server).call('GET', address), 401, 'no_session');
   }
   assert.equal((await tenant.call('GET', `/files/${receiptPath}?size=9000`)).status, 422);
+});
+
+test('a file whose bytes are gone is called lost, and only to those who may read it', async () => {
+  const path = await owner.upload();
+  await server.parts.files.remove(path);
+  for (const address of [`/files/${path}`, `/files/${path}?size=thumb`]) {
+    assertRefused(await owner.call('GET', address), 404, 'file_lost');
+    assertRefused(await (await signUp(server, 'tenant')).call('GET', address), 404, 'not_found');
+  }
 });
 
 test('a picture is drawn once, and goes with its file', async (t) => {

@@ -11,6 +11,11 @@ async function flushFolder(folder) {
   await handle.sync().finally(() => handle.close());
 }
 
+/** A record can outlive its bytes, as after a restore that had to leave them out. */
+function markLost(error) {
+  throw Object.assign(error, { isLostFile: error.code === 'ENOENT' });
+}
+
 export async function folderStore(folder) {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const remove = (path) => rm(join(folder, path), { force: true });
@@ -25,10 +30,10 @@ export async function folderStore(folder) {
         throw error;
       }
     },
-    read: (path) => readFile(join(folder, path)),
+    read: (path) => readFile(join(folder, path)).catch(markLost),
     /** `{bytes, size}` for a reply. They are a stream, so that a slow reader holds no memory. */
     async download(path) {
-      const { size } = await stat(join(folder, path));
+      const { size } = await stat(join(folder, path)).catch(markLost);
       return { bytes: createReadStream(join(folder, path)), size };
     },
     remove,

@@ -3,6 +3,7 @@ export const errors = {
     'لم يعد الملف المرفوع موجودًا. أرفقه من جديد.',
     'The uploaded file is no longer there. Attach it again.',
   ],
+  file_lost: ['هذا الملف مفقود من الخادم.', 'This file is missing from the server.'],
   file_not_pdf: ['يجب أن يكون الملف بصيغة PDF.', 'The file must be a PDF.'],
   file_not_photo: ['يجب أن يكون الملف صورة.', 'The file must be a photo.'],
   file_empty: ['الملف فارغ. اختر ملفًا آخر.', 'The file is empty. Choose another.'],
