@@ -63,8 +63,8 @@ const SHAPES = [
   ['Parties', asJson(z.object(parties), 'output')],
 ];
 
-const sizeOf = ({ properties }) => Object.keys(properties).length;
-const LARGEST_FIRST = SHAPES.toSorted(([, first], [, second]) => sizeOf(second) - sizeOf(first));
+const lengthOf = ([, shape]) => JSON.stringify(shape).length;
+const LARGEST_FIRST = SHAPES.toSorted((first, second) => lengthOf(second) - lengthOf(first));
 
 const fieldsOf = ({ properties, required = [] }, shapes) =>
   Object.entries(properties).map(([name, field]) => {
@@ -82,7 +82,7 @@ function objectOf(schema, shapes) {
     names.push(name);
     for (const field of Object.keys(shape.properties)) delete rest.properties[field];
   }
-  if (names.length === 1 && sizeOf(rest) === 0) return names[0];
+  if (names.length === 1 && Object.keys(rest.properties).length === 0) return names[0];
   return `{${[...names.map((name) => `...${name}`), ...fieldsOf(rest, shapes)].join(', ')}}`;
 }
 

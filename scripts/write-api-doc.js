@@ -2,7 +2,6 @@
 import { readFileSync, realpathSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { format, resolveConfig } from 'prettier';
-import * as z from 'zod';
 import { routes } from '../backend/src/routes/index.js';
 import { describeInput, describeReply, describeShapes } from './api-shapes.js';
 
@@ -30,7 +29,8 @@ function item(label, shape, indent) {
 
 function sectionOf(route) {
   const { method, url, summary, access, query, body, reply, download, status = 200 } = route;
-  const title = `**${code(`${method} ${url}`)}** ${summary}.${ACCESS[access] ?? ''}`;
+  const keyless = route.upload || route.keyless ? ' Takes no key.' : '';
+  const title = `**${code(`${method} ${url}`)}** ${summary}.${ACCESS[access] ?? ''}${keyless}`;
   const lines = [
     `- ${linesOf(title).join('\n  ')}`,
     query && item('Query:', describeInput(query), '  '),
