@@ -31,7 +31,7 @@ export async function paintedColour(page, number, x, y) {
   );
 }
 
-/** Opens the viewer directly. Screens have no addresses, so this borrows the navigator from React. */
+/** Opens the viewer directly. It has no address, so this borrows the navigator from React. */
 export async function openViewer(page, params) {
   await page
     .getByRole('heading')

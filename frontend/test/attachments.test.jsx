@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Image, Linking } from 'react-native';
 import { limits } from 'rental-lease-management/rules/limits';
+import { t } from '../src/locales';
 import { markUploaded } from '../src/services/files/attachments';
 import { draftFolder } from '../src/services/files/disk';
 import { signOut } from '../src/services/api/sessions';
@@ -9,7 +10,6 @@ import { requireInNode } from './native/nodeModules';
 import {
   goOnline,
   goTo,
-  loseReply,
   loseRequest,
   openApp,
   press,
@@ -17,6 +17,7 @@ import {
   restartApp,
   seed,
   storedText,
+  type,
 } from './support/app';
 import {
   attachFile,
@@ -27,64 +28,46 @@ import {
   makePhoto,
 } from './support/phoneFiles';
 
-// A form with one field stands in for a screen, over whichever real route the test names.
-const mockForm = { onDone: jest.fn() };
-jest.mock('../src/tenant/screens/NewRequestScreen', () => {
-  const { looseObject } = require('zod');
-  const { FormScreen, useServerForm } = require('../src/components');
-  const { AttachmentField } = require('../src/components/attachments');
-  return function SampleForm() {
-    const form = useServerForm({
-      draft: 'sample',
-      schema: looseObject({}),
-      ...mockForm.options,
-      onDone: mockForm.onDone,
-    });
-    return (
-      <FormScreen title="Sample" form={form} submit={{ title: 'Send' }}>
-        <AttachmentField form={form} label="Attachment" {...mockForm.field} />
-      </FormScreen>
-    );
-  };
-});
+const SEND = 'Send for review';
 
 let tenancy;
 
-async function openForm(field, options) {
-  Object.assign(mockForm, { field, options });
+const goToReceiptForm = () => goTo('ConfirmPayment', { id: tenancy.installments[0].id });
+
+async function openReceiptForm() {
+  await openApp(tenancy.tenant, { language: 'en' });
+  await goToReceiptForm();
+}
+
+async function openOfferForm() {
+  await openApp(tenancy.landlord, { language: 'en' });
+  await goTo('OfferEditor', { unitId: tenancy.unit.id });
+}
+
+async function openPhotosForm() {
   await openApp(tenancy.tenant, { language: 'en' });
   await goTo('NewRequest');
+  await press('Plumbing', 'radio');
+  await type(t('requests.description'), 'The kitchen tap drips.');
 }
 
-function openReceiptForm(receiptPath = null, kind = 'receipt') {
-  const [{ id, dueDate }] = tenancy.installments;
-  const defaults = {
-    installmentId: id,
-    amount: '15000',
-    paidOn: dueDate,
-    method: 'cash',
-    receiptPath,
-  };
-  return openForm({ name: 'receiptPath', kind }, { url: '/confirmations', defaults });
-}
+const payments = async () => (await tenancy.tenant.api.get('/confirmations')).items;
 
-function openPhotosForm() {
-  const defaults = {
-    unitId: tenancy.unit.id,
-    category: 'ac',
-    priority: 'low',
-    description: 'The air conditioner drips.',
-    photoPaths: [],
-  };
-  return openForm({ name: 'photoPaths', kind: 'photos' }, { url: '/requests', defaults });
-}
-
-async function send(title = 'Send') {
+/** Sends the receipt's form, and gives the payment that it made. */
+async function send(title = SEND) {
   await press(title);
-  await waitFor(() => expect(mockForm.onDone).toHaveBeenCalled());
-  return mockForm.onDone.mock.calls[0][0];
+  await screen.findByText(t('payments.awaiting.tenant'));
+  return (await payments())[0];
 }
 
+async function sendPhotos() {
+  await press(t('requests.send'));
+  await screen.findByText(t('requests.timeline'));
+  const [{ id }] = (await tenancy.tenant.api.get('/requests')).items;
+  return (await tenancy.tenant.api.get(`/requests/${id}`)).photoPaths;
+}
+
+const draftFiles = () => filesOnPhone().filter((uri) => uri.includes('/attachments/'));
 const uploads = () => requests.filter((name) => name === 'POST /files').length;
 const download = (path) =>
   tenancy.landlord.api.get(`/files/${path}`, { responseType: 'arraybuffer' });
@@ -98,19 +81,18 @@ async function attachReceipt(bytes, options) {
 }
 
 beforeEach(async () => {
-  mockForm.onDone.mockClear();
   tenancy = await seed.tenancy();
 });
 
 describe('picking', () => {
-  test('a PDF arrives byte for byte, and leaves no copy on the phone', async () => {
+  test('a PDF arrives byte for byte, and its draft’s copy goes', async () => {
     const pdf = makePdf({ pages: 2 });
     await attachReceipt(pdf, { name: 'إيصال ١.pdf' });
     await screen.findByText(/إيصال ١\.pdf/);
     expect(filesOnPhone()).toEqual([expect.stringContaining('/document/attachments/')]);
     const { receiptPath } = await send();
     expect(pdf.equals(await download(receiptPath))).toBe(true);
-    await waitFor(() => expect(filesOnPhone()).toEqual([]));
+    await waitFor(() => expect(draftFiles()).toEqual([]));
   });
 
   test('a 12-megapixel photo from the camera goes up small and upright', async () => {
@@ -143,7 +125,7 @@ describe('picking', () => {
     ['receipt', /isn't supported/, () => Buffer.from('plain text')],
     ['pdf', /must be a PDF/, () => makePhoto()],
   ])('a %s field says at once that the file %s', async (kind, message, make) => {
-    await openReceiptForm(null, kind);
+    await (kind === 'pdf' ? openOfferForm() : openReceiptForm());
     await attachFile(await make(), { name: 'receipt.pdf' });
     await screen.findByText(message);
     expect([uploads(), filesOnPhone()]).toEqual([0, []]);
@@ -165,9 +147,7 @@ describe('picking', () => {
 
     const widthOf = async (path) =>
       (await requireInNode('sharp')(await download(path)).metadata()).width;
-    expect(await Promise.all((await send()).photoPaths.map(widthOf))).toEqual([
-      100, 300, 400, 500, 700,
-    ]);
+    expect(await Promise.all((await sendPhotos()).map(widthOf))).toEqual([100, 300, 400, 500, 700]);
   });
 
   test.each([
@@ -193,8 +173,8 @@ describe('picking', () => {
     [
       'starting over',
       async () => {
-        await restartApp({ stored: 'draft:sample' });
-        await goTo('NewRequest');
+        await restartApp({ stored: 'draft:payment' });
+        await goToReceiptForm();
         await press('Start over');
       },
     ],
@@ -220,26 +200,23 @@ describe('uploading', () => {
     await attachReceipt(makePdf());
     loseRequest('POST /files');
     loseRequest('POST /files');
-    await press('Send');
+    await press(SEND);
     await screen.findByText(/The upload failed/);
     expect(uploads()).toBe(2);
     await goOnline();
     expect((await send('Retry upload')).status).toBe('under_review');
   });
 
-  test('after a lost reply and a restart, neither the file nor the record is made twice', async () => {
+  test('a file that went up before a failure and a restart is not sent twice', async () => {
     await attachReceipt(makePdf());
-    loseReply('POST /confirmations');
-    await press('Send');
+    loseRequest('POST /confirmations');
+    await press(SEND);
     await screen.findByText(/Couldn’t reach the server/);
     await restartApp();
-    await goTo('NewRequest');
+    await goToReceiptForm();
     await attached();
-    const { id } = await send();
-    expect(uploads()).toBe(1);
-    expect((await tenancy.tenant.api.get('/confirmations')).items.map((item) => item.id)).toEqual([
-      id,
-    ]);
+    await send();
+    expect([uploads(), (await payments()).length]).toEqual([1, 1]);
   });
 
   test('an upload that the server no longer has is sent again by itself', async () => {
@@ -251,7 +228,7 @@ describe('uploading', () => {
 
   test('a file that the server refuses gets its cause beside the field, and no retry', async () => {
     await attachReceipt(makePdf({ password: 'secret' }));
-    await press('Send');
+    await press(SEND);
     await screen.findByText(/The PDF needs a password/);
     expect(uploads()).toBe(1);
     await attachFile(makePdf());
@@ -262,15 +239,28 @@ describe('uploading', () => {
   test('a file that is gone from the phone is asked for again', async () => {
     await attachReceipt(makePdf());
     draftFolder.wipe();
-    await press('Send');
+    await press(SEND);
     await screen.findByText(/no longer on this device/);
   });
 
-  test('a form can start from a file that is already on the server', async () => {
-    const path = await seed.upload(tenancy.tenant);
-    await openReceiptForm(path);
+  test('a photo that was just sent is shown without a download', async () => {
+    await attachReceipt(await makePhoto());
+    const { receiptPath } = await send();
+    await waitFor(() => {
+      const shown = screen.UNSAFE_queryAllByType(Image).map(({ props }) => props.source.uri);
+      expect(shown).toContainEqual(expect.stringContaining('/downloads/'));
+    });
+    expect(requests).not.toContain(`GET /files/${receiptPath}`);
+  });
+
+  test('a payment sent again keeps its file, which is on the server already', async () => {
+    const { id, receiptPath } = await seed.confirmation(tenancy.tenant, tenancy.installments[0]);
+    const rejection = { status: 'rejected', rejectReason: 'Wrong date' };
+    await tenancy.landlord.api.patch(`/confirmations/${id}`, rejection);
+    await openReceiptForm();
+    await press(t('payments.resubmit'));
     await attached();
-    expect((await send()).receiptPath).toBe(path);
+    expect(await send()).toMatchObject({ status: 'under_review', receiptPath });
     expect(uploads()).toBe(0);
   });
 });

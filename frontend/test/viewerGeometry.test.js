@@ -3,6 +3,7 @@ import {
   FITTED,
   fitScale,
   moveBy,
+  openingPose,
   toggleZoom,
   turnBy,
   zoomBy,
@@ -28,6 +29,13 @@ test('a double tap brings a long screenshot to the full width, and the next one 
   const pose = toggleZoom(screenshot, FITTED, { x: 0, y: 0 });
   expect(1080 * fitScale(screenshot, 0) * pose.zoom).toBeCloseTo(frame.width);
   expect(toggleZoom(screenshot, pose)).toEqual(FITTED);
+});
+
+test('a long screenshot opens as wide as the frame, from its top', () => {
+  const { zoom, y } = openingPose(screenshot);
+  const scale = fitScale(screenshot, 0) * zoom;
+  expect(1080 * scale).toBeCloseTo(frame.width);
+  expect(y - (6000 * scale) / 2).toBeCloseTo(-frame.height / 2);
 });
 
 test.each([1, -1, 3])('a photo turned %i quarters fits on its side', (quarters) => {

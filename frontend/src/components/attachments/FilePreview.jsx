@@ -32,6 +32,14 @@ function Picture({ url, label, fileName = label, onShown }) {
   const large = useFile({ url, size: 'page' });
   const { uri, aspectRatio, undecodable } = useMeasured(large.file ?? small.file);
 
+  const opening = {
+    title: t('files.open', { name: label }),
+    onPress: () => navigation.navigate('Viewer', { url, title: label, fileName }),
+  };
+
+  // The phone may show a page that the server can't draw, and can share it in any case.
+  if (large.error?.response?.status === 422)
+    return <Failure text={t('files.noPreview')} action={opening} />;
   if (large.error) return <Failure text={fileFailureText(large.error)} onRetry={large.retry} />;
   if (undecodable) return <Failure text={t('files.renderFailed')} onRetry={large.retry} />;
   if (!uri) return <Loading progress={large.progress} />;
@@ -41,9 +49,9 @@ function Picture({ url, label, fileName = label, onShown }) {
     <>
       <ScrollView nestedScrollEnabled contentContainerStyle={styles.previewContent}>
         <Touchable
-          label={t('files.open', { name: label })}
+          label={opening.title}
           aria-busy={!sharp}
-          onPress={() => navigation.navigate('Viewer', { url, title: label, fileName })}
+          onPress={opening.onPress}
           style={styles.previewContent}
         >
           <Image

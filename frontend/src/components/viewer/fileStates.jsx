@@ -20,7 +20,7 @@ export function Loading({ progress }) {
   );
 }
 
-export function Failure({ text, onRetry }) {
+export function Failure({ text, onRetry, action }) {
   return (
     <ScrollView contentContainerStyle={useViewerStyles().failure}>
       <EmptyState
@@ -28,7 +28,7 @@ export function Failure({ text, onRetry }) {
         tone="red"
         title={t('files.openFailed')}
         text={text}
-        action={{ title: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+        action={action ?? { title: t('common.retry'), icon: 'refresh', onPress: onRetry }}
       />
     </ScrollView>
   );
