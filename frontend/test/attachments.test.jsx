@@ -7,6 +7,7 @@ import { draftFolder } from '../src/services/files/disk';
 import { signOut } from '../src/services/api/sessions';
 import { bytesAt, user } from './native/media';
 import { requireInNode } from './native/nodeModules';
+import { failRequest } from './native/network';
 import {
   goOnline,
   goTo,
@@ -193,6 +194,13 @@ describe('uploading', () => {
     await attachReceipt(makePdf());
     loseRequest('POST /files');
     await send();
+    expect(uploads()).toBe(2);
+  });
+
+  test("the 503 of a server's lost worker is retried unasked", async () => {
+    await attachReceipt(makePdf());
+    failRequest('POST /files', 503, { code: 'worker_lost', message: 'Try again.' });
+    expect((await send()).status).toBe('under_review');
     expect(uploads()).toBe(2);
   });
 

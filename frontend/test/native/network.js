@@ -32,6 +32,9 @@ export const loseRequest = (name) => faults.push({ name, arrives: false });
 /** The next request of this name is carried out, but its reply is lost. */
 export const loseReply = (name) => faults.push({ name, arrives: true });
 
+/** The next request of this name gets this error in place of the server's reply. */
+export const failRequest = (name, status, data) => faults.push({ name, reply: { status, data } });
+
 /** Requests of this name are carried out, but get no reply until the returned function is called. */
 export function holdReply(name) {
   let release;
@@ -68,6 +71,8 @@ axios.defaults.adapter = async (config) => {
   const fault = faults.find((candidate) => candidate.name === name);
   if (connected && !fault) return overHttp(config).finally(() => holds.get(name));
   faults = faults.filter((other) => other !== fault);
+  if (fault?.reply)
+    throw new AxiosError('Failed', AxiosError.ERR_BAD_RESPONSE, config, null, fault.reply);
   if (fault?.arrives) await overHttp(config);
   throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 };
