@@ -1,12 +1,27 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { button, openTab } from './support/controls.js';
+import { makePhoto } from '../backend/test/support/sample-files.js';
+import { button, openTab, visit } from './support/controls.js';
+import { attachFile } from './support/files.js';
 import { expect, see, test } from './support/fixtures.js';
+import { AMOUNT, field, paymentsOf } from './support/payments.js';
 import { CODE } from './support/seed.js';
 
 const everythingKept = (page, area) =>
   page.evaluate((name) => JSON.stringify({ ...window[name] }), area);
+
+/** How many files the browser's own database holds. */
+const filesKept = (page) =>
+  page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((done) => (request.onsuccess = () => done(request.result)));
+    const [known] = await indexedDB.databases();
+    if (!known) return 0;
+    const database = await resultOf(indexedDB.open(known.name));
+    const [store] = database.objectStoreNames;
+    return resultOf(database.transaction(store).objectStore(store).count());
+  });
 
 const expectSignedIn = (page) => expect(page.getByRole('tab', { name: 'حسابي' })).toBeVisible();
 
@@ -49,55 +64,93 @@ async function rename(page, name) {
   await see(page, name);
 }
 
-test('the session and a draft outlive the browser', async ({
+const openPaymentForm = (page, { installments }) =>
+  visit(page, `tenant/installments/${installments[0].id}/confirm`);
+
+async function startPayment(page, tenancy, area = 'localStorage') {
+  await openPaymentForm(page, tenancy);
+  await field(page, AMOUNT).fill('5000');
+  await attachFile(page, await makePhoto());
+  await expect.poll(() => everythingKept(page, area)).toMatch(/receiptPath\W+local-/);
+}
+
+test('the session, the cache and a draft with its photo outlive the browser', async ({
   playwright,
   launchOptions,
   viewport,
   seed,
   server,
 }) => {
+  const tenancy = await seed.tenancy();
   const profile = await mkdtemp(join(tmpdir(), 'rental-lease-browser-'));
   async function inBrowser(work) {
     const options = { ...launchOptions, viewport };
     const context = await playwright.chromium.launchPersistentContext(profile, options);
-    await work(await newTab(context, server)).finally(() => context.close());
-  }
-  async function openForm(page) {
-    await openTab(page, 'حسابي');
-    await button(page, /بيانات السداد/)
-      .last()
-      .click();
+    await work(context).finally(() => context.close());
   }
   try {
-    await inBrowser(async (page) => {
-      await signIn(page, await seed.landlord());
-      await openForm(page);
-      await page.getByLabel('اسم صاحب الحساب').fill('مؤسسة النخيل');
-      await expect.poll(() => everythingKept(page, 'localStorage')).toContain('مؤسسة النخيل');
+    await inBrowser(async (context) => {
+      const page = await newTab(context, server);
+      await signIn(page, tenancy.tenant);
+      await expect.poll(() => everythingKept(page, 'localStorage')).toContain('/home');
+      await startPayment(page, tenancy);
     });
-    await inBrowser(async (page) => {
-      await openForm(page);
-      await expect(page.getByLabel('اسم صاحب الحساب')).toHaveValue('مؤسسة النخيل');
+    await inBrowser(async (context) => {
+      await context.route(`${server.url}/home?*`, () => {});
+      const page = await newTab(context, server);
+      await see(page, /15,000.00/);
+      await context.unrouteAll();
+      await openPaymentForm(page, tenancy);
+      await expect(field(page, AMOUNT)).toHaveValue(/^5,?000/);
+      await button(page, 'إرسال للمراجعة').click();
+      await see(page, 'بانتظار مراجعة المؤجر');
     });
   } finally {
     await rm(profile, { recursive: true, force: true });
   }
+  expect(await paymentsOf(tenancy.landlord)).toMatchObject([
+    { amount: '5000.00', receiptPath: expect.any(String) },
+  ]);
+});
+
+test("a sign-out takes a draft's photo out of the browser", async ({ openApp, seed }) => {
+  const tenancy = await seed.tenancy();
+  const page = await openApp(tenancy.tenant);
+  await startPayment(page, tenancy);
+  expect(await filesKept(page)).toBe(1);
+  await visit(page, 'tenant/profile');
+  await signOut(page);
+  await expect.poll(() => filesKept(page)).toBe(0);
 });
 
 test('on a shared device nothing outlives the tab', async ({ openApp, seed, server }) => {
-  const { tenant } = await seed.tenancy();
+  const tenancy = await seed.tenancy();
   const page = await openApp();
-  await signIn(page, tenant, { shared: true });
+  await signIn(page, tenancy.tenant, { shared: true });
   await expect.poll(() => everythingKept(page, 'sessionStorage')).toContain('/home');
-  await page.reload();
-  await expectSignedIn(page);
+  await startPayment(page, tenancy, 'sessionStorage');
 
   const next = await newTab(page.context(), server);
   await page.close();
   await expectSignedOut(next);
   expect(await everythingKept(next, 'localStorage')).not.toMatch(
-    new RegExp(`${tenant.user.id}|Token`),
+    new RegExp(`${tenancy.tenant.user.id}|Token`),
   );
+  expect(await filesKept(next)).toBe(0);
+});
+
+test('a page that slept through a sign-out is signed out when Back wakes it', async ({
+  openApp,
+  seed,
+}) => {
+  const page = await openApp();
+  await signIn(page, await seed.tenant());
+  // A driven browser keeps no page for Back, so this gives the page what a woken one gets.
+  await page.evaluate(() => {
+    for (const key of ['tokens', 'user']) localStorage.removeItem(key);
+    dispatchEvent(new PageTransitionEvent('pageshow', { persisted: true }));
+  });
+  await expectSignedOut(page);
 });
 
 test('a tab that 0.1.1 signed in stays signed in, and keeps to itself', async ({

@@ -34,6 +34,48 @@ test('the days before a reminder are checked and saved', async ({ openApp, seed 
   expect((await tenant.api.get('/me')).remindDaysBefore).toBe(0);
 });
 
+test('a double tap on Switch to Tenant switches once, and does nothing else', async ({
+  openApp,
+  seed,
+}) => {
+  const { tenant } = await seed.tenancy();
+  for (const gap of [120, 300]) {
+    const user = await tenant.api.patch('/me', { activeRole: 'landlord' });
+    const page = await openApp({ ...tenant, user });
+    const writes = [];
+    page.on(
+      'request',
+      (request) => request.method() !== 'GET' && writes.push(request.postDataJSON()),
+    );
+    await openTab(page, 'حسابي');
+    await button(page, /التبديل إلى المستأجر/).click();
+    await page.waitForTimeout(gap);
+    await page.mouse.down();
+    await page.mouse.up();
+    await expect(page).toHaveURL(/\/app\/tenant\//);
+    await expect.poll(async () => (await tenant.api.get('/me')).activeRole).toBe('tenant');
+    expect(writes).toEqual([{ activeRole: 'tenant' }]);
+  }
+});
+
+test('a toast does not outlive the sign-out', async ({ openApp, seed }) => {
+  const page = await openApp(await seed.tenant());
+  await openTab(page, 'حسابي');
+  // Long timers never fire, so the toast can't just have run out.
+  await page.evaluate(() => {
+    const start = window.setTimeout;
+    window.setTimeout = (run, delay, ...rest) => (delay >= 2000 ? 0 : start(run, delay, ...rest));
+  });
+  await button(page, 'تعديل الاسم').click();
+  await page.getByLabel('الاسم الكامل').fill('سارة الغامدي');
+  await button(page, 'حفظ').click();
+  await button(page, /تسجيل الخروج/).click();
+  await expect(page.getByText('تم الحفظ').first()).toBeAttached();
+  await button(page.getByRole('dialog'), 'تسجيل الخروج').click();
+  await expect(page.getByLabel('رقم الجوال')).toBeVisible();
+  await expect(page.getByText('تم الحفظ')).toHaveCount(0);
+});
+
 test('Delete account is blocked by an active lease, and then done', async ({ openApp, seed }) => {
   const { landlord, tenant, lease } = await seed.tenancy();
   const page = await openApp(landlord);

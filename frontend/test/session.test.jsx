@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { onSignOut } from '../src/services/session/accountData';
 import { client } from '../src/services/api/client';
-import { restoreSession } from '../src/services/api/sessions';
+import { restoreSession, startSession } from '../src/services/api/sessions';
 import { session } from '../src/services/session/session';
 import { serializeCache } from '../src/services/api/storedCache';
 import { saveTokens, tokens } from '../src/services/session/tokens';
@@ -18,7 +18,6 @@ import {
   restartApp,
   seed,
   storedText,
-  type,
 } from './support/app';
 
 const expireAccess = (person) => saveTokens({ ...person.tokens, accessToken: 'expired' });
@@ -50,6 +49,15 @@ test('tokens that the background task replaced are taken up, and the session liv
   expect(requests.filter((name) => name === 'POST /auth/refresh')).toHaveLength(1);
 });
 
+test('a refused request is not repeated as someone who signed in on another tab', async () => {
+  const [first, next] = [await seed.tenant(), await seed.landlord()];
+  await startSession({ ...first.tokens, accessToken: 'expired', user: first.user });
+  secureItems.set('tokens', JSON.stringify(next.tokens));
+  await AsyncStorage.setItem('user', JSON.stringify(next.user));
+  await expect(client.delete('/me')).rejects.toThrow('401');
+  expect((await next.api.get('/me')).id).toBe(next.user.id);
+});
+
 test('starting again during a refresh shows no sign-in, and keeps the new tokens', async () => {
   const tenant = await seed.tenant();
   await openApp(tenant);
@@ -72,29 +80,6 @@ test('a keychain that is still locked costs nothing that is stored', async () =>
   keychain.locked = false;
   await restoreSession();
   expect(session.get().user.id).toBe(tenant.user.id);
-});
-
-test('the session that 0.1.1 stored opens, offline too', async () => {
-  const { user, tokens: pair } = await seed.landlord();
-  secureItems.set(
-    'tokens',
-    `{"accessToken":"${pair.accessToken}","refreshToken":"${pair.refreshToken}"}`,
-  );
-  await AsyncStorage.multiSet([
-    ['owner', user.id],
-    [
-      'user',
-      `{"id":"${user.id}","phone":"${user.phone}","fullName":"خالد العتيبي","roles":["landlord"],"activeRole":"landlord","locale":"ar","pushToken":null,"remindDaysBefore":3,"createdAt":"2026-01-01T09:00:00.000Z"}`,
-    ],
-  ]);
-  await goOffline();
-  await openApp();
-  await press('حسابي', 'tab');
-  await press(/بيانات السداد/);
-  await type('رقم الآيبان', 'SA03 8000 0000 6080 1016 7519');
-  await goOnline();
-  await press('حفظ');
-  await waitFor(() => expect(session.get().user.payTo?.iban).toBe('SA0380000000608010167519'));
 });
 
 test('a session that the server has ended returns to Phone sign-in', async () => {

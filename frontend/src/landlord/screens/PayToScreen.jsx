@@ -34,7 +34,9 @@ export default function PayToScreen({ navigation }) {
     draft: 'payTo',
   });
   const [iban, contactPhone] = form.watch(['iban', 'contactPhone']);
-  const replacesIban = Boolean(user.payTo?.iban) && readIban(iban).iban !== user.payTo.iban;
+  const typed = iban.trim() ? readIban(iban) : {};
+  const replacesIban =
+    Boolean(user.payTo?.iban) && !typed.problem && typed.iban !== user.payTo.iban;
   const takeMyNumber = () =>
     form.setValue('contactPhone', localPhone(user.phone), { shouldDirty: true });
 

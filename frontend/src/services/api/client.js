@@ -3,7 +3,7 @@ import { serverUrl } from '../../config/server';
 import { currentLocale, t } from '../../locales';
 import { online } from './connection';
 import { tellOtherTabs } from '../session/otherTabs';
-import { forgetSessionEverywhere, session } from '../session/session';
+import { forgetSessionEverywhere, readStoredUser, session } from '../session/session';
 import { loadTokens, replaceTokens, tokens } from '../session/tokens';
 
 /** The app's one HTTP client. Pass `anonymous: true` to send a request without the session. */
@@ -65,8 +65,8 @@ client.interceptors.request.use((request) => {
 });
 
 // What one account asked for is never sent again with the tokens of the next to sign in.
-const isSignedIn = ({ senderId }) =>
-  Boolean(tokens.get()) && (!senderId || senderId === session.get().user?.id);
+const isSignedIn = ({ senderId }, user = session.get().user) =>
+  Boolean(tokens.get()) && (!senderId || senderId === user?.id);
 
 client.interceptors.response.use(
   (response) => {
@@ -88,7 +88,8 @@ client.interceptors.response.use(
     }
     // A 401 that arrives after another request's refresh needs only the new token.
     const repeated = request.headers.get('Authorization') === bearer() && (await renewOnce());
-    if (!isSignedIn(request)) throw error;
+    // The tokens may now be another tab's, whose sign-in this one has yet to hear of.
+    if (!isSignedIn(request, await readStoredUser())) throw error;
     return client.request({ ...request, repeated });
   },
 );

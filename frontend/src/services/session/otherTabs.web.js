@@ -7,4 +7,6 @@ export const tellOtherTabs = (message) => channel.postMessage(message);
 export function listenToOtherTabs(listener) {
   channel.addEventListener('message', ({ data }) => listener(data));
   window.addEventListener('storage', ({ key }) => listener({ event: 'stored', key }));
+  // A page that Back brings out of the browser's memory has heard nothing, not even a sign-out.
+  window.addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
 }
