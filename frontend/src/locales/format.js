@@ -17,7 +17,7 @@ import { useStore } from '../utils/store';
 let uses24Hours;
 // The user may be coming back from the system's settings.
 AppState.addEventListener('change', () => (uses24Hours = undefined));
-const clock = () => ({ hours24: (uses24Hours ??= Boolean(getCalendars()[0]?.uses24hourClock)) });
+const clock = () => ({ hours24: (uses24Hours ??= Boolean(getCalendars()?.[0]?.uses24hourClock)) });
 
 const formatIn = (language) => ({
   money: (decimal) => formatMoney(decimal, language),
