@@ -12,7 +12,7 @@ async function openSchedule(openApp, person, lease, options) {
 test('a refund is recorded once, shown to the tenant, and reversed', async ({ openApp, seed }) => {
   const { landlord, tenant, lease, totalsOf } = await overpaidTenancy(seed);
   const page = await openSchedule(openApp, landlord, lease);
-  await button(page, 'ردّ الرصيد').click();
+  await button(page, 'تسجيل استرداد').click();
   await page.getByLabel('المبلغ').fill('10000.01');
   await button(page, 'تسجيل الاسترداد').click();
   await see(page, /أكبر من الرصيد الدائن/);
@@ -33,7 +33,7 @@ test('a refund is recorded once, shown to the tenant, and reversed', async ({ op
 
   const tenants = await openSchedule(openApp, tenant, lease);
   await button(tenants, /استرداد رصيد/).click();
-  await expect(button(tenants, /ردّ الرصيد|إلغاء الاسترداد/)).toHaveCount(0);
+  await expect(button(tenants, /تسجيل استرداد|إلغاء الاسترداد/)).toHaveCount(0);
   await button(tenants, 'عرض سند الصرف').click();
   await see(tenants, /PV-000001/);
 
@@ -53,7 +53,7 @@ test('credit that rests on an unreviewed payment says so before it is refunded',
   await seed.confirmation(landlord, installments[0], { amount: '59000', receiptPath: '' });
   await seed.confirmation(tenant, installments[3]);
   const page = await openSchedule(openApp, landlord, lease);
-  await button(page, 'ردّ الرصيد').click();
+  await button(page, 'تسجيل استرداد').click();
   await see(page, /على هذا العقد سداد قيد المراجعة/);
 });
 

@@ -95,7 +95,7 @@ test("a landlord's Home takes two requests, and each figure opens its rows", asy
   await button(page, /يستحق خلال 30 يومًا.*5,000\.00/).click();
   await expect(rows(page)).toHaveText([/الدفعة 12/]);
   await back(page);
-  await button(page, /عقود تنتهي خلال 60 يومًا.*1/).click();
+  await button(page, /العقود التي تنتهي خلال 60 يومًا.*1/).click();
   await expect(button(page, /شقة 12/)).toHaveCount(1);
   await back(page);
   await button(page, /صيانة \(سباكة\)/).click();

@@ -172,7 +172,7 @@ test('notice is given for a later day, and taken back', async ({ openApp, seed }
   await fillIn(page, { 'تاريخ الإنهاء': addDays(todayInRiyadh(), 30) });
   await see(page, 'يبقى العقد قائمًا');
   await button(page, 'إنهاء العقد').click();
-  await see(page, 'تحدّد موعد إنهائه');
+  await see(page, 'حُدّد موعد إنهائه');
   await see(page, '30 يومًا');
 
   await button(page, 'تعديل الإنهاء').click();

@@ -60,7 +60,7 @@ test('a surplus covers later installments, and a reversal reopens them', async (
   seed,
 }) => {
   const { tenant, landlord, lease } = await seed.tenancy();
-  const covers = /تُسدَّد أيضًا الدفعة 2 بالكامل.\s+يُحتسب 1,000.00\sر.س من الدفعة 3/;
+  const covers = /تُسدَّد أيضًا الدفعة 2 بالكامل.\s+يُحتسب 1,000.00\sر.س على الدفعة 3/;
   const page = await openApp(tenant);
   await fillConfirmation(page, { amount: '65000' });
   await see(page, /تُسدَّد أيضًا الدفعات من 2 إلى 4 بالكامل.\s+يبقى 5,000.00\sر.س رصيدًا لك/);

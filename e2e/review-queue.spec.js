@@ -82,7 +82,7 @@ test('approving from a lease returns there', async ({ openApp, seed }) => {
   await button(page, /^الدفعة 1 /).click();
   await button(page, 'مراجعة الإيصال').click();
   await approve(page);
-  await see(page, 'سُددت من');
+  await see(page, 'السداد المحتسب عليها');
   expect(await statusesOf(landlord)).toEqual(['approved', 'under_review']);
 });
 

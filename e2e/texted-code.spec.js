@@ -67,7 +67,7 @@ test('after five wrong codes, Send counts down the wait and asks for no code', a
     await expect(button(page, 'تحقق')).toHaveAttribute('aria-busy', 'false');
   }
   await firstBox(page).fill(wrong);
-  await see(page, /استنفدت المحاولات/);
+  await see(page, /انتهت المحاولات/);
   await button(page, 'إرسال الرمز').click();
   await expect(button(page, /^إرسال الرمز بعد .[01]:\d\d/)).toBeDisabled();
   await expect(firstBox(page)).toHaveCount(0);

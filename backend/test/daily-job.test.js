@@ -52,7 +52,7 @@ test("a reminder follows the tenant's days before, quotes the balance and opens 
   await a.record(1, '5000', { shortfall: 'keep' });
   await runOn('2025-03-25');
   const [reminder] = await reminders();
-  assert.match(reminder.body, /^SAR\s10,000\.00 for .* is due on 1 Apr 2025\.$/);
+  assert.match(reminder.body, /^SAR\s10,000\.00 for .*\. Due date: 1 Apr 2025\.$/);
   assert.deepEqual([reminder.targetType, reminder.targetId], ['installment', a.installments[0].id]);
 });
 

@@ -45,6 +45,6 @@ test("a statement in the tenant's favour says so, with no minus sign", async () 
   await openApp(tenant, { language: 'en' });
   await goTo('Statement', { leaseId: lease.id });
   await screen.findByText('In your favour');
-  expect(screen.getByText(/^Ahead SAR\s55,000\.00$/)).toBeTruthy();
+  expect(screen.getByText(/^Credit SAR\s55,000\.00$/)).toBeTruthy();
   expect(screen.queryByText(/-55/)).toBeNull();
 });

@@ -22,13 +22,26 @@ test('both languages have the same texts, with the same slots', () => {
   expect(slots(english)).toEqual(slots(arabic));
 });
 
+const FEATURE = `(?:${Object.keys(features).join('|')})`;
+const named = findInSources(new RegExp(`['"](${FEATURE}\\.[\\w.]+)['"]`, 'g'));
+
 test('every key that the code names exists', () => {
-  const used = findInSources(
-    new RegExp(`'((?:${Object.keys(features).join('|')})\\.[\\w.]+)'`, 'g'),
-  );
   const called = findInSources(/\bt\(\s*'([^']+)'/g);
   expect(called).toContain('common.retry');
-  expect([...used, ...called].filter((key) => !arabic.has(key))).toEqual([]);
+  expect([...named, ...called].filter((key) => !arabic.has(key))).toEqual([]);
+});
+
+test('every text is used', () => {
+  const templates = findInSources(new RegExp(`\`(${FEATURE}\\.[^\`]+)\``, 'g')).map(
+    (template) => new RegExp(`^${template.replace(/\$\{.+?\}/g, '(\\w+)')}$`),
+  );
+  const words = new Set(findInSources(/(\w+)/g));
+  // A template reaches all of a group. Outside one, some source must also hold the word that it takes.
+  function isBuilt(key) {
+    const parts = templates.flatMap((template) => key.match(template)?.[1] ?? []);
+    return parts.some((part) => key.split('.').length > 2 || words.has(part));
+  }
+  expect([...arabic.keys()].filter((key) => !named.includes(key) && !isBuilt(key))).toEqual([]);
 });
 
 test('every Arabic count has its six forms', () => {

@@ -73,7 +73,7 @@ export function Sheet({ visible, title, onClose, onDismiss, footer, tall, childr
 /** Asks before an action. Its button needs the server, unless the action is `local`. */
 export function ConfirmDialog(props) {
   const { text, confirmTitle, onConfirm, danger, busy, local, children, ...rest } = props;
-  const { cancelTitle = t('common.cancel'), ...sheet } = rest;
+  const { cancelTitle = t('common.goBack'), ...sheet } = rest;
   const Confirm = local ? CommitButton : SubmitButton;
   const buttons = (
     <Row gap={12} align="stretch">

@@ -40,7 +40,7 @@ export const ar = {
   outlook: 'نظرة عامة',
   collected: 'المحصّل هذا الشهر',
   dueSoon: 'يستحق خلال 30 يومًا',
-  endingSoon: 'عقود تنتهي خلال 60 يومًا',
+  endingSoon: 'العقود التي تنتهي خلال 60 يومًا',
   activity: 'آخر النشاطات',
   payment: 'سداد',
   request: 'صيانة (%{category})',

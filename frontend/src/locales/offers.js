@@ -104,7 +104,7 @@ export const en = {
   createdOn: 'Created',
   term: '%{duration} · %{frequency} payments',
   startDate: 'Start date',
-  startDateHint: 'With it, the payments have dates.',
+  startDateHint: 'With it, the installments have dates.',
   noStartDate: 'No start date',
   endDate: 'End date',
   deposit: 'Deposit',
@@ -126,7 +126,7 @@ export const en = {
   wasValidUntil: 'Was valid until %{date}',
   leased: 'A lease was made from it',
   datePassed: 'This date has passed. The offer will be saved as expired, and can’t be marked sent.',
-  payments: 'Payments',
+  payments: 'Installments',
   document: 'Offer document',
   sources: {
     drawn: 'Generated',

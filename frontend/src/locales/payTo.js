@@ -8,7 +8,7 @@ export const ar = {
   copyIban: 'نسخ رقم الآيبان',
   copyName: 'نسخ اسم صاحب الحساب',
   copyAmount: 'نسخ المبلغ',
-  changedOn: 'تغيّر رقم الآيبان في %{date}، فتأكد منه.',
+  changedOn: 'تغيّر رقم الآيبان في %{date}. تأكد من صحته.',
   checkContract: 'طابق هذه البيانات مع عقدك قبل السداد.',
   add: 'إضافة',
   addDetails: 'إضافة بيانات السداد',
@@ -18,7 +18,7 @@ export const ar = {
   accountNameHint: 'كما هو مسجّل في البنك.',
   contactHint: 'يظهر لمستأجريك وفي عروض الإيجار.',
   useMyNumber: 'استخدام رقم جوالي',
-  noteHint: 'مثل: اكتب رقم الشقة في وصف الحوالة.',
+  noteHint: 'مثال: اكتب رقم الشقة في وصف الحوالة.',
   tenantsAreTold: 'سنُبلغ بتغيير رقم الآيبان كل مستأجر بقيت عليه دفعات.',
 };
 
@@ -42,6 +42,6 @@ export const en = {
   accountNameHint: 'As the bank has it.',
   contactHint: 'Shown to your tenants, and on your offers.',
   useMyNumber: 'Use my mobile number',
-  noteHint: 'Such as: put your apartment’s number on the transfer.',
+  noteHint: 'For example: put your apartment’s number on the transfer.',
   tenantsAreTold: 'Every tenant with something left to pay will be told that the IBAN changed.',
 };

@@ -85,7 +85,8 @@ export const en = {
   send: 'Send request',
   sent: 'Your request was sent to the landlord',
   timeline: 'Progress',
-  reopenHint: 'If the fault remains, you can reopen the request within %{days} of the repair.',
+  reopenHint:
+    'If the fault remains, you can reopen the request within %{days} of its being resolved.',
   confirm: 'Confirm',
   confirmCancel: 'Yes, cancel it',
   moved: 'Request updated',
@@ -100,14 +101,17 @@ export const en = {
     open: 'Request sent',
     reopened: 'Request reopened',
     in_progress: 'Work started',
-    resolved: 'Repair finished',
+    resolved: 'Work finished',
     closed: 'Request closed',
     cancelled: 'Request cancelled',
   },
   moves: {
     in_progress: { title: 'Start work', text: 'We will tell the tenant that work has started.' },
     resolved: { title: 'Mark resolved', text: 'The tenant can then close or reopen the request.' },
-    closed: { title: 'Close request', text: 'You confirm the repair. This can’t be undone.' },
+    closed: {
+      title: 'Close request',
+      text: 'You confirm that the fault is fixed. This can’t be undone.',
+    },
     open: { title: 'Reopen', text: 'We will tell the landlord that the fault remains.' },
     cancelled: {
       title: 'Cancel request',

@@ -20,7 +20,7 @@ export const ar = {
   rentedUntil: '%{tenant} حتى %{date}',
   rentedFrom: '%{tenant} من %{date}',
   name: 'اسم الوحدة',
-  nameHint: 'مثل: شقة 12',
+  nameHint: 'مثال: شقة 12',
   building: 'اسم المبنى',
   city: 'المدينة',
   type: 'نوع الوحدة',

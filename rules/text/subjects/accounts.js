@@ -9,14 +9,14 @@ export const errors = {
     'That code is no longer valid. Ask for a new one.',
   ],
   no_session: ['انتهت الجلسة. سجّل الدخول من جديد.', 'Your session has ended. Sign in again.'],
-  profile_needed: ['أكمل ملفك الشخصي أولًا.', 'Set up your profile first.'],
-  profile_exists: ['لديك ملف شخصي بالفعل.', 'You already have a profile.'],
+  profile_needed: ['أكمل بياناتك أولًا.', 'Set up your profile first.'],
+  profile_exists: ['سبق إنشاء حسابك.', 'You already have a profile.'],
   landlord_role_needed: [
-    'أضف صفة المؤجر من صفحة حسابي أولًا.',
+    'أضف صفة المؤجر من «حسابي» أولًا.',
     'Add the landlord role in Profile first.',
   ],
   too_many_tries: [
-    'استنفدت المحاولات الخمس. اطلب رمزًا جديدًا.',
+    'انتهت المحاولات الخمس. اطلب رمزًا جديدًا.',
     'That was the fifth wrong try. Ask for a new code.',
   ],
   code_too_soon: [
@@ -81,7 +81,7 @@ export const notices = {
     kind: 'lease_update',
     title: ['تغيّر رقم الآيبان', 'The IBAN changed'],
     body: [
-      'غيّر مؤجر {unit} رقم الآيبان. تأكد منه قبل حوالتك القادمة.',
+      'غيّر مؤجر {unit} رقم الآيبان. تأكد من صحته قبل حوالتك القادمة.',
       'The landlord of {unit} changed their IBAN. Check it with them before your next transfer.',
     ],
   },

@@ -1,7 +1,7 @@
 export const errors = {
   number_automatic: [
     'هذه الصيغة محجوزة للترقيم التلقائي. اكتب رقمًا آخر أو اترك الحقل فارغًا.',
-    'This form is kept for automatic numbers. Type another, or leave it blank.',
+    'This format is reserved for automatic numbers. Type another, or leave it blank.',
   ],
   number_taken: [
     'لديك مستند من هذا النوع بالرقم نفسه.',
@@ -13,8 +13,8 @@ export const errors = {
     'This voucher belongs to an approved payment. Reverse the payment to void it.',
   ],
   document_of_refund: [
-    'صدر هذا السند عن استرداد، ويُلغى بإلغاء ذلك الاسترداد من كشف الحساب.',
-    'This voucher belongs to a refund. Reverse the refund in the statement to void it.',
+    'صدر هذا السند عن استرداد، ويُلغى بإلغاء ذلك الاسترداد من «الرصيد والضمان» في العقد.',
+    'This voucher belongs to a refund. To void it, reverse the refund under Credit and deposit on the lease.',
   ],
   range_backwards: ['تاريخ النهاية يسبق تاريخ البداية.', 'The last date comes before the first.'],
   export_too_large: [

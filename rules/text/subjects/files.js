@@ -35,10 +35,7 @@ export const errors = {
     'محتوى ملف PDF أثقل من أن يُفتح. احفظ نسخة أخف منه.',
     'The PDF is too heavy to open. Save a lighter copy of it.',
   ],
-  worker_lost: [
-    'تعذّر على الخادم تجهيز الملف. حاول مجددًا.',
-    "The server couldn't finish preparing the file. Try again.",
-  ],
+  worker_lost: ['تعذّر تجهيز الملف. حاول مجددًا.', "The file couldn't be prepared. Try again."],
   too_many_upload_bytes: [
     'بلغت الحد اليومي لحجم الملفات ({uploadMiBPerDay} ميغابايت). حاول غدًا.',
     "You have reached today's limit of {uploadMiBPerDay} MB of files. Try again tomorrow.",

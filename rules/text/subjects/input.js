@@ -33,7 +33,7 @@ export const errors = {
     'المبلغ أكبر من الحد الأقصى، 9,999,999,999.99.',
     'The amount is over the limit of 9,999,999,999.99.',
   ],
-  date_invalid: ['أدخل تاريخًا صحيحًا بصيغة YYYY-MM-DD.', 'Enter a real date as YYYY-MM-DD.'],
+  date_invalid: ['اختر تاريخًا صحيحًا.', 'Choose a valid date.'],
   date_range: [
     'أدخل تاريخًا ميلاديًا بين عامي {firstYear} و{lastYear}.',
     'Enter a Gregorian date between {firstYear} and {lastYear}.',

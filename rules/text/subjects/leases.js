@@ -75,7 +75,7 @@ export const errors = {
   ],
   installment_has_payment: [
     'لا يمكن تعديل دفعة عليها سداد معتمد أو قيد المراجعة، ولا حذفها: {seqs}.',
-    "What has an approved or waiting payment can't be changed or removed: {seqs}.",
+    "An installment with a payment that is approved or under review can't be changed or removed: {seqs}.",
   ],
   tenant_fixed: [
     'لا يمكن تغيير رقم المستأجر بعد اعتماد سداد منه. للمستأجر الجديد أنشئ عقدًا جديدًا.',

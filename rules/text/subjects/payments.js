@@ -23,7 +23,7 @@ export const errors = {
     'المبلغ أقل من المستحق. اختر إبقاء الفرق مستحقًا أو الإعفاء منه.',
     'The amount is short. Choose whether the rest stays due or is waived.',
   ],
-  write_off_note: ['اكتب سبب الإعفاء.', 'Say why the balance is written off.'],
+  write_off_note: ['اكتب سبب الإعفاء.', 'Say why the balance is waived.'],
   installment_pending_review: aboutInstallment(
     'لها سداد قيد المراجعة.',
     'already has a payment under review.',
@@ -134,7 +134,7 @@ export const notices = {
     ),
   ),
   payment_written_off: decision(
-    ['إعفاء من دفعة', 'Balance written off'],
+    ['إعفاء من المتبقي', 'Balance waived'],
     aboutPayment('أعفاك المؤجر من المتبقي: {for}.', 'The landlord waived what was left of {for}.'),
   ),
   payment_reversed: decision(['أُلغي اعتماد سداد', 'Approval reversed'], (values) =>

@@ -10,7 +10,7 @@ export const notices = {
     title: ['اقترب موعد دفعة', 'An installment is due soon'],
     body: [
       'دفعة بمبلغ {amount} عن {unit}. تاريخ الاستحقاق: {dueDate}.',
-      '{amount} for {unit} is due on {dueDate}.',
+      '{amount} for {unit}. Due date: {dueDate}.',
     ],
   },
   overdue: {

@@ -5,26 +5,23 @@ export const errors = {
     'هذا السجل غير موجود أو لم يعد متاحًا لك.',
     "This record doesn't exist or is no longer available to you.",
   ],
-  bad_request: ['تعذّرت قراءة الطلب.', "The request couldn't be read."],
-  body_too_large: ['حجم الطلب أكبر من المسموح.', 'The request is too large.'],
+  bad_request: ['تعذّرت قراءة البيانات المرسلة.', "What was sent couldn't be read."],
+  body_too_large: ['حجم البيانات المرسلة أكبر من المسموح.', 'What was sent is too large.'],
   idempotency_conflict: [
     'سبق أن وصل هذا النموذج ببيانات أخرى.',
     'This form already arrived with other details.',
   ],
   too_many_requests: [
-    'الطلبات كثيرة. انتظر قليلًا ثم حاول مجددًا.',
-    'Too many requests. Wait a moment and try again.',
+    'محاولات كثيرة. انتظر قليلًا ثم حاول مجددًا.',
+    'Too many attempts. Wait a moment and try again.',
   ],
   storage_full: [
     'مساحة الخادم ممتلئة، ولم يُحفظ شيء. حاول لاحقًا.',
     'The server is out of space, and nothing was saved. Try again later.',
   ],
   database_unavailable: [
-    'تعذّر الوصول إلى قاعدة البيانات. حاول بعد قليل.',
-    "The server can't reach its database. Try again shortly.",
+    'الخدمة غير متاحة حاليًا. حاول بعد قليل.',
+    'The service is unavailable right now. Try again shortly.',
   ],
-  server_error: [
-    'حدث خطأ في الخادم. حاول مجددًا.',
-    'Something went wrong on the server. Try again.',
-  ],
+  server_error: ['حدث خطأ لدينا. حاول مجددًا.', 'Something went wrong on our side. Try again.'],
 };

@@ -20,7 +20,6 @@ function WithdrawSheet({ payment, onClose, onFailure }) {
       title={t('payments.withdrawQuestion')}
       text={t('payments.withdrawHint')}
       confirmTitle={t('payments.withdrawYes')}
-      cancelTitle={t('common.goBack')}
       busy={withdrawal.busy}
       onConfirm={() => withdrawal.run()}
       onClose={onClose}

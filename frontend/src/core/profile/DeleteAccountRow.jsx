@@ -16,7 +16,6 @@ function DeleteDialog({ user, onClose }) {
       busy={deletion.busy}
       title={t('profile.deleteQuestion')}
       confirmTitle={t('profile.deleteForGood')}
-      cancelTitle={t('common.goBack')}
       onConfirm={() => deletion.run()}
       onClose={onClose}
     >

@@ -39,7 +39,6 @@ export function RequestMoves({ request }) {
           title={t(`requests.moves.${asked}.title`)}
           text={absenceText(request) ?? t(`requests.moves.${asked}.text`)}
           confirmTitle={t(asked === 'cancelled' ? 'requests.confirmCancel' : 'requests.confirm')}
-          cancelTitle={t('common.goBack')}
           onConfirm={() => move.run(asked)}
           onClose={close}
         />

@@ -34,7 +34,6 @@ function NewHolderDialog({ answer, onCodeGone, onClose }) {
       title={t('signIn.newHolderQuestion')}
       text={t('signIn.newHolderHint')}
       confirmTitle={t('signIn.startNewAccount')}
-      cancelTitle={t('common.goBack')}
       onConfirm={() => claim.run()}
       onClose={onClose}
     >

@@ -97,7 +97,7 @@ export function ApproveSheet({ payment, onDone, onConflict, onClose }) {
           disabled={awaitsPreview}
           onPress={approval.approve}
         />
-        <Button grow variant="outline" title={t('common.cancel')} onPress={onClose} />
+        <Button grow variant="outline" title={t('common.goBack')} onPress={onClose} />
       </Row>
     </>
   );
