@@ -1,8 +1,10 @@
 import { makePhoto } from '../backend/test/support/sample-files.js';
 import { button, openTab, visit } from './support/controls.js';
 import { attachFile } from './support/files.js';
-import { expect, see, test } from './support/fixtures.js';
+import { expect, see, shown, test } from './support/fixtures.js';
 import { AMOUNT, field, fillConfirmation, openReview, paymentsOf } from './support/payments.js';
+
+const PAY_TO = { iban: 'SA0380000000608010167519', accountName: 'خالد العتيبي' };
 
 /**
  * Taps the button named `first`, and `gap` ms after `second` appears, that one. It runs in the page,
@@ -30,9 +32,7 @@ test('the plain case takes a tenant three taps from Home, and a landlord four', 
   seed,
 }) => {
   const { tenant, landlord } = await seed.tenancy();
-  await landlord.api.patch('/me', {
-    payTo: { iban: 'SA0380000000608010167519', accountName: 'خالد', contactPhone: '0501234567' },
-  });
+  await landlord.api.patch('/me', { payTo: PAY_TO });
   const page = await openApp(tenant);
   await button(page, 'تأكيد السداد').click();
   await see(page, /SA03/);
@@ -77,6 +77,16 @@ test('a double tap on Approve leaves a flagged receipt waiting', async ({ openAp
     expect(statuses).toEqual(['under_review', 'under_review']);
     await button(page, 'إغلاق').last().click();
   }
+});
+
+test('on a small phone, sending without a receipt says so in view', async ({ openApp, seed }) => {
+  const { tenant, landlord } = await seed.tenancy();
+  await landlord.api.patch('/me', { payTo: PAY_TO });
+  const page = await openApp(tenant, { viewport: { width: 360, height: 640 } });
+  await button(page, 'تأكيد السداد').click();
+  await see(page, /SA03/);
+  await button(page, 'إرسال للمراجعة').click();
+  await expect(shown(page, 'أرفق إيصال السداد.').last()).toBeInViewport();
 });
 
 test('the form is locked while its receipt uploads', async ({ openApp, seed }) => {

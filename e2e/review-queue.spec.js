@@ -126,6 +126,24 @@ test('an approval that loses to a withdrawal is explained', async ({ openApp, se
   await see(page, /· الدفعة 2 ·/);
 });
 
+test('an approval whose reply is lost counts once, and the queue goes on', async ({
+  openApp,
+  seed,
+}) => {
+  const { landlord, waiting } = await queueOf(seed, 2);
+  const page = await openApp(landlord);
+  await openReview(page);
+  await page.route(`**/confirmations/${waiting[0].id}`, (route) =>
+    route.fetch().then(() => route.abort()),
+  );
+  await approve(page);
+  await see(page, 'سبق اعتماد هذا السداد');
+  await button(page, 'الإيصال التالي').click();
+  await see(page, /· الدفعة 2 ·/);
+  expect(await statusesOf(landlord)).toEqual(['approved', 'under_review']);
+  expect((await landlord.api.get('/documents')).items).toHaveLength(1);
+});
+
 test('a balance that changed since it was shown stops the approval', async ({ openApp, seed }) => {
   const { tenant, landlord, installments } = await seed.tenancy();
   await seed.confirmation(tenant, installments[0], { amount: '5000' });
@@ -139,6 +157,14 @@ test('a balance that changed since it was shown stops the approval', async ({ op
   expect(await statusesOf(landlord)).toEqual(['under_review', 'approved']);
 });
 
+/** Keeps requests waiting until the returned function is called. */
+async function holdBack(page, url) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(url, (route) => released.then(() => route.continue()));
+  return release;
+}
+
 test('on a slow connection a small receipt shows first, and the next one waits its turn', async ({
   openApp,
   seed,
@@ -147,13 +173,16 @@ test('on a slow connection a small receipt shows first, and the next one waits i
   const page = await openApp(landlord);
   const asked = [];
   page.on('request', (request) => asked.push(request.url()));
-  const sharp = new Promise((hold) => page.route(/size=page/, hold, { times: 1 }));
+  const sendPicture = await holdBack(page, /size=page/);
+  const sendPayment = await holdBack(page, /confirmations\/[^/]+$/);
   await openReview(page);
   await expect(page.getByTestId('preview-thumb')).toBeVisible();
+  await expect(button(page, 'اعتماد')).toBeDisabled();
+  sendPayment();
   await expect(button(page, 'اعتماد')).toBeEnabled();
   expect(asked.join()).not.toContain(waiting[1].receiptPath);
 
-  await (await sharp).continue();
+  sendPicture();
   await expect(page.getByTestId('preview')).toBeVisible();
   await expect.poll(() => asked.join()).toContain(waiting[1].receiptPath);
 });

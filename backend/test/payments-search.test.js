@@ -16,7 +16,8 @@ test('a payment is found by its amount, reference, voucher, note or any of its u
     fullName: 'عبد الله الشهري',
     phone: '+966512345678',
   });
-  const { a, flat } = await twoTenancies(server, { tenant });
+  const landlord = await signUp(server, 'landlord', { fullName: 'خالد العتيبي' });
+  const { a, flat } = await twoTenancies(server, { landlord, tenant });
   const whole = await a.record(1, '15000', { reference: 'FT25 0115X' });
   const split = await a.approve(await a.submit(2, '24000.50', naming([a, 2], [flat, 2])));
   const noted = await a.reject(await a.submit(3, '150', { note: 'حوالة من حساب أخي' }));

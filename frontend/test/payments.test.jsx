@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDays, todayInRiyadh } from 'rental-lease-management/rules/dates';
 import { termEnd } from 'rental-lease-management/rules/schedule';
+import { holdReply } from './native/network';
 import {
   goOffline,
   goOnline,
@@ -39,10 +40,11 @@ test('a tenant confirms a payment with the camera', async () => {
 
 test('the landlord approves one receipt with a correction, and rejects the next', async () => {
   const { tenant, landlord, installments } = await seed.tenancy();
-  const first = await seed.confirmation(tenant, installments[0], { amount: '1500' });
+  await seed.confirmation(tenant, installments[0], { amount: '1500' });
   await seed.confirmation(tenant, installments[1]);
   await openApp(landlord);
-  await goTo('Review', { id: first.id, via: 'queue' });
+  await press(/المراجعة/, 'tab');
+  await press(/1,500.00/);
   await press('اعتماد');
   await press('تصحيح المبلغ أو التاريخ');
   await type('المبلغ كما في البنك', '15000');
@@ -107,10 +109,13 @@ test('a draft that did arrive opens its confirmation after a restart, and is wip
   await goTo('ConfirmPayment', { id: installments[0].id });
   await attachFile(await makePhoto());
   loseReply('POST /confirmations');
+  // Otherwise the app reconnects, and learns the outcome before it is closed.
+  const release = holdReply(`GET /installments/${installments[0].id}`);
   await press(SEND);
   await screen.findByText(/^تعذّر الوصول إلى الخادم/);
   await goOffline();
   await restartApp({ stored: 'draft:payment' });
+  release();
   await goOnline();
 
   await goTo('ConfirmPayment', { id: installments[0].id });

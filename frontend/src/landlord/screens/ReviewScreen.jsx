@@ -7,7 +7,7 @@ import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
 import { failureText } from '../../services/api/client';
 import { useCounts } from '../../services/api/home';
-import { usePayment } from '../../services/api/payments';
+import { usePaymentToReview } from '../../services/api/payments';
 import { fileUrl, prefetchPreview } from '../../services/files';
 import { showToast } from '../../utils/toast';
 import { Decision } from '../components/review/Decision';
@@ -16,7 +16,7 @@ import { useNextInQueue } from '../components/review/useNextInQueue';
 
 /** One receipt. `news` says what became of the one before, when this one took its place. */
 function ReceiptReview({ id, inQueue, next, news, onDecided, onNext }) {
-  const query = usePayment(id);
+  const query = usePaymentToReview(id);
   const { pendingReviews } = useCounts();
   const [conflict, setConflict] = useState(null);
   const [shown, setShown] = useState(false);

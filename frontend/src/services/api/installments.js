@@ -1,7 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useOnline } from './connection';
-import { newestCopy } from './newestCopy';
 import { usePagedList, useRecord } from './queries';
 
 /** A lease's installments, with the `lease` and the `payments` that previews need. */
@@ -31,13 +29,11 @@ export const paidThroughRecording = (leaseId) => ({ url: `/leases/${leaseId}/pai
  */
 export function useInstallmentToPay(id) {
   const query = useRecord(`/installments/${id}`, null, { staleTime: 0 });
-  const cache = useQueryClient();
   const online = useOnline();
   const [fetched, setFetched] = useState(false);
-  const [wasOffline, setWasOffline] = useState(false);
-  if (!online && !wasOffline) setWasOffline(true);
+  const [copy, setCopy] = useState();
   if (query.isFetchedAfterMount && query.isSuccess && !fetched) setFetched(true);
   if (fetched) return query;
-  const copy = wasOffline ? newestCopy(cache, id) : null;
-  return { ...query, ...copy, data: copy ? { ...copy.data, attempts: null } : undefined };
+  if (!online && !copy && query.data) setCopy({ ...query.data, attempts: null });
+  return { ...query, data: copy };
 }

@@ -2,11 +2,19 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { decision } from 'rental-lease-management/rules/schemas/confirmation';
 import { client } from './client';
+import { newestRow } from './heldRows';
 import { usePagedList, useRecord, useWrite } from './queries';
 
 const PAYMENTS = '/confirmations';
 
 export const usePayment = (id) => useRecord(id && `${PAYMENTS}/${id}`);
+
+/** Its row in the queue stands in while it loads, so that its receipt is asked for at once. */
+export function usePaymentToReview(id) {
+  const cache = useQueryClient();
+  const placeholderData = () => newestRow(cache, PAYMENTS, id, 'landlord')?.row;
+  return useRecord(`${PAYMENTS}/${id}`, null, { placeholderData });
+}
 
 /** With `null` for `filters`, nothing is fetched. */
 export const usePayments = (filters) => usePagedList(filters !== null && PAYMENTS, filters);
