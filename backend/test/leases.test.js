@@ -137,7 +137,7 @@ test('dates and rent can be edited until money is waiting or approved, and past 
   await change(a, { frequency: 'monthly' });
   assert.deepEqual(await a.states(), Array(12).fill('unpaid 4000.00'));
   await a.terminate();
-  assertRefused(await change(a, { rentAmount: '1200' }), 409, 'terms_terminated');
+  assertRefused(await change(a, { rentAmount: '1200' }), 409, 'lease_terminated');
 });
 
 test('a lease is deleted only while nothing refers to it', async () => {

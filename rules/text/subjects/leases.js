@@ -46,10 +46,6 @@ export const errors = {
     "A lease with payments, requests or documents can't move to another unit.",
   ],
   lease_terminated: ['تم إنهاء هذا العقد.', 'This lease was terminated.'],
-  terms_terminated: [
-    'لا يمكن تعديل التواريخ أو الإيجار لعقد له تاريخ إنهاء. تراجع عن الإنهاء أولًا.',
-    "Dates and rent can't change on a lease with a termination date. Take the termination back first.",
-  ],
   unit_let_again: [
     'أُجّرت الوحدة بعقد آخر من {startDate} إلى {endDate}، فلا يمكن أن يمتد هذا العقد إلى مدته.',
     "The unit is rented again from {startDate} to {endDate}, so this lease can't run into that time.",

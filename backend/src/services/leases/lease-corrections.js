@@ -32,7 +32,7 @@ async function correctTerms(context, lease, change, allowed) {
 
   const termsChanged = differs(term, lease);
   if (termsChanged && !allowed.canEditTerms)
-    throw conflict(lease.terminatedOn ? 'terms_terminated' : 'lease_has_payments');
+    throw conflict(lease.terminatedOn ? 'lease_terminated' : 'lease_has_payments');
   if (termsChanged && lease.tableEditedAt && !change.replaceTable) throw conflict('table_edited');
   const returned = deposit < lease.deposit ? await depositReturned(context, lease.id) : 0;
   if (deposit < returned) throw conflict('deposit_below_returned', { amount: toDecimal(returned) });
