@@ -213,7 +213,7 @@ test('a sample receipt is a photo that an upload would accept', async () => {
     amount: 15_000_00,
     paidOn: '2025-01-02',
     payerName: 'سارة',
-    payeeName: 'عبدالله',
+    payTo: { accountName: 'عبدالله', iban: 'SA0380000000608010167519' },
     reference: 'FT1',
   });
   assert.equal((await workshop.inspect(() => receipt)).contentType, 'image/jpeg');
