@@ -11,7 +11,7 @@ const at = (day) => `${day}T09:00:00.000Z`;
 
 test("upgrading takes an account's last use from the latest trace that it left", async (t) => {
   const { db, columnTypes } = process.env.TEST_POSTGRES_URL
-    ? openPostgres(await createTestDatabase())
+    ? await openPostgres(await createTestDatabase())
     : openSqlite(':memory:');
   t.after(() => db.destroy());
   await createFirstTables(db, columnTypes);

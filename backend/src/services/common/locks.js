@@ -39,15 +39,19 @@ export async function lockLease(context, id) {
   return findLease(context, id);
 }
 
-/** Reads one of the caller's units under their lock. */
-export async function lockUnit(context, id) {
+/** The lock's last holder may have deleted the account, which must then gain no lease or offer. */
+export async function lockAsLandlord(context) {
   const { db, user } = context;
   await lockLandlords(context, user.id);
-  // The lock's last holder may have deleted the account, which must then gain no lease or offer.
   const deleted = db
     .selectFrom('users')
     .where('id', '=', user.id)
     .where('deletedAt', 'is not', null);
   if (await hasRow(deleted)) throw new Refusal(401, 'no_session');
+}
+
+/** Reads one of the caller's units under their lock. */
+export async function lockUnit(context, id) {
+  await lockAsLandlord(context);
   return findUnit(context, id);
 }

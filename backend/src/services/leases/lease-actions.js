@@ -7,7 +7,7 @@ import { findUnit, requireParty } from '../common/access.js';
 import { action } from '../common/context.js';
 import { allowedChanges } from '../common/lease-allowances.js';
 import { readLease } from '../common/lease-view.js';
-import { lockLandlords, lockLease, lockPhones } from '../common/locks.js';
+import { lockAsLandlord, lockLease, lockPhones } from '../common/locks.js';
 import { notify } from '../notices/notifications.js';
 import { findOffer, linkOfferToLease } from '../offers/offers.js';
 import { carryCredit } from '../payments/credit.js';
@@ -29,7 +29,7 @@ export const createLease = action(async (context, typed) => {
   const { db, user, now, today } = context;
   const input = parse(newLeaseBy(today), typed);
   await lockPhones(context, input.tenantPhone);
-  await lockLandlords(context, user.id);
+  await lockAsLandlord(context);
   const renewed = input.renewsLeaseId && (await leaseToRenew(context, input));
   await findUnit(context, input.unitId);
   refuseOwnNumber(context, input.tenantPhone);

@@ -18,7 +18,7 @@ export default ({
   'PATCH /units/:id': landlordsRecord(`/units/${unit.id}`, UNIT),
   'DELETE /units/:id': landlordsRecord(`/units/${emptyUnit.id}`),
   'GET /leases': own(),
-  'POST /leases': landlordsRecord('/leases', {
+  'POST /leases': landlordsMove('/leases', {
     ...LEASE_A,
     unitId: emptyUnit.id,
     tenantPhone: newPhone(),
