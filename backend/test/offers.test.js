@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { ERRORS } from '../../rules/text/errors.js';
 import { assertRefused, newPhone, signUp } from './support/client.js';
 import { readPdf } from './support/read-pdf.js';
 import { makePdf, makePhoto } from './support/sample-files.js';
@@ -204,4 +205,9 @@ test('offers expire at midnight in Riyadh, unless accepted, and an expired draft
     (await change(draft, { validUntil: '2025-06-01', status: 'sent' })).body.status,
     'sent',
   );
+});
+
+test('the refusal of a locked or damaged PDF advises no screenshot, which an offer would refuse', () => {
+  for (const text of [...ERRORS.pdf_password, ...ERRORS.file_damaged])
+    assert.doesNotMatch(text, /screenshot|لقطة/);
 });
