@@ -9,6 +9,7 @@ import { addAccountDetails } from './migrations/0006-account-details.js';
 import { extendNotices } from './migrations/0007-notices.js';
 import { identifyStore } from './migrations/0008-store-identity.js';
 import { addFileSizes } from './migrations/0009-file-sizes.js';
+import { addOldestUnpaid } from './migrations/0010-oldest-unpaid.js';
 import { hasTable } from './tables.js';
 
 // A released migration never changes. A new one goes at the end.
@@ -22,6 +23,7 @@ const MIGRATIONS = {
   '0007-notices': extendNotices,
   '0008-store-identity': identifyStore,
   '0009-file-sizes': addFileSizes,
+  '0010-oldest-unpaid': addOldestUnpaid,
 };
 
 export const CURRENT_FORMAT = Object.keys(MIGRATIONS).at(-1);

@@ -80,6 +80,13 @@ function assertVouchersAgree(payments, documents) {
   );
 }
 
+function assertArrearsAgree({ items }, row) {
+  const late = items.filter(({ overdue }) => overdue);
+  assert.equal(row?.oldestDueDate, late[0]?.dueDate);
+  if (row)
+    assert.deepEqual([toHalalas(row.amount), row.count], [total(late, 'balance'), late.length]);
+}
+
 /**
  * Checks the totals, installments, payments, refunds, statements and vouchers of one landlord's
  * tenancies against each other. Gives the `payments`, `documents` and `schedules` that it read.
@@ -89,11 +96,16 @@ export async function assertBooksBalance(...tenancies) {
   const payments = await listAll(landlord, '/confirmations');
   const documents = await listAll(landlord, '/documents');
   assertVouchersAgree(payments, documents);
+  const arrears = await listAll(landlord, '/arrears');
   const schedules = [];
   for (const { lease } of tenancies) {
     const schedule = await landlord.get(`/installments?leaseId=${lease.id}`);
     assertTotalsBalance(schedule, payments, await landlord.list(`/leases/${lease.id}/credit`));
     assertStatementCloses(schedule, await landlord.get(`/leases/${lease.id}/statement`));
+    assertArrearsAgree(
+      schedule,
+      arrears.find(({ leaseId }) => leaseId === lease.id),
+    );
     schedules.push(schedule);
   }
   return { payments, documents, schedules };

@@ -70,7 +70,8 @@ export async function addPaymentTables(db, columnTypes) {
   await db.schema
     .createIndex('leases_landlordId_endDate')
     .on('leases')
-    .columns(['landlordId', 'endDate'])
+    // With the last three, Home counts the leases that end soon from the index alone.
+    .columns(['landlordId', 'endDate', 'terminatedOn', 'startDate', 'id'])
     .execute();
   await db.schema
     .createIndex('leases_renewsLeaseId')

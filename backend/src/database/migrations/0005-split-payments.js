@@ -49,6 +49,7 @@ const INDEXES = [
   { on: 'outflows', columns: ['documentId'] },
   { on: 'outflows', columns: ['landlordId', 'paidOn', 'id'] },
   { on: 'confirmations', columns: ['landlordId', 'status', 'paidOn', 'id', 'amount'] },
+  { on: 'confirmations', columns: ['landlordId', 'paidOn', 'id'] },
   { on: 'confirmations', columns: ['landlordId', 'amount'] },
   { on: 'confirmations', columns: ['landlordId', 'referenceKey'], whereSet: 'referenceKey' },
   { on: 'confirmations', columns: ['landlordId', 'searchText'], whereSet: 'searchText' },

@@ -36,7 +36,7 @@ export const visibleTo = (user, table) => (eb) =>
   eb.or([visibleAs('landlord', user, table)(eb), visibleAs('tenant', user, table)(eb)]);
 
 /** Adds the lease's unit and people to a query that has `leases` in it. */
-function withParties(query, join = 'innerJoin') {
+export function withParties(query, join = 'innerJoin') {
   const withUnit = query[join]('units', 'units.id', 'leases.unitId');
   return withUnit[join]('users as landlord', 'landlord.id', 'leases.landlordId')
     .leftJoin('users as shown', 'shown.id', 'leases.shownTenantId')

@@ -92,7 +92,12 @@ async function storeBalances(context, leaseId, ledger) {
     const columns = Object.fromEntries(changed.map((column) => [column, settled[column]]));
     await db.updateTable('installments').set(columns).where('id', '=', settled.id).execute();
   }
-  await db.updateTable('leases').set(totals).where('id', '=', leaseId).execute();
+  const oldestUnpaidOn = installments.find(({ status }) => status === 'unpaid')?.dueDate ?? null;
+  await db
+    .updateTable('leases')
+    .set({ ...totals, oldestUnpaidOn })
+    .where('id', '=', leaseId)
+    .execute();
   await markAnswered(context, leaseId);
 }
 

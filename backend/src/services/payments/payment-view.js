@@ -6,7 +6,7 @@ import {
   rejectionEffect,
   reversalEffect,
 } from '../../../../rules/effects.js';
-import { CONFIRMATION_STATUSES, SHORTFALLS } from '../../../../rules/enums.js';
+import { SHORTFALLS } from '../../../../rules/enums.js';
 import { planPayment } from '../../../../rules/ledger-changes.js';
 import { tracePayment } from '../../../../rules/ledger.js';
 import { filtered, unindexed } from '../../database/filters.js';
@@ -43,14 +43,12 @@ function presentWithParties(row, user, lines, twins) {
     row.tenantId && row.tenantId !== row.holderId
       ? { tenantName: row.senderName, tenantAccountName: null, tenantPhone: null }
       : null;
-  return {
-    ...presentPayment(row, lines),
-    ...parties,
-    ...sender,
+  // Spreading objects this wide costs a tenth of the queue's time.
+  return Object.assign(presentPayment(row, lines), parties, sender, {
     installment: { id, seq, dueDate, label, periodStart, periodEnd, amount, balance, status },
     farDate: isFarDate(row.paidOn, row.startDate),
     duplicateOf: parties.party === 'landlord' ? twins.map((twin) => twin.id) : undefined,
-  };
+  });
 }
 
 /** What the payment pays, or would pay, and what each decision still open on it would do. */
@@ -112,8 +110,6 @@ async function conditionsOf(context, filters) {
       query.where((eb) => (installmentId ? unindexed(matching(eb)) : matching(eb))),
       ['confirmations.id', 'in', installmentId ? naming : null],
       ['confirmations.status', '=', status],
-      // Naming every status lets the index on payment dates serve a list of all of them.
-      ['confirmations.status', 'in', (from || to) && !status ? CONFIRMATION_STATUSES : null],
       ['confirmations.paidOn', '>=', from],
       ['confirmations.paidOn', '<=', to],
       ['confirmations.updatedAt', '>=', filters.updatedSince],
