@@ -17,7 +17,8 @@ export function usePaymentToReview(id) {
 }
 
 /** With `null` for `filters`, nothing is fetched. */
-export const usePayments = (filters) => usePagedList(filters !== null && PAYMENTS, filters);
+export const usePayments = (filters, options) =>
+  usePagedList(filters !== null && PAYMENTS, filters, options);
 
 export const paymentCreation = { url: PAYMENTS };
 

@@ -1,4 +1,5 @@
 import { useEffect, useLayoutEffect } from 'react';
+import { rowsOfPages } from '../../../services/api/pages';
 import { usePayments } from '../../../services/api/payments';
 
 /**
@@ -6,18 +7,20 @@ import { usePayments } from '../../../services/api/payments';
  * list not yet refetched may still have. Outside the queue there is none.
  */
 export function useNextInQueue({ id, q, decided, inQueue }) {
-  const queue = usePayments(inQueue ? { status: 'under_review', q } : null);
-  const waiting = (queue.items ?? []).filter(
-    (each) => each.id === id || (each.status === 'under_review' && !decided.includes(each.id)),
-  );
-  const following = waiting[waiting.findIndex((each) => each.id === id) + 1];
+  const waits = (each) =>
+    each.id !== id && each.status === 'under_review' && !decided.includes(each.id);
+  const followingIn = (rows) =>
+    rows.slice(rows.findIndex((each) => each.id === id) + 1).find(waits);
 
-  // Only its page is fetched again after a decision, however much of the queue is held.
-  useLayoutEffect(() => queue.showRows([following ?? { id }]));
+  // The queue isn't in view, and each receipt is read afresh. So it is fetched only when it runs out.
+  const enabled = ({ state }) => inQueue && !followingIn(rowsOfPages(state.data?.pages ?? []));
+  const queue = usePayments(inQueue ? { status: 'under_review', q } : null, { enabled });
+  const following = followingIn(queue.items ?? []);
+  useLayoutEffect(() => void (following || queue.showRows([{ id }])));
 
   const { fetchNextPage } = queue;
   const needsMore = !following && queue.hasNextPage && !queue.isFetching && !queue.isError;
   useEffect(() => void (needsMore && fetchNextPage()), [needsMore, fetchNextPage]);
 
-  return following ?? (queue.hasNextPage ? null : waiting.find((each) => each.id !== id));
+  return following ?? (queue.hasNextPage ? null : queue.items?.find(waits));
 }
