@@ -40,7 +40,13 @@ const SIDES = {
 };
 
 // These put a side together, so none of its folders may import them.
-const ENTRY_POINTS = ['(app|backup|cli|server|store)\\.js', 'App', 'Root', 'src'];
+const ENTRY_POINTS = [
+  '(app|backup|cli|server|store)\\.js',
+  'App',
+  'Root',
+  '(useS|s)ignedInPart',
+  'src',
+];
 
 function foldersAbove(folder) {
   const side = Object.keys(SIDES).find((name) => folder.startsWith(name));
@@ -94,6 +100,7 @@ export default [
       'prefer-const': 'error',
     },
   },
+  { files: ['scripts/web/service-worker.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   {
     files: ['frontend/**/*.{js,jsx}'],

@@ -10,6 +10,8 @@ import { restoreLanguage } from './src/services/device/language';
 import { restoreSession } from './src/services/api/sessions';
 import './src/services/atStart';
 import { fontFiles } from './src/styles/fontFiles';
+// Run at once, so that a browser asks for the rest of the app before it draws anything.
+import './src/useSignedInPart';
 
 SplashScreen.preventAutoHideAsync();
 

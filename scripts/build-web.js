@@ -7,6 +7,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { writeServiceWorker } from './web/offline-start.js';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const frontend = path.join(root, 'frontend');
@@ -59,6 +60,7 @@ async function build(inputs) {
   const draft = path.join(frontend, '.expo', `web-${process.pid}`);
   try {
     await exportApp(draft);
+    writeServiceWorker(draft);
     await Promise.all(
       filesIn(draft)
         .filter((name) => /\.(m?js|ttf|wasm)$/.test(name))

@@ -18,7 +18,7 @@ const npm = (cwd, ...args) =>
 
 async function checkWebApp(server) {
   const page = String(await clientFor(server).get('/'));
-  const [, script] = /<script src="([^"]+)"/.exec(page);
+  const [, script] = /<script src="([^"]+\/index-[^"]+)"/.exec(page);
   assert.ok((await clientFor(server).get(script)).length > 100_000);
 }
 

@@ -1,4 +1,4 @@
-// The web build's fonts: only Arabic and Latin, as WOFF2, at half the size of the whole files.
+// The web build's fonts: only Arabic and Latin, as WOFF2, at a quarter of the size of the whole files.
 import { hash } from 'node:crypto';
 import { cp, mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -27,6 +27,13 @@ const CHARACTERS = RANGES.flatMap(([first, last]) =>
   Array.from({ length: last - first + 1 }, (_, index) => String.fromCodePoint(first + index)),
 ).join('');
 
+// Phones ignore hints, and a browser applies only these features unless a style asks for others.
+const SUBSET = {
+  targetFormat: 'woff2',
+  noHinting: true,
+  keepFeatures: 'ccmp locl rtlm isol init medi fina rlig calt liga kern curs mark mkmk'.split(' '),
+};
+
 /** The licence keeps the name "Plex" for unchanged fonts. The copyright line, which quotes it, stays. */
 function renamed(font) {
   const inNames = (text) => Buffer.from(text, 'utf16le').swap16().toString('latin1');
@@ -45,7 +52,7 @@ export async function writeFonts(folder) {
   await cp(inTypeface('LICENSE_FONT'), join(folder, 'fonts/LICENSE.txt'));
 
   async function write(family, name, font, characters) {
-    const bytes = await subsetFont(font, characters, { targetFormat: 'woff2' });
+    const bytes = await subsetFont(font, characters, SUBSET);
     const url = `/fonts/${name}.${hash('md5', bytes)}.woff2`;
     await writeFile(join(folder, url), bytes);
     return { family, url };

@@ -10,9 +10,12 @@ export const FRONTEND = fileURLToPath(new URL('../../frontend', import.meta.url)
 
 const NAME = 'إدارة الإيجارات';
 const GREEN = '#15803D';
-const ICON_SIZES = [32, 180, 192, 512];
+const ICON_SIZES = [180, 192, 512];
 
 const iconUrl = (size) => `/icon-${size}.png`;
+
+const drawIcon = (size) =>
+  sharp(join(FRONTEND, 'assets/icon.png')).resize(size).png({ palette: true }).toBuffer();
 
 const manifest = {
   name: NAME,
@@ -30,13 +33,14 @@ const manifest = {
   })),
 };
 
-const pageWith = (fonts) => `<!DOCTYPE html>
+// The tab's icon is in the page, or Chromium would ask for it again at every change of address.
+const pageWith = (fonts, tabIcon) => `<!DOCTYPE html>
 <html lang="ar">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${NAME}</title>
-<link rel="icon" href="${iconUrl(32)}">
+<link rel="icon" href="data:image/png;base64,${tabIcon.toString('base64')}">
 <link rel="apple-touch-icon" href="${iconUrl(180)}">
 <link rel="manifest" href="/manifest.webmanifest">
 ${fonts.map(({ url }) => `<link rel="preload" href="${url}" as="font" type="font/woff2" crossorigin fetchpriority="low">`).join('\n')}
@@ -63,12 +67,11 @@ export async function preparePublicFolder(name) {
   await mkdir(folder, { recursive: true });
 
   copyPdfjs(folder);
-  for (const size of ICON_SIZES)
-    await sharp(join(FRONTEND, 'assets/icon.png'))
-      .resize(size)
-      .png({ palette: true })
-      .toFile(join(folder, iconUrl(size)));
+  for (const size of ICON_SIZES) await writeFile(join(folder, iconUrl(size)), await drawIcon(size));
   await writeFile(join(folder, 'manifest.webmanifest'), JSON.stringify(manifest));
-  await writeFile(join(folder, 'index.html'), pageWith(await writeFonts(folder)));
+  await writeFile(
+    join(folder, 'index.html'),
+    pageWith(await writeFonts(folder), await drawIcon(32)),
+  );
   return { EXPO_PUBLIC_FOLDER, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 }

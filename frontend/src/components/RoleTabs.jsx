@@ -4,7 +4,7 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
-/** Five `tabs` of `{name, component, label, icon, count}`. The middle one is the core job. */
+/** Five `tabs` of `{name, getComponent, label, icon, count}`. The middle one is the core job. */
 export function RoleTabs({ tabs }) {
   return (
     <Tabs.Navigator
@@ -12,8 +12,8 @@ export function RoleTabs({ tabs }) {
       screenLayout={guardScreen}
       tabBar={(props) => <TabBar {...props} tabs={tabs} />}
     >
-      {tabs.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {tabs.map(({ name, getComponent }) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tabs.Navigator>
   );

@@ -4,7 +4,10 @@ import { guardScreen } from './ErrorBoundary';
 
 const Stack = createNativeStackNavigator();
 
-/** `screens` maps route names to components; the first is where the stack starts. */
+/**
+ * `screens` maps route names to `() => Component`, so that a screen's module runs only when it is
+ * first opened. The first is where the stack starts.
+ */
 export function ScreenStack({ screens }) {
   return (
     <Stack.Navigator
@@ -12,8 +15,8 @@ export function ScreenStack({ screens }) {
       screenLayout={guardScreen}
       UNSTABLE_router={keepOrder}
     >
-      {Object.entries(screens).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+      {Object.entries(screens).map(([name, getComponent]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Stack.Navigator>
   );

@@ -1,4 +1,3 @@
-import * as z from 'zod';
-
 // zod compiles schemas with `new Function`, which the web build's content security policy forbids.
-z.config({ jitless: true });
+// Said this way and not by `z.config`, zod needn't run until a form opens.
+globalThis.__zod_globalConfig ??= { jitless: true };

@@ -13,16 +13,16 @@ import InstallmentsScreen from './screens/InstallmentsScreen';
 
 /** The routes that both roles have. */
 export const sharedScreens = {
-  Inbox: InboxScreen,
-  Contract: ContractScreen,
-  Schedule: ScheduleScreen,
-  Installment: InstallmentScreen,
-  Payment: PaymentScreen,
-  Request: RequestScreen,
-  Document: DocumentScreen,
-  Statement: StatementScreen,
-  ChangeNumber: ChangeNumberScreen,
-  LeaseDocuments: LeaseDocumentsScreen,
-  Installments: InstallmentsScreen,
-  Viewer: ViewerScreen,
+  Inbox: () => InboxScreen,
+  Contract: () => ContractScreen,
+  Schedule: () => ScheduleScreen,
+  Installment: () => InstallmentScreen,
+  Payment: () => PaymentScreen,
+  Request: () => RequestScreen,
+  Document: () => DocumentScreen,
+  Statement: () => StatementScreen,
+  ChangeNumber: () => ChangeNumberScreen,
+  LeaseDocuments: () => LeaseDocumentsScreen,
+  Installments: () => InstallmentsScreen,
+  Viewer: () => ViewerScreen,
 };

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { darkTheme, lightTheme } from './themes';
+import { lightTheme } from './themes';
 
 /** On a wide window the app is a centred column. */
 export const COLUMN_WIDTH = 600;
@@ -11,10 +11,11 @@ export const useTheme = () => useContext(ActiveTheme);
 
 /** Turns a function of the theme into a hook that returns its style sheet. */
 export function createStyles(describe) {
-  const light = StyleSheet.create(describe(lightTheme));
-  const dark = StyleSheet.create(describe(darkTheme));
+  const sheets = new Map();
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    const theme = useTheme();
+    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(describe(theme)));
+    return sheets.get(theme);
   };
 }
 

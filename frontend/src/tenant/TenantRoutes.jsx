@@ -15,30 +15,40 @@ import OpenRequestsScreen from './screens/OpenRequestsScreen';
 function TenantTabs() {
   useTenantSync();
   const tabs = [
-    { name: 'TenantHome', component: TenantHomeScreen, label: t('common.tabs.home'), icon: 'home' },
+    {
+      name: 'TenantHome',
+      getComponent: () => TenantHomeScreen,
+      label: t('common.tabs.home'),
+      icon: 'home',
+    },
     {
       name: 'Contracts',
-      component: ContractsScreen,
+      getComponent: () => ContractsScreen,
       label: t('common.tabs.contracts'),
       icon: 'file-document',
     },
-    { name: 'Pay', component: PayScreen, label: t('common.tabs.pay'), icon: 'wallet' },
+    { name: 'Pay', getComponent: () => PayScreen, label: t('common.tabs.pay'), icon: 'wallet' },
     {
       name: 'Maintenance',
-      component: MaintenanceScreen,
+      getComponent: () => MaintenanceScreen,
       label: t('common.tabs.maintenance'),
       icon: 'wrench',
     },
-    { name: 'Profile', component: ProfileScreen, label: t('common.tabs.profile'), icon: 'account' },
+    {
+      name: 'Profile',
+      getComponent: () => ProfileScreen,
+      label: t('common.tabs.profile'),
+      icon: 'account',
+    },
   ];
   return <RoleTabs tabs={tabs} />;
 }
 
 const screens = {
-  Tabs: TenantTabs,
-  ConfirmPayment: ConfirmPaymentScreen,
-  NewRequest: NewRequestScreen,
-  OpenRequests: OpenRequestsScreen,
+  Tabs: () => TenantTabs,
+  ConfirmPayment: () => ConfirmPaymentScreen,
+  NewRequest: () => NewRequestScreen,
+  OpenRequests: () => OpenRequestsScreen,
   ...sharedScreens,
 };
 

@@ -1,6 +1,5 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Path } from 'react-native-svg';
 import mark from '../../../assets/mark.json';
 import { Card, Icon, IconButton, Row, Stack, Text, Touchable } from '../../components';
 import { SyncBanner } from '../../components/SyncBanner';
@@ -8,6 +7,7 @@ import { t } from '../../locales';
 import { toggleLanguage } from '../../services/api/sessions';
 import { useTheme } from '../../styles';
 import { useStyles } from './signIn.styles';
+import { Path, Svg } from './svg';
 
 function Mark() {
   const { colors } = useTheme();

@@ -1,0 +1,3 @@
+import * as part from './signedInPart';
+
+export const useSignedInPart = () => part;
