@@ -4,7 +4,14 @@ import { after, before, test } from 'node:test';
 import { assertBooksBalance } from './support/books.js';
 import { assertRefused } from './support/client.js';
 import { startServer } from './support/server.js';
-import { newTenancy, noticesOf, REFUND, REVERSAL, twoTenancies } from './support/tenancy.js';
+import {
+  LEASE_A,
+  newTenancy,
+  noticesOf,
+  REFUND,
+  REVERSAL,
+  twoTenancies,
+} from './support/tenancy.js';
 
 let server;
 before(async () => (server = await startServer({ now: '2025-05-15T09:00:00Z' })));
@@ -166,6 +173,31 @@ test('a refund stays with the payment that it came from, whatever is paid after 
   assert.deepEqual(shares(later.allocations), shares(voucher.lines));
   assert.equal((await a.tenant.get(`/confirmations/${overpaid.id}`)).creditSpent, '1000.00');
   await assertBooksBalance(a);
+});
+
+test('a deposit follows the same tenant’s renewal, and is returned only once', async () => {
+  const renew = (a, more) =>
+    a.landlord.post('/leases', {
+      ...LEASE_A,
+      startDate: '2026-01-01',
+      endDate: '2026-12-31',
+      unitId: a.unit.id,
+      tenantPhone: a.tenant.phone,
+      renewsLeaseId: a.lease.id,
+      deposit: '3000',
+      ...more,
+    });
+  const a = await newTenancy(server, { deposit: '5000' });
+  const renewal = { ...a, lease: await renew(a) };
+  const { depositCarried, depositHeld } = await a.tenant.get(`/leases/${a.lease.id}/credit`);
+  assert.deepEqual([depositCarried, depositHeld], ['3000.00', '2000.00']);
+  assertRefused(await tryRefund(a, '2000.01', { of: 'deposit' }), 409, 'past_deposit');
+  await a.refund('2000', { of: 'deposit' });
+  assert.equal((await tryRefund(renewal, '3000', { of: 'deposit' })).status, 201);
+
+  const relet = await newTenancy(server, { deposit: '5000' });
+  await renew(relet, { tenantPhone: a.tenant.phone });
+  assert.equal((await tryRefund(relet, '5000', { of: 'deposit' })).status, 201);
 });
 
 test('the deposit is returned up to its amount, and changes no rent total', async () => {

@@ -39,6 +39,8 @@ const creditReply = z.object({
   credit: money,
   deposit: money,
   depositReturned: money,
+  depositCarried: money.describe("Held on the same tenant's renewal"),
+  depositHeld: money.describe('What can still be returned on this lease'),
   items: z
     .array(
       outflow.extend({

@@ -7,6 +7,7 @@ export const ar = {
   },
   deposit: 'المتبقي من الضمان',
   depositHint: 'لا يدخل في مجموع الإيجار.',
+  depositCarried: 'انتقل %{amount} إلى العقد الجديد.',
   depositReturned: 'أُعيد %{returned} من %{deposit}.',
   actions: { refund: 'تسجيل استرداد', move: 'نقل إلى عقد آخر', deposit: 'إعادة مبلغ الضمان' },
   kinds: {
@@ -69,6 +70,7 @@ export const en = {
   },
   deposit: 'Deposit held',
   depositHint: 'It is no part of the rent totals.',
+  depositCarried: '%{amount} is held on the renewal.',
   depositReturned: '%{returned} of %{deposit} was returned.',
   actions: { refund: 'Refund', move: 'Move', deposit: 'Return the deposit' },
   kinds: {

@@ -1,8 +1,8 @@
 // Reading a lease's credit and deposit, and what has left it or been moved onto it.
 import { outflowReversalEffect } from '../../../../rules/effects.js';
-import { sumOf } from '../../../../rules/money.js';
 import { leaseStatus } from '../../../../rules/status.js';
 import { findLease, partyOf, selectLeases, unitOf } from '../common/access.js';
+import { depositOf } from './deposit.js';
 import { loadLedgersById } from './ledger.js';
 import { otherLeasesOf } from './same-people.js';
 
@@ -63,11 +63,6 @@ export async function outflowsOf({ db, user }, lease) {
   }));
 }
 
-export const returnedOf = (outflows) =>
-  sumOf(outflows, ({ kind, amount, reversedAt }) =>
-    kind === 'deposit_return' && !reversedAt ? amount : 0,
-  );
-
 async function withReversals(context, items) {
   const standing = items.filter(({ reversedAt }) => !reversedAt);
   if (standing.length === 0) return items;
@@ -95,10 +90,13 @@ export async function readCredit(context, leaseId) {
   const isLandlord = partyOf(lease, context.user) === 'landlord';
   const items = (await outflowsOf(context, lease)).reverse();
   const others = isLandlord && lease.credit > 0 ? await otherLeasesOf(context, lease) : [];
+  const { returned, carried, held } = await depositOf(context, lease);
   return {
     credit: lease.credit,
     deposit: lease.deposit,
-    depositReturned: returnedOf(items),
+    depositReturned: returned,
+    depositCarried: carried,
+    depositHeld: held,
     items: isLandlord ? await withReversals(context, items) : items,
     otherLeases: others.map((other) => presentOtherLease(other, context.today)),
   };

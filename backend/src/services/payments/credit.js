@@ -9,22 +9,12 @@ import { action } from '../common/context.js';
 import { issueDocument, voidDocument } from '../documents/issuing.js';
 import { notify } from '../notices/notifications.js';
 import { readOutflow } from './credit-view.js';
+import { depositOf } from './deposit.js';
 import { changeLedger, changeLedgers, refuseStalePreview } from './ledger.js';
 import { shiftValues, unlessZero } from './payment-notices.js';
 import { samePeople } from './same-people.js';
 
 const REFUND_KINDS = { credit: 'refund', deposit: 'deposit_return' };
-
-export async function depositReturned({ db }, leaseId) {
-  const { total } = await db
-    .selectFrom('outflows')
-    .select(({ fn }) => fn.sum('amount').as('total'))
-    .where('leaseId', '=', leaseId)
-    .where('kind', '=', 'deposit_return')
-    .where('reversedAt', 'is', null)
-    .executeTakeFirst();
-  return total ?? 0;
-}
 
 function refusePast(code, available, amount) {
   if (amount <= available) return;
@@ -49,8 +39,7 @@ export const recordRefund = action(async (context, leaseId, typed) => {
     const { of, paidOn, method, note, ...input } = parse(refundBy(context.today), typed);
     const amount = toHalalas(input.amount);
     if (of === 'credit') refusePast('past_credit', lease.credit, amount);
-    else
-      refusePast('past_deposit', lease.deposit - (await depositReturned(context, leaseId)), amount);
+    else refusePast('past_deposit', (await depositOf(context, lease)).held, amount);
 
     const voucher = { type: 'payment_voucher', issueDate: context.today, description: note };
     const documentId = await issueDocument(

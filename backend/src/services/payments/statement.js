@@ -7,7 +7,8 @@ import { partyOf } from '../common/access.js';
 import { action } from '../common/context.js';
 import { presentLease } from '../common/lease-view.js';
 import { lockLease } from '../common/locks.js';
-import { outflowsOf, returnedOf } from './credit-view.js';
+import { outflowsOf } from './credit-view.js';
+import { depositOf } from './deposit.js';
 import { loadLedger } from './ledger.js';
 
 const NO_DETAILS = {
@@ -158,6 +159,6 @@ export const readStatement = action(async (context, leaseId) => {
     waiting: payments
       .filter(({ status }) => status === 'under_review')
       .map(({ paidOn, amount, details }) => ({ ...NO_DETAILS, ...details, date: paidOn, amount })),
-    deposit: { amount: lease.deposit, returned: returnedOf(outflows) },
+    deposit: { amount: lease.deposit, returned: (await depositOf(context, lease)).returned },
   };
 });

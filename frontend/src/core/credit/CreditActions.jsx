@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { toDecimal, toHalalas } from 'rental-lease-management/rules/money';
 import { Amount, Row, SettingsGroup, Stack, SubmitButton, Text } from '../../components';
 import { t } from '../../locales';
 import { useFormat } from '../../locales/format';
 import { useCredit } from '../../services/api/ledger';
+import { isPositive } from '../payments/wording';
 import { MoveSheet } from './MoveSheet';
 import { OutflowRow } from './OutflowRow';
 import { OutflowSheet } from './OutflowSheet';
@@ -56,11 +56,19 @@ export function CreditActions({ lease, withDeposit }) {
   const [open, setOpen] = useState(null);
   if (!account) return null;
 
-  const { credit, deposit, depositReturned, items, otherLeases } = account;
-  const depositLeft = toHalalas(deposit) - toHalalas(depositReturned);
-  const anyReturned = toHalalas(depositReturned) > 0;
-  const hasCredit = toHalalas(credit) > 0;
-  const showsDeposit = anyReturned || (depositLeft > 0 && (withDeposit || isClosing(lease)));
+  const { credit, deposit, depositReturned, depositCarried, depositHeld, items, otherLeases } =
+    account;
+  const whereItWent = [
+    isPositive(depositReturned) &&
+      t('credit.depositReturned', {
+        returned: format.money(depositReturned),
+        deposit: format.money(deposit),
+      }),
+    isPositive(depositCarried) &&
+      t('credit.depositCarried', { amount: format.money(depositCarried) }),
+  ].filter(Boolean);
+  const [hasCredit, hasDeposit] = [credit, depositHeld].map(isPositive);
+  const showsDeposit = whereItWent.length > 0 || (hasDeposit && (withDeposit || isClosing(lease)));
   const forLandlord = (...actions) => (lease.party === 'landlord' ? actions.filter(Boolean) : []);
   const opened = items.find(({ id }) => id === open);
   const sheet = { lease, onClose: () => setOpen(null) };
@@ -84,17 +92,10 @@ export function CreditActions({ lease, withDeposit }) {
           {showsDeposit && (
             <Held
               title={t('credit.deposit')}
-              hint={
-                anyReturned
-                  ? t('credit.depositReturned', {
-                      returned: format.money(depositReturned),
-                      deposit: format.money(deposit),
-                    })
-                  : t('credit.depositHint')
-              }
-              amount={toDecimal(depositLeft)}
+              hint={whereItWent.join(' ') || t('credit.depositHint')}
+              amount={depositHeld}
               color="text"
-              actions={forLandlord(depositLeft > 0 && ['deposit', 'shield-check-outline'])}
+              actions={forLandlord(hasDeposit && ['deposit', 'shield-check-outline'])}
               onOpen={setOpen}
             />
           )}
@@ -109,9 +110,7 @@ export function CreditActions({ lease, withDeposit }) {
         </SettingsGroup>
       )}
       {open === 'refund' && <RefundSheet {...sheet} of="credit" available={credit} />}
-      {open === 'deposit' && (
-        <RefundSheet {...sheet} of="deposit" available={toDecimal(depositLeft)} />
-      )}
+      {open === 'deposit' && <RefundSheet {...sheet} of="deposit" available={depositHeld} />}
       {open === 'move' && <MoveSheet {...sheet} available={credit} otherLeases={otherLeases} />}
       {opened && <OutflowSheet {...sheet} outflow={opened} />}
     </>

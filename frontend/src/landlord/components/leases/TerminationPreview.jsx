@@ -8,8 +8,7 @@ import { MoneyShift } from './MoneyShift';
 
 /** The `terminationEffect` on a lease, beside its deposit: all that the two have left to settle. */
 export function TerminationPreview({ lease, effect }) {
-  const returned = useCredit(lease.id).data?.depositReturned ?? '0.00';
-  const depositHeld = toDecimal(Math.max(0, toHalalas(lease.deposit) - toHalalas(returned)));
+  const depositHeld = useCredit(lease.id).data?.depositHeld ?? lease.deposit;
   const [cancelled, owed] = [effect.cancelled, effect.owed].map((rows) =>
     rows.map((row) => ({ ...row, amount: toHalalas(row.amount) })),
   );

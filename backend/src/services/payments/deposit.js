@@ -1,0 +1,25 @@
+import { sumOf } from '../../../../rules/money.js';
+import { samePeople } from './same-people.js';
+
+/**
+ * What became of a lease's deposit. A tenant pays it once, so as much of it as their renewal asks
+ * for is held there, and can't be returned on both.
+ */
+export async function depositOf({ db }, lease) {
+  const returns = await db
+    .selectFrom('outflows')
+    .select('amount')
+    .where('leaseId', '=', lease.id)
+    .where('kind', '=', 'deposit_return')
+    .where('reversedAt', 'is', null)
+    .execute();
+  const renewals = await db
+    .selectFrom('leases')
+    .selectAll()
+    .where('renewsLeaseId', '=', lease.id)
+    .execute();
+  const returned = sumOf(returns, ({ amount }) => amount);
+  const asked = sumOf(renewals, (renewal) => (samePeople(lease, renewal) ? renewal.deposit : 0));
+  const carried = Math.min(lease.deposit - returned, asked);
+  return { returned, carried, held: lease.deposit - returned - carried };
+}
