@@ -89,6 +89,11 @@ const namesNoAddress = [
   "ImportDeclaration[source.value='axios']",
 ].map((selector) => ({ selector, message: 'Requests to the server belong in services/.' }));
 
+const mocksOnlyThePhone = {
+  selector: 'CallExpression[callee.property.name=/^(doM|m)ock$/] > Literal[value=/^\\W+src/]',
+  message: "Tests run the app's own code, and replace only native modules.",
+};
+
 export default [
   { ignores: ['web/', 'data*/', 'test-results/', 'frontend/{.expo,android,ios,dist}/'] },
   js.configs.recommended,
@@ -121,5 +126,9 @@ export default [
   {
     files: ['frontend/src/{components,contexts,core,tenant,landlord}/**'],
     rules: { 'no-restricted-syntax': ['error', ...namesNoAddress] },
+  },
+  {
+    files: ['frontend/test/*'],
+    rules: { 'no-restricted-syntax': ['error', mocksOnlyThePhone] },
   },
 ];

@@ -75,8 +75,28 @@ test("a broken link opens Home, and another's record is refused", async ({ openA
   await see(page, 'تعذّر تحميل البيانات');
 });
 
-test('on a wide window the app is a centred column', async ({ openApp, seed }) => {
+test('on a wide window the app is a centred column, and so are its sheets', async ({
+  openApp,
+  seed,
+}) => {
   const page = await openApp(await seed.landlord(), { viewport: { width: 1400, height: 800 } });
   await atHome(page);
   expect(await page.getByRole('tablist').boundingBox()).toMatchObject({ x: 400, width: 600 });
+
+  await openTab(page, 'حسابي');
+  await button(page, /تسجيل الخروج/).click();
+  const sheetTop = button(page, 'إغلاق').locator('..');
+  expect(await sheetTop.boundingBox()).toMatchObject({ x: 400, width: 600 });
+});
+
+test('a write in one tab shows in another that stays in view', async ({ openApp, seed }) => {
+  const list = await openApp(await seed.landlord(), { lasting: true });
+  await openTab(list, 'الوحدات');
+  await see(list, 'لا توجد وحدات بعد');
+  const form = await list.context().newPage();
+  await form.goto(new URL('/app/landlord/unit-editor', list.url()).href);
+  await form.getByLabel('اسم الوحدة').fill('محل 3');
+  await form.getByLabel('المدينة').fill('أبها');
+  await button(form, 'حفظ الوحدة').click();
+  await see(list, /محل 3/);
 });

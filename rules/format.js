@@ -24,9 +24,11 @@ export const leftToRight = (text) => `\u2066${text}\u2069`;
 const ARABIC = /[\u0621-\u064a]/;
 const CODE = /\b\d+(?:[-/]\d+)*[-/][a-z]/gi;
 
-/** Keeps users' text, whatever its script, from reordering the sentence around it. */
-export const isolate = (text) =>
-  `\u2068${ARABIC.test(text) ? text.replace(CODE, '\u200e$&') : text}\u2069`;
+const isolateLine = (line) =>
+  `\u2068${ARABIC.test(line) ? line.replace(CODE, '\u200e$&') : line}\u2069`;
+
+/** Keeps users' text from reordering the sentence around it. An isolate ends with its line. */
+export const isolate = (text) => String(text).split('\n').map(isolateLine).join('\n');
 
 /** `"15000.00"` as `15,000.00`. */
 export const formatFigure = (decimal) => decimal.replace(/\B(?=(\d{3})+\.)/g, ',');

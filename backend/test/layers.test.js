@@ -39,3 +39,9 @@ test('ESLint lets only services name an address or call the server', async () =>
     assert.equal(await isRefused('frontend/src/services/api/new.js', code), false, code);
   }
 });
+
+test("ESLint lets an app test replace a native module, but none of the app's own", async () => {
+  const mocking = (name) => isRefused('frontend/test/new.test.jsx', `jest.mock('${name}');`);
+  assert.equal(await mocking('../src/core/screens/InboxScreen'), true);
+  assert.equal(await mocking('expo-camera'), false);
+});

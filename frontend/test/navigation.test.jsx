@@ -84,6 +84,11 @@ test.each([
   ['/app/operator/home', undefined],
 ])('the link %s opens %s', (link, name) => expect(placeOf(link)?.name).toBe(name));
 
+test("a link's date or choice that no screen could show is left out", () => {
+  const { params } = placeOf('/app/landlord/collected?from=x&to=2025-01-31&type=zz');
+  expect(params).toEqual({ to: '2025-01-31' });
+});
+
 test('a link that starts the app waits through sign-in', async () => {
   const { tenant, lease } = await seed.tenancy();
   Linking.getInitialURL.mockResolvedValueOnce(

@@ -47,7 +47,9 @@ test('an iPhone scrolls a multi-line field clear of the keyboard, as Android doe
     .spyOn(TextInput.State, 'currentlyFocusedInput')
     .mockReturnValue({ measureLayout: (_, report) => report(16, top, 358, height) });
   const scroller = screen.UNSAFE_getAllByType(ScrollView).at(-1);
-  const shrink = () => scroller.props.onLayout?.({ nativeEvent: { layout: { height: room } } });
+  const measure = (report) => report(0, 0, 390, room);
+  scroller.instance.getNativeScrollRef.mockReturnValue({ measure });
+  const shrink = () => fireEvent(scroller, 'layout');
 
   shrink();
   // Once it is in view, the form stays where the user put it.

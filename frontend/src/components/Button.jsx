@@ -70,7 +70,14 @@ export function CountBubble({ count, style }) {
   if (!count) return null;
   return (
     <View style={[styles.bubble, style]}>
-      <Text variant="tag" color="onPrimary" align="center" ltr maxFontSizeMultiplier={1.1}>
+      <Text
+        variant="tag"
+        color="onPrimary"
+        align="center"
+        ltr
+        maxFontSizeMultiplier={1.1}
+        style={styles.count}
+      >
         {count > 99 ? '99+' : count}
       </Text>
     </View>
@@ -100,10 +107,11 @@ const useStyles = createStyles(({ colors, tones }) => ({
   disabled: { backgroundColor: colors.border },
   faded: { opacity: 0.4 },
   iconButton: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
-  corner: { position: 'absolute', top: -2, start: 24 },
+  corner: { position: 'absolute', top: -2, start: 22 },
+  count: { fontSize: 11 },
   bubble: {
     minWidth: 21,
-    paddingHorizontal: 4,
+    paddingHorizontal: 3,
     borderRadius: 11,
     borderWidth: 1.5,
     borderColor: colors.onPrimary,

@@ -78,6 +78,7 @@ export function PagedList({ list, renderItem, header, empty, filtered, flush, gr
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={usePullToRefresh()}
+      onEndReachedThreshold={1}
       onEndReached={list.isFetchNextPageError ? undefined : loadMore}
       ListHeaderComponent={header ? <Stack style={flush && styles.inset}>{header}</Stack> : null}
       ListFooterComponent={<MoreRows list={list} />}

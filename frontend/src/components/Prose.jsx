@@ -3,5 +3,5 @@ import { Text } from './Text';
 
 /** What someone typed. Each line keeps its own direction, whatever the app's language. */
 export function Prose({ text, ...props }) {
-  return <Text {...props}>{text.split('\n').map(isolate).join('\n')}</Text>;
+  return <Text {...props}>{isolate(text)}</Text>;
 }

@@ -8,7 +8,6 @@ export { Input, InputField } from '@gluestack-ui/themed/build/components/Input';
 export { Pressable } from '@gluestack-ui/themed/build/components/Pressable';
 export { Progress, ProgressFilledTrack } from '@gluestack-ui/themed/build/components/Progress';
 export { Spinner } from '@gluestack-ui/themed/build/components/Spinner';
-export { Switch } from '@gluestack-ui/themed/build/components/Switch';
 
 const config = {
   ...createConfig({

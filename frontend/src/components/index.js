@@ -1,7 +1,7 @@
 export { Badge, toneOf } from './Badge';
 export { Button, CommitButton, IconButton, SubmitButton } from './Button';
 export { Card, IconLine, ListCard } from './Card';
-export { ChoiceCards, FilterChips, Segmented, Tabs } from './choices';
+export { FilterChips, Segmented, Tabs } from './choices';
 export { Direction } from './Direction';
 export { Field } from './form/Field';
 export {
@@ -22,14 +22,13 @@ export { Divider, Row, Section, Stack } from './layout';
 export { Locked } from './Locked';
 export { Notice } from './Notice';
 export { PagedList } from './PagedList';
-export { CheckRow, CompactRow, GroupHeading } from './rows';
+export { CheckRow, CompactRow } from './rows';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';
-export { SettingsGroup, SettingsRow, Toggle } from './settings';
+export { SettingsGroup, SettingsRow } from './settings';
 export { ConfirmDialog, Sheet } from './Sheet';
-export { EmptyState, QueryState, Skeleton } from './states';
+export { EmptyState, QueryState } from './states';
 export { Text } from './Text';
-export { TextBox } from './TextBox';
 export { QuickAction, StatTile, TileGrid } from './tiles';
 export { Timeline } from './Timeline';
 export { Touchable } from './Touchable';

@@ -1,9 +1,7 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
-import { createStyles, useTheme } from '../styles';
+import { createStyles } from '../styles';
 import { Card } from './Card';
-import { Direction } from './Direction';
-import { Switch } from './gluestack';
 import { Icon, IconTile } from './Icon';
 import { Divider, Section, Stack } from './layout';
 import { Text } from './Text';
@@ -43,24 +41,6 @@ export function SettingsRow({ icon, tone, title, text, value, end, onPress, disa
       {value ? <Text color="secondary">{value}</Text> : null}
       {end ?? (onPress && <Icon name="chevron-right" size={22} color="muted" />)}
     </Box>
-  );
-}
-
-export function Toggle({ label, value, onChange, disabled }) {
-  const { colors } = useTheme();
-  // On the web a right-to-left switch draws its thumb outside the track.
-  return (
-    <Direction direction="ltr">
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        isDisabled={disabled}
-        trackColor={{ false: colors.outline, true: colors.primary }}
-        thumbColor={colors.onPrimary}
-        activeThumbColor={colors.onPrimary}
-      />
-    </Direction>
   );
 }
 

@@ -1,6 +1,7 @@
 // Where each screen is: /app/tenant/leases/ID in a browser, and the same after rental-lease:// on a
 // phone. No route of the API starts with /app.
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { DOCUMENT_TYPES } from 'rental-lease-management/rules/enums';
 
 const TABS = {
   tenant: {
@@ -74,10 +75,15 @@ const CONFIGS = {
 /** Whether the screen is a tab for either role. */
 export const isTab = (name) => name in TABS.tenant || name in TABS.landlord;
 
+function shapeOf(name) {
+  if (name === 'from' || name === 'to') return /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+  return name === 'type' ? new RegExp(`^(${DOCUMENT_TYPES.join('|')})$`) : /^[\w,-]{1,80}$/;
+}
+
 // Ids, dates and choices. Nothing that a user typed goes into an address, and nothing that could
 // change the path of a request comes out of one.
 const isPlain = ([name, value]) =>
-  name !== 'q' && (value === true || (typeof value === 'string' && /^[\w,-]{1,80}$/.test(value)));
+  name !== 'q' && (value === true || typeof value === 'string') && shapeOf(name).test(value);
 
 /** The address of `{role, name, params}`, if that screen has one. */
 export function addressOf({ role, name, params = {} }) {

@@ -1,4 +1,6 @@
+import { useContext, useEffect, useRef } from 'react';
 import { t } from '../../locales';
+import { InvalidFields } from '../FieldScroller';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../layout';
 import { Locked, useLocked } from '../Locked';
@@ -7,8 +9,17 @@ import { Text } from '../Text';
 /** A label above a control, with its error, or else its hint, below. */
 export function Field({ label, optional, hint, error, locked, children }) {
   const inLockedForm = useLocked();
+  const view = useRef(null);
+  const invalidFields = useContext(InvalidFields);
+  const isInvalid = Boolean(error);
+  useEffect(() => {
+    if (!isInvalid || !invalidFields) return;
+    const field = view.current;
+    invalidFields.add(field);
+    return () => void invalidFields.delete(field);
+  }, [isInvalid, invalidFields]);
   return (
-    <Stack gap={6}>
+    <Stack ref={view} collapsable={false} gap={6}>
       {label ? (
         <Row gap={6}>
           <Text variant="label" style={{ flexShrink: 1 }}>

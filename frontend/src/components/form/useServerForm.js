@@ -8,6 +8,7 @@ import { followChange } from '../../services/api/freshness';
 import { isKeyTaken, readFirstTry, sendWithKey } from '../../services/api/writes';
 import { showToast } from '../../utils/toast';
 import { useUploads } from '../attachments/useUploads';
+import { showFirstInvalidField } from '../FieldScroller';
 import { useFailure } from '../useFailure';
 import { useBase, withoutUntouched } from './changes';
 import { useDraft } from './useDraft';
@@ -64,6 +65,9 @@ export function useServerForm(options) {
   const onEdit = useEffectEvent(({ type }) => type && failure?.error.response && dismiss());
   const { watch } = form;
   useEffect(() => watch((_, change) => onEdit(change)).unsubscribe, [watch]);
+
+  const { submitCount } = form.formState;
+  useEffect(() => void (submitCount > 0 && showFirstInvalidField()), [submitCount]);
 
   async function send(data, { fresh } = {}) {
     try {
