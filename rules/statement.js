@@ -17,7 +17,9 @@ const TITLES = {
 
 export const STATEMENT_KINDS = Object.keys(TITLES);
 
-/** `{title, detail}` of a line. One with no `kind` is a payment under review. */
+const joined = (parts) => parts.filter(Boolean).join(' · ');
+
+/** `{title, detail, references}` of a line. One with no `kind` is a payment under review. */
 export function statementLineText(line, locale) {
   const { kind = 'payment', installments, method, reference, documentNumber, otherUnit } = line;
   const title = inLanguage(TITLES[kind], locale);
@@ -27,13 +29,14 @@ export function statementLineText(line, locale) {
     const named = inLanguage([`${title} ${numbers}`, `${title}: ${numbers}`], locale);
     return { title: named, detail: installmentPurpose(installments[0], locale) };
   }
-  const details = [
+  const detail = joined([
     otherUnit && formatUnit(otherUnit),
     numbers,
     method && method !== 'other' && label('method', method, locale),
+  ]);
+  const references = joined([
     reference && `${inLanguage(['المرجع', 'Ref.'], locale)} ${isolate(reference)}`,
     documentNumber && leftToRight(documentNumber),
-  ];
-  const detail = details.filter(Boolean).join(' · ');
-  return { title, detail: detail.replace(/^[a-z]/, (letter) => letter.toUpperCase()) };
+  ]);
+  return { title, detail: detail.replace(/^[a-z]/, (letter) => letter.toUpperCase()), references };
 }

@@ -41,8 +41,8 @@ test('both parties have one statement, by date, with waiting payments apart', as
   assert.deepEqual({ ...tenants, lease: null }, { ...statement, lease: null });
   assert.deepEqual(
     statement.lines.slice(0, 2).map((line) => {
-      const { title, detail } = statementLineText(line, 'en');
-      return withoutInvisibles(`${title} / ${detail}`);
+      const { title, detail, references } = statementLineText(line, 'en');
+      return withoutInvisibles(`${title} / ${[detail, references].filter(Boolean).join(' · ')}`);
     }),
     [
       'Due: installment 1 / 1 Jan to 31 Mar 2025',

@@ -68,10 +68,11 @@ export function drawStatement({ locale, lease, today, lines, balance, totals, wa
   const outcome = balance > 0 ? 'owed' : balance < 0 ? 'inFavour' : 'settled';
 
   function wording(line) {
-    const { title, detail } = statementLineText(line, locale);
+    const { title, detail, references } = statementLineText(line, locale);
+    const caption = [detail, references].filter(Boolean).join(' · ');
     return [
       inBothCalendars(line.date, locale),
-      { text: title, caption: printable(detail) || null },
+      { text: title, caption: printable(caption) || null },
     ];
   }
   const lineRow = (line) => [

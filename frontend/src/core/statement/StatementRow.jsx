@@ -25,7 +25,7 @@ function BalanceAfter({ balance }) {
 /** A line with the balance after it, or a payment under review, which has no `kind`. */
 export function StatementRow({ line }) {
   const navigation = useNavigation();
-  const { title, detail } = statementLineText(line, currentLocale());
+  const { title, detail, references } = statementLineText(line, currentLocale());
   const record = recordOf(line);
   const isCredit = Boolean(line.kind) && toHalalas(line.credit) > 0;
   return (
@@ -33,6 +33,8 @@ export function StatementRow({ line }) {
       title={title}
       text={detail}
       date={line.date}
+      remark={references}
+      remarkColor="muted"
       amount={isCredit ? line.credit : (line.debit ?? line.amount)}
       amountColor={isCredit ? 'accent' : 'text'}
       badge={line.kind && <BalanceAfter balance={line.balance} />}

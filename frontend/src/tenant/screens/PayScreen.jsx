@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { riyadhClock } from 'rental-lease-management/rules/dates';
 import { Notice, PagedList, QueryState, Screen } from '../../components';
 import { Figures } from '../../components/Figures';
 import { ConfirmButton } from '../../core/payments/ConfirmButton';
@@ -8,9 +7,7 @@ import { InstallmentRow } from '../../core/payments/InstallmentRow';
 import { ReasonNotice } from '../../core/payments/notices';
 import { PaymentRow } from '../../core/payments/PaymentRow';
 import { usePaymentStyles } from '../../core/payments/payments.styles';
-import { monthOf } from '../../core/payments/wording';
 import { t } from '../../locales';
-import { useFormat } from '../../locales/format';
 import { usePayable } from '../../services/api/installments';
 import { usePayments } from '../../services/api/payments';
 
@@ -43,7 +40,6 @@ function rowsOf(payable, past) {
 
 export default function PayScreen() {
   const styles = usePaymentStyles();
-  const format = useFormat();
   const payable = usePayable();
   const past = usePayments();
   const paging = !payable.items || payable.hasNextPage ? payable : past;
@@ -64,10 +60,8 @@ export default function PayScreen() {
     );
   }
 
-  function groupOf({ installment, payment }) {
-    if (!payment) return installment && t('payments.toPay');
-    return t('payments.sentIn', { month: monthOf(riyadhClock(payment.createdAt).date, format) });
-  }
+  const groupOf = ({ installment, payment }) =>
+    payment ? t('payments.past') : installment && t('payments.toPay');
 
   const empty = {
     icon: 'wallet-outline',
