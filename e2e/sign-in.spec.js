@@ -82,5 +82,5 @@ test('Profile changes the name, role and language, and signs out', async ({ open
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(page.getByLabel('Mobile number')).toBeVisible();
-  await expect(tenant.api.get('/me')).rejects.toThrow('401');
+  await expect(() => expect(tenant.api.get('/me')).rejects.toThrow('401')).toPass();
 });

@@ -5,7 +5,7 @@ import { client } from '../src/services/api/client';
 import { restoreSession, startSession } from '../src/services/api/sessions';
 import { session } from '../src/services/session/session';
 import { serializeCache } from '../src/services/api/storedCache';
-import { saveTokens, tokens } from '../src/services/session/tokens';
+import { replaceTokens, saveTokens, tokens } from '../src/services/session/tokens';
 import { keychain, secureItems } from './native/secureStore';
 import {
   goOffline,
@@ -56,6 +56,18 @@ test('a refused request is not repeated as someone who signed in on another tab'
   await AsyncStorage.setItem('user', JSON.stringify(next.user));
   await expect(client.delete('/me')).rejects.toThrow('401');
   expect((await next.api.get('/me')).id).toBe(next.user.id);
+});
+
+test('tabs that refresh at once keep the same successor, whichever they hear of first', async () => {
+  const pairOf = (name) => ({ accessToken: name, refreshToken: name });
+  for (const successors of ['ab', 'ba']) {
+    await saveTokens(pairOf('first'));
+    for (const name of successors) await replaceTokens('first', pairOf(name));
+    expect(tokens.get()).toEqual(pairOf('a'));
+  }
+  await saveTokens(null);
+  await replaceTokens('first', pairOf('0'));
+  expect(tokens.get()).toBeNull();
 });
 
 test('starting again during a refresh shows no sign-in, and keeps the new tokens', async () => {

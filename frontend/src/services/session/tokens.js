@@ -24,10 +24,21 @@ export const saveTokens = (pair) => inTurn(() => store(pair));
 
 export const clearTokens = () => saveTokens(null);
 
+let lastRenewal = {};
+
+// Two tabs with a storage each can refresh one token at once. Using both successors would end the
+// session, so each tab keeps the one that sorts first.
+const winsTie = (refreshToken, pair, stored) =>
+  lastRenewal.from === refreshToken &&
+  lastRenewal.to === stored?.refreshToken &&
+  pair?.refreshToken < lastRenewal.to;
+
 /** Stores what a refresh gave, or null, unless a sign-out or a quicker refresh came first. */
 export const replaceTokens = (refreshToken, pair) =>
   inTurn(async () => {
     const stored = await readStoredTokens();
-    if (stored?.refreshToken === refreshToken) await store(pair);
-    else tokens.set(stored);
+    if (stored?.refreshToken !== refreshToken && !winsTie(refreshToken, pair, stored))
+      return tokens.set(stored);
+    lastRenewal = { from: refreshToken, to: pair?.refreshToken };
+    await store(pair);
   });
