@@ -29,6 +29,7 @@ export { SettingsGroup, SettingsRow } from './settings';
 export { ConfirmDialog, Sheet } from './Sheet';
 export { EmptyState, QueryState } from './states';
 export { Text } from './Text';
+export { TextBox } from './TextBox';
 export { QuickAction, StatTile, TileGrid } from './tiles';
 export { Timeline } from './Timeline';
 export { Touchable } from './Touchable';
