@@ -24,7 +24,7 @@ export const ledgerOfSchedule = ({ items, payments, inflows = [], outflows = [],
 });
 
 /** An amount on an installment, with all that names the installment. */
-export const lineOn = (installment, halalas) => ({
+const lineOn = (installment, halalas) => ({
   installmentId: installment.id,
   leaseId: installment.leaseId,
   seq: installment.seq,
@@ -125,7 +125,7 @@ export function reversalEffect(ledgers, paymentId) {
 
 /** Rejecting or withdrawing a payment lets surplus back onto the installments that it named. */
 export const rejectionEffect = (ledgers, paymentId) =>
-  shiftBetween(ledgers, withoutPayment(ledgers, paymentId));
+  keyed(shiftBetween(ledgers, withoutPayment(ledgers, paymentId)));
 
 /** Moving credit onto a lease: what it pays there, and what stays as that lease's credit. */
 export function moveEffect(ledger, amount) {

@@ -24,7 +24,7 @@ export function leaseStanding(lease, today) {
 const lastDayHeld = (lease) => earlierOf(lastDayOf(lease), lastDayLet(lease));
 
 /** The first day on which the unit's next lease can start. */
-export const freeFrom = (lease) => addDays(lastDayHeld(lease), 1);
+const freeFrom = (lease) => addDays(lastDayHeld(lease), 1);
 
 /** The dates of a lease's renewal: as long as it, and from the first day that the unit is free. */
 export function renewalTerm(lease) {

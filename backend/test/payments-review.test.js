@@ -61,6 +61,23 @@ test('a claim that pushes surplus on, and its rejection, both say so', async () 
   assert.match((await noticesOf(a.tenant))[0].body, /installment 2\.\nDue again: installment 3\./);
 });
 
+test('a rejection is refused once it would move money that its preview did not', async () => {
+  const a = await newTenancy(server);
+  const waiting = await a.submit(2, '15000');
+  await a.record(1, '20000');
+  const rejectAfter = ({ effects }) =>
+    decide(a, waiting, {
+      status: 'rejected',
+      rejectReason: 'Blurred',
+      expectedEffect: effects.rejection.key,
+    });
+  assertRefused(await rejectAfter(waiting), 409, 'preview_changed');
+  assert.equal(
+    (await rejectAfter(await a.landlord.get(`/confirmations/${waiting.id}`))).status,
+    200,
+  );
+});
+
 test('a correction that takes pushed surplus back says so', async () => {
   const a = await newTenancy(server);
   await a.record(1, '16000');

@@ -6,7 +6,7 @@ import { termEnd } from '../../rules/schedule.js';
 
 export const CODE = '123456';
 
-export const BLANK_PNG = Buffer.from(
+const BLANK_PNG = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAADAAAABACAMAAABr/gR0AAAAA1BMVEX///+nxBvIAAAAGklEQVRIx+3BgQAAAADDoPlTX+EAVQEAAHwGDEAAAXa3CGkAAAAASUVORK5CYII=',
   'base64',
 );

@@ -74,7 +74,7 @@ export const approvalBy = (today) =>
     if (paidOn > today) refuse(context, 'date_in_future', { field: 'paidOn' });
   });
 
-export const rejection = z.object({ rejectReason: reason });
+export const rejection = z.object({ rejectReason: reason, expectedEffect });
 
 export const reversal = z.object({ reverseReason: reason, expectedEffect });
 

@@ -44,7 +44,7 @@ const approvalEffect = z.object({
   key: effectKey,
 });
 
-export const paymentSummary = payment.extend({
+const paymentSummary = payment.extend({
   ...parties,
   installment: installmentSummary,
   farDate: z.boolean().describe("It is dated over a year before the lease's start"),
@@ -73,7 +73,7 @@ const paymentReply = paymentSummary.extend({
     .object({
       keep: approvalEffect,
       waive: approvalEffect,
-      rejection: shift,
+      rejection: shift.extend({ key: effectKey }),
       reversal: shift.pick({ reopens: true }).extend({ credit: decimal, blocked, key: effectKey }),
     })
     .partial()

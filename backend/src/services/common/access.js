@@ -73,7 +73,7 @@ export const unitOf = (row) => ({
 export const tenantNameForLandlord = (row) => row.typedTenantName ?? row.shownName;
 
 /** The account's name, where the landlord may see it and typed another. */
-export const differingAccountName = (row) =>
+const differingAccountName = (row) =>
   row.shownName === tenantNameForLandlord(row) ? null : row.shownName;
 
 /** What `user` is shown of a lease's unit and people, from any row that has its parties. */

@@ -38,13 +38,15 @@ async function changePayment(context, known, work) {
   });
 }
 
-async function reject(context, subject, { rejectReason }) {
+async function reject(context, subject, { rejectReason, expectedEffect }) {
   const { ledgers, payment } = subject;
+  const effect = rejectionEffect(ledgers, payment.id);
+  refuseStalePreview(effect, expectedEffect);
   const columns = { status: 'rejected', rejectReason, reviewedAt: context.now };
   await updatePayment(context, payment, columns);
   await tellTenant(context, subject, {
     event: 'rejected',
-    shift: rejectionEffect(ledgers, payment.id),
+    shift: effect,
     values: { reason: rejectReason },
   });
 }

@@ -17,7 +17,7 @@ function RejectSheet({ payment: { id, party, lines, effects }, ...sheet }) {
       label={t('payments.rejectReason')}
       name="rejectReason"
       presets={COMMON_REASONS.map((key) => t(`review.reasons.${key}`))}
-      fixed={{ status: 'rejected' }}
+      fixed={{ status: 'rejected', expectedEffect: effects.rejection.key }}
       request={{ ...paymentDecision(id), draft: `reject:${id}` }}
       submit={{ title: t('review.confirmRejection') }}
       {...sheet}
