@@ -22,5 +22,7 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/globalSetup.js',
   globalTeardown: '<rootDir>/test/support/globalTeardown.js',
   testTimeout: 60_000,
+  // The default leaves one of two cores idle.
+  maxWorkers: '100%',
   projects: [project('ios'), project('android')],
 };

@@ -106,10 +106,12 @@ export async function readDocumentPdf(context, id) {
   const { pdfPath, voidedAt, number } = document;
   const file = pdfPath
     ? await context.files.download(pdfPath)
-    : { bytes: await context.workshop.drawDocument({
-        ...document,
-        locale: context.locale,
-        voidedOn: voidedAt && todayInRiyadh(voidedAt),
-      }) };
+    : {
+        bytes: await context.workshop.drawDocument({
+          ...document,
+          locale: context.locale,
+          voidedOn: voidedAt && todayInRiyadh(voidedAt),
+        }),
+      };
   return { ...file, contentType: PDF, fileName: `${number}.pdf` };
 }
