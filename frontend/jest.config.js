@@ -23,6 +23,6 @@ module.exports = {
   globalTeardown: '<rootDir>/test/support/globalTeardown.js',
   testTimeout: 60_000,
   // The default leaves one of two cores idle.
-  maxWorkers: '100%',
+  maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
   projects: [project('ios'), project('android')],
 };
