@@ -1,5 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 import { client, failureText } from '../src/services/api/client';
+import { signOut } from '../src/services/api/sessions';
 import { saveTokens } from '../src/services/session/tokens';
 import { holdReply, sentBodies } from './native/network';
 import { stack } from './native/screens';
@@ -105,6 +108,22 @@ describe('a new record', () => {
     expect(screen.getByRole('radio', { name: 'فيلا' })).toBeDisabled();
     release();
     await closed();
+  });
+
+  test('a reply that comes after a sign-out shows no toast', async () => {
+    const release = holdReply('POST /units');
+    await press(SAVE);
+    await waitFor(async () => expect(await unitNames()).toEqual(['محل 3']));
+    await act(signOut);
+    const toasts = jest.spyOn(Toast, 'show');
+    // A form drops its draft just after it would show the toast.
+    AsyncStorage.removeItem.mockClear();
+    release();
+    await waitFor(() =>
+      expect(AsyncStorage.removeItem).toHaveBeenCalledWith(expect.stringContaining('draft:')),
+    );
+    expect(toasts).not.toHaveBeenCalled();
+    toasts.mockRestore();
   });
 
   test("the schema's error shows beside its field, and nothing is sent", async () => {

@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { failureText } from '../services/api/client';
-import { showToast } from '../utils/toast';
+import { useOwnToast } from '../services/session/useOwnToast';
 
 /**
  * A write's `failure`, `{text, error}`, for its screen or sheet to show. `report(error, explain)`
  * sets it unless `explain(error)` returns true. If the user has left by then, a toast says it.
  */
 export function useFailure() {
+  const showToast = useOwnToast();
   const [failure, setFailure] = useState(null);
   const isOpen = useRef(false);
   useEffect(() => {

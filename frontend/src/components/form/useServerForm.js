@@ -6,7 +6,7 @@ import { checkInput, fieldErrors } from 'rental-lease-management/rules/schemas/c
 import { currentLocale, t } from '../../locales';
 import { followChange } from '../../services/api/freshness';
 import { isKeyTaken, readFirstTry, sendWithKey } from '../../services/api/writes';
-import { showToast } from '../../utils/toast';
+import { useOwnToast } from '../../services/session/useOwnToast';
 import { useUploads } from '../attachments/useUploads';
 import { showFirstInvalidField } from '../FieldScroller';
 import { useFailure } from '../useFailure';
@@ -56,6 +56,7 @@ export function useServerForm(options) {
   const draft = useDraft(options.draft, form, { base, edit, prefill });
   const uploads = useUploads(form, Boolean(options.draft));
   const cache = useQueryClient();
+  const showToast = useOwnToast();
   const running = useRef(false);
   const [shown] = useState(() => new Set());
   const [stage, setStage] = useState('idle');

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { showToast } from '../../utils/toast';
+import { useOwnToast } from '../session/useOwnToast';
 import { useSession } from '../session/useSession';
 import { failureText } from './client';
 import { useOnline } from './connection';
@@ -129,6 +129,7 @@ export function useWrite(describe, { onDone, onError, doneText } = {}) {
   const cache = useQueryClient();
   const running = useRef(false);
   const [send] = useState(createSender);
+  const showToast = useOwnToast();
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (input) => send(describe(input)),
     onSuccess(record, input) {
