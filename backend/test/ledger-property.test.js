@@ -47,7 +47,7 @@ async function decide({ a, payments, schedules }, { pick, shortfall }, status, c
   const payment = await a.landlord.get(path);
   const shown = correction
     ? correctedEffect(schedules, payment, correction, shortfall)
-    : payment.effects[status === 'reversed' ? 'reversal' : shortfall];
+    : payment.effects[{ reversed: 'reversal', rejected: 'rejection' }[status] ?? shortfall];
   const reply = await (status === 'withdrawn' ? a.tenant : a.landlord).call('PATCH', path, {
     ...{ status, shortfall, rejectReason: 'x', reverseReason: 'x' },
     ...correction,

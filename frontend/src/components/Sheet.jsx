@@ -14,8 +14,6 @@ import { Text } from './Text';
 /** Closes the sheet, unless the tap that opened it came twice. */
 function Backdrop({ onPress }) {
   const held = useJustArrived();
-  // The sheet's going uncovers the screen's buttons.
-  useLayoutEffect(() => noteArrival, []);
   return (
     <Pressable
       accessible={false}
@@ -31,7 +29,9 @@ export function Sheet({ visible, title, onClose, onDismiss, footer, tall, childr
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   // A notice or a link can open another screen, which this one's sheet must not lie over.
-  const isInView = useIsFocused();
+  const isOpen = useIsFocused() && Boolean(visible);
+  // Its going uncovers the screen's buttons. The hold runs from the tap, not from the fade's end.
+  useLayoutEffect(() => (isOpen ? noteArrival : undefined), [isOpen]);
   return (
     <Modal
       transparent
@@ -39,7 +39,7 @@ export function Sheet({ visible, title, onClose, onDismiss, footer, tall, childr
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      visible={Boolean(visible) && isInView}
+      visible={isOpen}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
