@@ -10,6 +10,7 @@ import { extendNotices } from './migrations/0007-notices.js';
 import { identifyStore } from './migrations/0008-store-identity.js';
 import { addFileSizes } from './migrations/0009-file-sizes.js';
 import { addOldestUnpaid } from './migrations/0010-oldest-unpaid.js';
+import { indexTotals } from './migrations/0011-quicker-totals.js';
 import { hasTable } from './tables.js';
 
 // A released migration never changes. A new one goes at the end.
@@ -24,6 +25,7 @@ const MIGRATIONS = {
   '0008-store-identity': identifyStore,
   '0009-file-sizes': addFileSizes,
   '0010-oldest-unpaid': addOldestUnpaid,
+  '0011-quicker-totals': indexTotals,
 };
 
 export const CURRENT_FORMAT = Object.keys(MIGRATIONS).at(-1);

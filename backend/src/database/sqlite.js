@@ -3,6 +3,7 @@ import { CompiledQuery, Kysely, sql, SqliteAdapter, SqliteDialect, SqliteDriver 
 import { LRUCache } from 'lru-cache';
 
 const BUSY_MS = 5_000;
+const CACHE_KIB = 16_000;
 const PURGE_RETRY_MS = 1_000;
 
 // Taking the write lock at the start keeps a transaction from failing halfway when another
@@ -63,7 +64,8 @@ function connect(file, { readOnly }) {
   const pragmas = readOnly
     ? ['query_only = ON']
     : ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON'];
-  for (const pragma of pragmas) connection.exec(`pragma ${pragma}`);
+  for (const pragma of [...pragmas, `cache_size = -${CACHE_KIB}`])
+    connection.exec(`pragma ${pragma}`);
   return connection;
 }
 

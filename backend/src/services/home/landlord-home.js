@@ -3,7 +3,7 @@ import { addDays } from '../../../../rules/dates.js';
 import { ENDING_SOON_DAYS } from '../../../../rules/status.js';
 import { compiledOnce } from '../../database/compiled.js';
 import { countOf } from '../../database/filters.js';
-import { selectWithParties, tenantNameForLandlord, unitOf, unitsOf } from '../common/access.js';
+import { tenantNameForLandlord, unitOf, unitsOf, withParties } from '../common/access.js';
 import { leasesEndingSoon } from '../common/lease-view.js';
 
 const DUE_SOON_DAYS = 30;
@@ -32,16 +32,20 @@ const readOutlook = compiledOnce((db, { userId, today, monthStart, dueBy, endsBy
   ]);
 });
 
-const latestOf = (table) =>
+const latestOf = (table, detail) =>
   compiledOnce((db, { userId }) =>
-    selectWithParties(db, table)
+    withParties(db.selectFrom(table).innerJoin('leases', 'leases.id', `${table}.leaseId`))
+      .select(['id', 'status', 'tenantId', 'createdAt', detail].map((name) => `${table}.${name}`))
       .select('leases.tenantId as holderId')
       .where(`${table}.landlordId`, '=', userId)
       .orderBy(`${table}.id`, 'desc')
       .limit(RECENT),
   );
 
-const LATEST = { confirmation: latestOf('confirmations'), request: latestOf('requests') };
+const LATEST = {
+  confirmation: latestOf('confirmations', 'amount'),
+  request: latestOf('requests', 'category'),
+};
 
 const presentActivity = (type, row) => ({
   type,
