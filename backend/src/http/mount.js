@@ -45,10 +45,11 @@ function handlerFor(route, parts) {
       : serialize(await handle());
 
     if (!route.reply) return reply.status(204).send();
+    // As bytes, or Arabic text is encoded twice: to be measured, and to be compressed.
     return reply
       .status(route.status ?? 200)
-      .type('application/json')
-      .send(json);
+      .type('application/json; charset=utf-8')
+      .send(Buffer.from(json));
   };
 }
 

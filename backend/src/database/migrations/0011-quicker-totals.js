@@ -1,12 +1,14 @@
 import { sql } from 'kysely';
 
 export async function indexTotals(db) {
-  // Without ids, an index of what is owed is summed in two thirds of the time.
-  await db.schema
-    .createIndex('installments_landlordId_status_dueDate_balance')
-    .on('installments')
-    .columns(['landlordId', 'status', 'dueDate', 'balance'])
-    .execute();
+  // What is owed to a landlord, or on a lease, is summed from a slim index alone.
+  for (const owner of ['landlordId', 'leaseId']) {
+    await db.schema
+      .createIndex(`installments_${owner}_status_dueDate_balance`)
+      .on('installments')
+      .columns([owner, 'status', 'dueDate', 'balance'])
+      .execute();
+  }
 
   // The same rule of one waiting payment. While its condition was a plain comparison, SQLite
   // prepared every query on a payment's status again at each run, to see if the index applied.

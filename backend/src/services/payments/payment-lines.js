@@ -5,22 +5,52 @@ import { sumOf } from '../../../../rules/money.js';
 import { unitOf } from '../common/access.js';
 import { readerOfMany } from './ledger.js';
 
+const LINE_COLUMNS = [
+  'part.amount as partAmount',
+  'part.dueAmount as partDue',
+  'part.waived as partWaived',
+  'installments.seq',
+  'installments.dueDate',
+  'installments.label',
+  'installments.periodStart',
+  'installments.periodEnd',
+  'installments.amount as installmentAmount',
+  'installments.balance',
+  'installments.status as installmentStatus',
+];
+
+/** For a query of payments with their parties. Most name one installment, and need no second query. */
+export const withFirstLine = (payments) =>
+  payments
+    .innerJoin('installments', 'installments.id', 'confirmations.installmentId')
+    .innerJoin('paymentParts as part', (join) =>
+      join
+        .onRef('part.installmentId', '=', 'confirmations.installmentId')
+        .onRef('part.confirmationId', '=', 'confirmations.id'),
+    )
+    .select(LINE_COLUMNS)
+    .select(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('paymentParts as other')
+            .select('other.id')
+            .whereRef('other.confirmationId', '=', 'confirmations.id')
+            .whereRef('other.id', '!=', 'part.id'),
+        ),
+      ).as('hasOneLine'),
+    );
+
 const readParts = readerOfMany((db, paymentIds) =>
   db
     .selectFrom('paymentParts as part')
     .innerJoin('installments', 'installments.id', 'part.installmentId')
     .innerJoin('leases', 'leases.id', 'part.leaseId')
     .innerJoin('units', 'units.id', 'leases.unitId')
-    .selectAll('part')
+    .select(LINE_COLUMNS)
     .select([
-      'installments.seq',
-      'installments.dueDate',
-      'installments.label',
-      'installments.periodStart',
-      'installments.periodEnd',
-      'installments.amount as installmentAmount',
-      'installments.balance',
-      'installments.status',
+      'part.confirmationId',
+      'part.installmentId',
+      'part.leaseId',
       'leases.tenantId as holderId',
       'leases.unitId',
       'units.name as unitName',
@@ -46,21 +76,21 @@ const presentLine = (part, payment) => ({
   periodStart: part.periodStart,
   periodEnd: part.periodEnd,
   unit: unitOf(part),
-  amount: part.amount,
-  dueAmount: payment.status === 'under_review' ? part.balance : part.dueAmount,
-  waived: payment.status === 'approved' ? part.waived : 0,
+  amount: part.partAmount,
+  dueAmount: payment.status === 'under_review' ? part.balance : part.partDue,
+  waived: payment.status === 'approved' ? part.partWaived : 0,
   installmentAmount: part.installmentAmount,
   balance: part.balance,
-  status: part.status,
+  status: part.installmentStatus,
 });
 
 /** Makes `(payment) => lines` for these payments. A tenant gets those of the leases still theirs. */
 export async function lineReader(context, payments) {
   const { user } = context;
-  const ids = payments.map(({ id }) => id);
+  const ids = payments.filter(({ hasOneLine }) => !hasOneLine).map(({ id }) => id);
   const parts = groupedBy(ids.length > 0 ? await readParts(context, ids) : [], 'confirmationId');
   return (payment) =>
-    (parts.get(payment.id) ?? [])
+    (payment.hasOneLine ? [payment] : (parts.get(payment.id) ?? []))
       .filter(({ holderId }) => payment.landlordId === user.id || holderId === user.id)
       .sort(oldestFirst)
       .map((part) => presentLine(part, payment));

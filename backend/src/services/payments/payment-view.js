@@ -13,7 +13,7 @@ import { filtered, unindexed } from '../../database/filters.js';
 import { page } from '../../database/paging.js';
 import { partiesOf, selectWithParties, visibleFinder } from '../common/access.js';
 import { loadLedgersById } from './ledger.js';
-import { lineReader, presentPayment } from './payment-lines.js';
+import { lineReader, presentPayment, withFirstLine } from './payment-lines.js';
 import { paymentsMatching } from './payment-search.js';
 import { paymentsOn, timelineOf } from './timeline.js';
 import { hasTwin, twinReader } from './twins.js';
@@ -21,7 +21,7 @@ import { hasTwin, twinReader } from './twins.js';
 const MOST_TWINS_IN_A_ROW = 10;
 
 const selectPayments = (db) =>
-  selectWithParties(db, 'confirmations')
+  withFirstLine(selectWithParties(db, 'confirmations'))
     .leftJoin('users as sender', 'sender.id', 'confirmations.tenantId')
     .leftJoin('documents', 'documents.confirmationId', 'confirmations.id')
     .select([
