@@ -93,7 +93,7 @@ test('Arrears pages only when scrolled, and coming back costs one request', asyn
   openApp,
   seed,
 }) => {
-  const { landlord } = await withLeases(seed);
+  const { landlord, leases } = await withLeases(seed);
   const page = await openApp(landlord);
   await visit(page, 'landlord/arrears');
   await expect(button(page, figure(1))).toBeVisible();
@@ -107,12 +107,25 @@ test('Arrears pages only when scrolled, and coming back costs one request', asyn
   await expect(button(page, figure(50))).toBeInViewport();
   expect(paged).toEqual(['GET /arrears']);
 
+  async function openAndReturn(number, meanwhile) {
+    await button(page, figure(number)).click();
+    await expect(button(page, /الدفعة 1/)).toBeVisible();
+    await meanwhile?.();
+    paged.length = 0;
+    await Promise.all([page.waitForResponse(/\/arrears/), button(page, 'رجوع').click()]);
+    await expect(button(page, figure(number))).toBeInViewport();
+  }
+
+  // Rows 50 and 51 are on two pages.
+  await button(page, figure(51)).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await openAndReturn(50, () =>
+    landlord.api.patch(`/leases/${leases[50].id}`, { rentAmount: '1951' }),
+  );
+  await expect(button(page, figure(951))).toBeInViewport();
+  expect(paged).toEqual(['GET /arrears']);
+
   await scrollTo(page, button(page, figure(ROWS)));
-  await button(page, figure(ROWS)).click();
-  await expect(button(page, /الدفعة 1/)).toBeVisible();
-  paged.length = 0;
-  await Promise.all([page.waitForResponse(/\/arrears/), button(page, 'رجوع').click()]);
-  await expect(button(page, figure(ROWS))).toBeInViewport();
+  await openAndReturn(ROWS);
   expect(paged).toEqual(['GET /arrears']);
 });
 

@@ -23,6 +23,7 @@ export const limits = {
   reasonLength: 500,
   descriptionLength: 1000,
   remindDaysBefore: 30,
+  usualPageSize: 50,
   pageSize: 200,
   wrongCodes: 5,
   resendSeconds: 60,

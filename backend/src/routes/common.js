@@ -17,7 +17,7 @@ export const pageQuery = (filters) =>
     ...filters,
     limit: wholeNumber(1, Number.MAX_SAFE_INTEGER)
       .transform((limit) => Math.min(limit, limits.pageSize))
-      .default(50)
+      .default(limits.usualPageSize)
       .describe(`Rows a page, at most ${limits.pageSize}`),
     cursor: optional(cursor).describe("The previous page's nextCursor"),
   });

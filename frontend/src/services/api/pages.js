@@ -1,5 +1,6 @@
 // A list's data is `{pages}`. A refresh fetches only the pages in view and marks the others stale,
 // and a stale page is fetched when it scrolls into view. So a long list costs what a short one does.
+import { limits } from 'rental-lease-management/rules/limits';
 import { client } from './client';
 
 export const read = async (path, params, signal) =>
@@ -28,8 +29,6 @@ export function pagesHolding(pages, rows) {
   return first < 0 ? [0, 0] : [first, holds.lastIndexOf(true)];
 }
 
-export const markStale = (pages) => pages.map((page) => ({ ...page, stale: true }));
-
 /** Fetches the pages from `first` to `last` that are stale or missing. */
 export async function fillPages({ queryKey: [path, params], signal }, held, [first, last]) {
   let pages = held;
@@ -38,10 +37,26 @@ export async function fillPages({ queryKey: [path, params], signal }, held, [fir
     if (index > 0 && !cursor) break;
     if (pages[index] && !pages[index].stale) continue;
     const fetchedAt = Date.now();
-    const page = { ...(await read(path, { ...params, cursor }, signal)), fetchedAt };
+    const limit = pages[index]?.limit;
+    const page = { ...(await read(path, { ...params, cursor, limit }, signal)), fetchedAt, limit };
     // The later pages join on only if this one still ends where it did.
     const later = page.nextCursor === pages[index]?.nextCursor ? pages.slice(index + 1) : [];
     pages = [...pages.slice(0, index), page, ...later];
   }
   return { pages };
+}
+
+/**
+ * Fetches the pages that hold `rows` again. Several are joined into one, with a `limit` of its own,
+ * so that they take one request. A list that has just opened starts from the usual size.
+ */
+export function refreshPages(context, held, rows) {
+  const pages = held.map((page) => ({ ...page, stale: true }));
+  const [first, last] = pagesHolding(pages, rows);
+  const inView = pages.slice(first, last + 1);
+  const limit = inView.reduce((sum, page) => sum + (page.limit ?? limits.usualPageSize), 0);
+  if (rows?.length === 0) delete pages[0]?.limit;
+  if (first === last || limit > limits.pageSize) return fillPages(context, pages, [first, last]);
+  pages.splice(first, inView.length, { ...pages[last], limit });
+  return fillPages(context, pages, [first, first]);
 }

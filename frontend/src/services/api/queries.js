@@ -7,7 +7,7 @@ import { failureText } from './client';
 import { useOnline } from './connection';
 import { followChange } from './freshness';
 import { newestRow, pageFromHeldRows, recordAt } from './heldRows';
-import { fillPages, markStale, pagesHolding, read, rowsOfPages } from './pages';
+import { fillPages, pagesHolding, read, refreshPages, rowsOfPages } from './pages';
 import { createSender } from './writes';
 
 // The rows of these lists are enough to draw their records' screens.
@@ -66,7 +66,7 @@ export function usePagedList(path, params, options) {
       const pages = data?.pages ?? [];
       const adds = wanted.current?.pages === pages && !isInvalidated;
       if (adds) return fillPages(context, pages, wanted.current.range);
-      return fillPages(context, markStale(pages), pagesHolding(pages, inView.current));
+      return refreshPages(context, pages, inView.current);
     },
   });
   const pages = query.data?.pages;
