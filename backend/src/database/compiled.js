@@ -17,3 +17,12 @@ export function compiledOnce(build) {
     return (await db.executeQuery({ ...query, parameters })).rows;
   };
 }
+
+/** `select(db)`, built once for each handle: a wide select that its callers go on to narrow. */
+export function builtOnce(select) {
+  const queries = new WeakMap();
+  return (db) => {
+    if (!queries.has(db)) queries.set(db, select(db));
+    return queries.get(db);
+  };
+}

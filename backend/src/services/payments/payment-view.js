@@ -9,6 +9,7 @@ import {
 import { SHORTFALLS } from '../../../../rules/enums.js';
 import { planPayment } from '../../../../rules/ledger-changes.js';
 import { tracePayment } from '../../../../rules/ledger.js';
+import { builtOnce } from '../../database/compiled.js';
 import { filtered, unindexed } from '../../database/filters.js';
 import { page } from '../../database/paging.js';
 import { partiesOf, selectWithParties, visibleFinder } from '../common/access.js';
@@ -20,7 +21,7 @@ import { hasTwin, twinReader } from './twins.js';
 
 const MOST_TWINS_IN_A_ROW = 10;
 
-const selectPayments = (db) =>
+const selectPayments = builtOnce((db) =>
   withFirstLine(selectWithParties(db, 'confirmations'))
     .leftJoin('users as sender', 'sender.id', 'confirmations.tenantId')
     .leftJoin('documents', 'documents.confirmationId', 'confirmations.id')
@@ -31,7 +32,8 @@ const selectPayments = (db) =>
       'documents.id as documentId',
       'documents.number as documentNumber',
       hasTwin,
-    ]);
+    ]),
+);
 
 function presentWithParties(row, user, lines, twins) {
   const parties = partiesOf(row, user);
