@@ -11,6 +11,7 @@ import {
 import { unindexed } from '../../database/filters.js';
 import { inOrder, page } from '../../database/paging.js';
 import { action } from '../common/context.js';
+import { allLandlords } from '../common/landlords.js';
 import { lockLandlords } from '../common/locks.js';
 import { noticeRow } from '../notices/notifications.js';
 import { OLDEST_FIRST } from '../payments/installments.js';
@@ -116,13 +117,7 @@ const remindOnePage = action(async (context, landlordId, days, cursor) => {
 
 /** Sends each unpaid installment's latest reminder that fell after `lastDay`, up to `day`. */
 export async function sendReminders(context, days) {
-  const landlords = await context.db
-    .selectFrom('users')
-    .select('id')
-    .where('landlordSince', 'is not', null)
-    .where('deletedAt', 'is', null)
-    .execute();
-  for (const { id } of landlords) {
+  for (const { id } of await allLandlords(context)) {
     let cursor;
     do {
       cursor = await remindOnePage(context, id, days, cursor);
