@@ -36,9 +36,10 @@ export const visibleTo = (user, table) => (eb) =>
   eb.or([visibleAs('landlord', user, table)(eb), visibleAs('tenant', user, table)(eb)]);
 
 /** Adds the lease's unit and people to a query that has `leases` in it. */
-export function withParties(query, join = 'innerJoin') {
-  const withUnit = query[join]('units', 'units.id', 'leases.unitId');
-  return withUnit[join]('users as landlord', 'landlord.id', 'leases.landlordId')
+export function withParties(query) {
+  return query
+    .innerJoin('units', 'units.id', 'leases.unitId')
+    .innerJoin('users as landlord', 'landlord.id', 'leases.landlordId')
     .leftJoin('users as shown', 'shown.id', 'leases.shownTenantId')
     .select([
       'leases.unitId',
@@ -54,12 +55,11 @@ export function withParties(query, join = 'innerJoin') {
     ]);
 }
 
-/** Rows of a table that has a `leaseId`, with their unit and people. */
-export const selectWithParties = (db, table, join = 'innerJoin') =>
-  withParties(
-    db.selectFrom(table)[join]('leases', 'leases.id', `${table}.leaseId`),
-    join,
-  ).selectAll(table);
+/** The unit and people of each row of a table that has a `leaseId`. */
+export const selectParties = (db, table) =>
+  withParties(db.selectFrom(table).innerJoin('leases', 'leases.id', `${table}.leaseId`));
+
+export const selectWithParties = (db, table) => selectParties(db, table).selectAll(table);
 
 export const unitOf = (row) => ({
   id: row.unitId,

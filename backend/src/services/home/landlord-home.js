@@ -3,7 +3,7 @@ import { addDays } from '../../../../rules/dates.js';
 import { ENDING_SOON_DAYS } from '../../../../rules/status.js';
 import { compiledOnce } from '../../database/compiled.js';
 import { countOf } from '../../database/filters.js';
-import { tenantNameForLandlord, unitOf, unitsOf, withParties } from '../common/access.js';
+import { selectParties, tenantNameForLandlord, unitOf, unitsOf } from '../common/access.js';
 import { leasesEndingSoon } from '../common/lease-view.js';
 
 const DUE_SOON_DAYS = 30;
@@ -34,7 +34,7 @@ const readOutlook = compiledOnce((db, { userId, today, monthStart, dueBy, endsBy
 
 const latestOf = (table, detail) =>
   compiledOnce((db, { userId }) =>
-    withParties(db.selectFrom(table).innerJoin('leases', 'leases.id', `${table}.leaseId`))
+    selectParties(db, table)
       .select(['id', 'status', 'tenantId', 'createdAt', detail].map((name) => `${table}.${name}`))
       .select('leases.tenantId as holderId')
       .where(`${table}.landlordId`, '=', userId)
