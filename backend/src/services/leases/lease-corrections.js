@@ -8,7 +8,7 @@ import { allowedChanges } from '../common/lease-allowances.js';
 import { readLease } from '../common/lease-view.js';
 import { lockPhones } from '../common/locks.js';
 import { notify } from '../notices/notifications.js';
-import { depositOf } from '../payments/deposit.js';
+import { depositReturned } from '../payments/deposit.js';
 import { changeLedger } from '../payments/ledger.js';
 import { linkLeases, refuseOwnNumber, tenantColumns } from './lease-links.js';
 import { refuseDeletedUnit, refuseOverlap, termColumns, updateLease } from './lease-terms.js';
@@ -34,7 +34,7 @@ async function correctTerms(context, lease, change, allowed) {
   if (termsChanged && !allowed.canEditTerms)
     throw conflict(lease.terminatedOn ? 'lease_terminated' : 'lease_has_payments');
   if (termsChanged && lease.tableEditedAt && !change.replaceTable) throw conflict('table_edited');
-  const returned = deposit < lease.deposit ? (await depositOf(context, lease)).returned : 0;
+  const returned = deposit < lease.deposit ? await depositReturned(context, lease) : 0;
   if (deposit < returned) throw conflict('deposit_below_returned', { amount: toDecimal(returned) });
   if (unitId !== lease.unitId) {
     await findUnit(context, unitId);

@@ -1,11 +1,7 @@
 import { sumOf } from '../../../../rules/money.js';
 import { samePeople } from './same-people.js';
 
-/**
- * What became of a lease's deposit. A tenant pays it once, so as much of it as their renewal asks
- * for is held there, and can't be returned on both.
- */
-export async function depositOf({ db }, lease) {
+export async function depositReturned({ db }, lease) {
   const returns = await db
     .selectFrom('outflows')
     .select('amount')
@@ -13,12 +9,20 @@ export async function depositOf({ db }, lease) {
     .where('kind', '=', 'deposit_return')
     .where('reversedAt', 'is', null)
     .execute();
-  const renewals = await db
+  return sumOf(returns, ({ amount }) => amount);
+}
+
+/**
+ * What became of a lease's deposit. A tenant pays it once, so as much of it as their renewal asks
+ * for is held there, and can't be returned on both.
+ */
+export async function depositOf(context, lease) {
+  const returned = await depositReturned(context, lease);
+  const renewals = await context.db
     .selectFrom('leases')
     .selectAll()
     .where('renewsLeaseId', '=', lease.id)
     .execute();
-  const returned = sumOf(returns, ({ amount }) => amount);
   const asked = sumOf(renewals, (renewal) => (samePeople(lease, renewal) ? renewal.deposit : 0));
   const carried = Math.min(lease.deposit - returned, asked);
   return { returned, carried, held: lease.deposit - returned - carried };

@@ -8,7 +8,7 @@ import { action } from '../common/context.js';
 import { presentLease } from '../common/lease-view.js';
 import { lockLease } from '../common/locks.js';
 import { outflowsOf } from './credit-view.js';
-import { depositOf } from './deposit.js';
+import { depositReturned } from './deposit.js';
 import { loadLedger } from './ledger.js';
 
 const NO_DETAILS = {
@@ -159,6 +159,6 @@ export const readStatement = action(async (context, leaseId) => {
     waiting: payments
       .filter(({ status }) => status === 'under_review')
       .map(({ paidOn, amount, details }) => ({ ...NO_DETAILS, ...details, date: paidOn, amount })),
-    deposit: { amount: lease.deposit, returned: (await depositOf(context, lease)).returned },
+    deposit: { amount: lease.deposit, returned: await depositReturned(context, lease) },
   };
 });
