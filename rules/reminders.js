@@ -1,7 +1,7 @@
 // When reminders fall. The server's daily job and the phone's own alarms both follow this.
 import { addDays, daysBetween, HOUR, todayInRiyadh } from './dates.js';
 import { groupedBy } from './grouping.js';
-import { toDecimal, toHalalas } from './money.js';
+import { sumOf, toDecimal, toHalalas } from './money.js';
 
 export const REMINDER_HOUR = 9;
 
@@ -32,7 +32,7 @@ export function remindersBetween(dueDate, remindDaysBefore, firstDay, lastDay) {
 /** Names one reminder, so that it is neither sent nor shown twice. */
 export const reminderKey = (installmentId, date) => `${installmentId}:${date}`;
 
-const sumOf = (installments) => installments.reduce((sum, { balance }) => sum + balance, 0);
+const balanceOf = (installments) => sumOf(installments, ({ balance }) => balance);
 
 export const dueSoonNotice = ({ id, dueDate, balance }, date) => ({
   event: 'due_soon',
@@ -47,8 +47,8 @@ export const dueSoonNotice = ({ id, dueDate, balance }, date) => ({
  */
 export function overdueNotice(falling, unpaid, date) {
   const [{ id, leaseId, dueDate }] = falling;
-  const amount = sumOf(falling);
-  const arrears = sumOf(unpaid.filter((installment) => installment.dueDate < date));
+  const amount = balanceOf(falling);
+  const arrears = balanceOf(unpaid.filter((installment) => installment.dueDate < date));
   const several = falling.length > 1;
   return {
     event: several ? 'overdue_several' : 'overdue',

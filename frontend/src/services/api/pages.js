@@ -1,6 +1,7 @@
 // A list's data is `{pages}`. A refresh fetches only the pages in view and marks the others stale,
 // and a stale page is fetched when it scrolls into view. So a long list costs what a short one does.
 import { limits } from 'rental-lease-management/rules/limits';
+import { sumOf } from 'rental-lease-management/rules/money';
 import { client } from './client';
 
 export const read = async (path, params, signal) =>
@@ -54,7 +55,7 @@ export function refreshPages(context, held, rows) {
   const pages = held.map((page) => ({ ...page, stale: true }));
   const [first, last] = pagesHolding(pages, rows);
   const inView = pages.slice(first, last + 1);
-  const limit = inView.reduce((sum, page) => sum + (page.limit ?? limits.usualPageSize), 0);
+  const limit = sumOf(inView, (page) => page.limit ?? limits.usualPageSize);
   if (rows?.length === 0) delete pages[0]?.limit;
   if (first === last || limit > limits.pageSize) return fillPages(context, pages, [first, last]);
   pages.splice(first, inView.length, { ...pages[last], limit });
