@@ -5,14 +5,6 @@ export const ar = {
   search: 'ابحث باسم المستأجر أو الوحدة',
   empty: 'لا توجد متأخرات',
   emptyHint: 'يظهر هنا كل عقد يفوت موعد إحدى دفعاته دون سداد.',
-  installments: {
-    zero: 'لا دفعات',
-    one: 'دفعة واحدة',
-    two: 'دفعتان',
-    few: '%{count} دفعات',
-    many: '%{count} دفعة',
-    other: '%{count} دفعة',
-  },
   ages: {
     overQuarter: 'متأخرة أكثر من 90 يومًا',
     overMonth: 'متأخرة من 31 إلى 90 يومًا',
@@ -48,7 +40,6 @@ export const en = {
   search: 'Search by tenant or unit',
   empty: 'No arrears',
   emptyHint: 'A lease appears here when an installment passes its due date unpaid.',
-  installments: { one: '1 installment', other: '%{count} installments' },
   ages: {
     overQuarter: 'Over 90 days late',
     overMonth: '31 to 90 days late',

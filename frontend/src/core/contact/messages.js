@@ -27,7 +27,7 @@ export const reminder = (arrears, format) =>
     phrase('remind', {
       unit: format.unit(arrears.unit),
       amount: format.money(arrears.amount),
-      installments: t('arrears.installments', { count: arrears.count }),
+      installments: t('payments.installmentCount', { count: arrears.count }),
       date: format.date(arrears.oldestDueDate),
     }),
     phrase('confirm'),

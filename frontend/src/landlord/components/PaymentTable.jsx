@@ -66,7 +66,7 @@ export function PaymentTable({ title, rows, renderWhen, onEdit }) {
   const folded = !unfolded && rows.length > (onEdit ? FOLDED_ROWS_TO_EDIT : FOLDED_ROWS);
   const count = (
     <Text variant="label" color="secondary">
-      {t('leases.paymentCount', { count: rows.length })}
+      {t('payments.installmentCount', { count: rows.length })}
     </Text>
   );
   const line = (row) => <Line key={row.seq} {...{ row, renderWhen, onEdit }} />;

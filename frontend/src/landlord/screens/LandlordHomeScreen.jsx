@@ -71,7 +71,7 @@ const Overview = memo(function Overview({ home, navigation }) {
           tone={overdueCount > 0 ? 'red' : 'green'}
           value={format.money(overdueAmount)}
           label={t('home.overdueAmount')}
-          caption={overdueCount > 0 && t('arrears.installments', { count: overdueCount })}
+          caption={overdueCount > 0 && t('payments.installmentCount', { count: overdueCount })}
           onPress={() => navigation.navigate('Arrears')}
         />
       </TileGrid>

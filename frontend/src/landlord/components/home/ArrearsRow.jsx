@@ -17,7 +17,7 @@ export function ArrearsRow({ arrears }) {
   const { leaseId, amount, count, oldestDueDate, unit, tenantPhone, declinedAt } = arrears;
   const tenant = tenantOf(arrears);
   const since = t('arrears.since', {
-    installments: t('arrears.installments', { count }),
+    installments: t('payments.installmentCount', { count }),
     date: format.dated(oldestDueDate),
   });
   return (
