@@ -3,25 +3,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { makePhoto } from '../backend/test/support/sample-files.js';
 import { button, openTab, visit } from './support/controls.js';
-import { attachFile } from './support/files.js';
+import { attachFile, filesKept } from './support/files.js';
 import { expect, see, test } from './support/fixtures.js';
 import { AMOUNT, field, paymentsOf } from './support/payments.js';
 import { CODE } from './support/seed.js';
 
 const everythingKept = (page, area) =>
   page.evaluate((name) => JSON.stringify({ ...window[name] }), area);
-
-/** How many files the browser's own database holds. */
-const filesKept = (page) =>
-  page.evaluate(async () => {
-    const resultOf = (request) =>
-      new Promise((done) => (request.onsuccess = () => done(request.result)));
-    const [known] = await indexedDB.databases();
-    if (!known) return 0;
-    const database = await resultOf(indexedDB.open(known.name));
-    const [store] = database.objectStoreNames;
-    return resultOf(database.transaction(store).objectStore(store).count());
-  });
 
 const expectSignedIn = (page) => expect(page.getByRole('tab', { name: 'حسابي' })).toBeVisible();
 

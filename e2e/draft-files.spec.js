@@ -1,21 +1,10 @@
 import { makePdf } from '../backend/test/support/sample-files.js';
 import { button, openTab } from './support/controls.js';
-import { attachFile } from './support/files.js';
+import { attachFile, filesKept } from './support/files.js';
 import { expect, see, test } from './support/fixtures.js';
 
 // More than a tab's own storage holds.
 const LARGE_PDF = Buffer.concat([makePdf(), Buffer.alloc(4_000_000, '\n'), makePdf()]);
-
-const lastingFiles = (page) =>
-  page.evaluate(async () => {
-    const settled = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const [database] = await indexedDB.databases();
-    if (!database) return 0;
-    const opened = await settled(indexedDB.open(database.name));
-    const [store] = opened.objectStoreNames;
-    return settled(opened.transaction(store).objectStore(store).count());
-  });
 
 async function startDraft({ openApp, seed, server }, bytes, options) {
   const { tenant, installments } = await seed.tenancy();
@@ -43,17 +32,17 @@ test('a draft’s receipt outlives its tab, until it is sent', async ({ openApp,
   await page.close();
   await next.goto(address);
   expect(LARGE_PDF.equals(await sentReceipt(next, tenant))).toBe(true);
-  await expect.poll(() => lastingFiles(next)).toBe(0);
+  await expect.poll(() => filesKept(next)).toBe(0);
 });
 
 test('a sign-out takes a draft’s receipt out of the browser', async ({ openApp, seed, server }) => {
   const { page } = await startDraft({ openApp, seed, server }, makePdf(), { lasting: true });
-  expect(await lastingFiles(page)).toBe(1);
+  expect(await filesKept(page)).toBe(1);
   await page.goto(server.url);
   await openTab(page, 'حسابي');
   await button(page, /تسجيل الخروج/).click();
   await button(page.getByRole('dialog'), 'تسجيل الخروج').click();
-  await expect.poll(() => lastingFiles(page)).toBe(0);
+  await expect.poll(() => filesKept(page)).toBe(0);
 });
 
 test('on a shared device it survives a reload, but stays in its tab', async ({
@@ -65,6 +54,6 @@ test('on a shared device it survives a reload, but stays in its tab', async ({
     lasting: false,
   });
   await page.reload();
-  expect(await lastingFiles(page)).toBe(0);
+  expect(await filesKept(page)).toBe(0);
   expect(makePdf().equals(await sentReceipt(page, tenant))).toBe(true);
 });

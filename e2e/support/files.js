@@ -42,3 +42,15 @@ export async function openViewer(page, params) {
       fiber.memoizedProps.navigation.navigate('Viewer', routeParams);
     }, params);
 }
+
+/** How many files the browser's own database holds. */
+export const filesKept = (page) =>
+  page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((done) => (request.onsuccess = () => done(request.result)));
+    const [known] = await indexedDB.databases();
+    if (!known) return 0;
+    const database = await resultOf(indexedDB.open(known.name));
+    const [store] = database.objectStoreNames;
+    return resultOf(database.transaction(store).objectStore(store).count());
+  });
